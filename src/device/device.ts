@@ -1,0 +1,22 @@
+import type { Camera } from './camera';
+import type { Clock } from './clock';
+import type { Notifier } from './notifier';
+import type { Permissions } from './permissions';
+import type { Sensors } from './sensors';
+import type { Speaker, Vibrator } from './speaker';
+import type { KeyValueStorage, PhotoDirectory } from './storage';
+import type { System } from './system';
+
+/** Everything the app needs from a phone. Promises may reject; no method throws synchronously. */
+export interface Device {
+  camera: Camera;
+  clock: Clock;
+  notifier: Notifier;
+  permissions: Permissions;
+  photoDirectory: PhotoDirectory;
+  sensors: Sensors;
+  speaker: Speaker;
+  storage: KeyValueStorage;
+  system: System;
+  vibrator: Vibrator;
+}
