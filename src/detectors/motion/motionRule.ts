@@ -1,0 +1,106 @@
+import type { AccelerometerSample } from '../../device/sensors';
+import type { MotionCause, Vector } from '../../models/motion';
+import { buildDeviationTrace, TRACE_DURATION_MS } from './deviationTrace';
+import { createMeanFilter, MEAN_WINDOW_MS, type Mean } from './meanFilter';
+import { getLatestMeans } from './meanHistory';
+import { isSteady, REFERENCE_WINDOW_MS } from './movement';
+import { createTriggerCheck, type TriggerCheck } from './triggerCheck';
+import { getAverageVector } from './vectors';
+
+const BASELINE_TIMEOUT_MS = 5000;
+
+export interface MotionTrigger {
+  cause: MotionCause;
+  /** The last 3 s of deviation in m/s², as 30 values, oldest first. */
+  trace: number[];
+}
+
+export interface MotionRuleCallbacks {
+  /** Called at most twice per arming: for the countdown's last second, and for the final value. */
+  onBaseline(baseline: Vector): void;
+  onTrigger(trigger: MotionTrigger): void;
+}
+
+/** Idle until one of the arm methods is called, and again after `onTrigger`. */
+export interface MotionRule {
+  /** Takes every raw sample, also while idle. */
+  pushSample(sample: AccelerometerSample): void;
+  /**
+   * Takes the first steady second as the baseline, or the latest second after 5 s. Until then the
+   * countdown's last second serves as the baseline, if it was steady.
+   */
+  armAfterCountdown(): void;
+  /** Judges against a stored `baseline` from the next mean on. */
+  armWithBaseline(baseline: Vector): void;
+  /** Takes the first steady second as the baseline, without a timeout. */
+  armWhenStill(): void;
+}
+
+interface BaselineSearch {
+  timeoutMs: number;
+  /** Null until the first mean, since samples are the rule's only source of time. */
+  startMs: number | null;
+}
+
+interface ArmedState {
+  baseline: Vector | null;
+  /** Null once `baseline` is final. */
+  search: BaselineSearch | null;
+  checkTrigger: TriggerCheck;
+}
+
+export function createMotionRule({ onBaseline, onTrigger }: MotionRuleCallbacks): MotionRule {
+  let history: Mean[] = [];
+  let state: ArmedState | null = null;
+
+  function handleMean(mean: Mean): void {
+    history = getLatestMeans([...history, mean], TRACE_DURATION_MS);
+    if (!state) {
+      return;
+    }
+    const { baseline, search, checkTrigger } = state;
+    const lastSecond = getLatestMeans(history, REFERENCE_WINDOW_MS);
+
+    if (baseline) {
+      const cause = checkTrigger(lastSecond, baseline);
+      if (cause) {
+        state = null;
+        onTrigger({ cause, trace: buildDeviationTrace(history, baseline) });
+        return;
+      }
+    }
+
+    if (search) {
+      search.startMs ??= mean.timeMs - MEAN_WINDOW_MS;
+      const elapsedMs = mean.timeMs - search.startMs;
+      const hasSteadySecond = elapsedMs >= REFERENCE_WINDOW_MS && isSteady(lastSecond);
+      if (hasSteadySecond || elapsedMs >= search.timeoutMs) {
+        state.search = null;
+        state.baseline = getAverageVector(lastSecond);
+        onBaseline(state.baseline);
+      }
+    }
+  }
+
+  function enterArmedState(baseline: Vector | null, search: BaselineSearch | null): void {
+    state = { baseline, search, checkTrigger: createTriggerCheck() };
+  }
+
+  return {
+    pushSample: createMeanFilter(handleMean),
+    armAfterCountdown() {
+      const lastSecond = getLatestMeans(history, REFERENCE_WINDOW_MS);
+      const provisionalBaseline = isSteady(lastSecond) ? getAverageVector(lastSecond) : null;
+      enterArmedState(provisionalBaseline, { timeoutMs: BASELINE_TIMEOUT_MS, startMs: null });
+      if (provisionalBaseline) {
+        onBaseline(provisionalBaseline);
+      }
+    },
+    armWithBaseline(baseline) {
+      enterArmedState(baseline, null);
+    },
+    armWhenStill() {
+      enterArmedState(null, { timeoutMs: Infinity, startMs: null });
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import type { Vector } from '../../models/motion';
+
+export function getDistance(first: Vector, second: Vector): number {
+  return Math.hypot(first.x - second.x, first.y - second.y, first.z - second.z);
+}
+
+/** `vectors` must not be empty. */
+export function getAverageVector(vectors: readonly Vector[]): Vector {
+  return aggregateAxes(vectors, getAverage);
+}
+
+/** The median of each axis. `vectors` must not be empty. */
+export function getMedianVector(vectors: readonly Vector[]): Vector {
+  return aggregateAxes(vectors, getMedian);
+}
+
+function aggregateAxes(
+  vectors: readonly Vector[],
+  aggregate: (values: number[]) => number,
+): Vector {
+  return {
+    x: aggregate(vectors.map(vector => vector.x)),
+    y: aggregate(vectors.map(vector => vector.y)),
+    z: aggregate(vectors.map(vector => vector.z)),
+  };
+}
+
+function getAverage(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
+function getMedian(values: number[]): number {
+  const sorted = [...values].sort((first, second) => first - second);
+  const middleIndex = (sorted.length - 1) / 2;
+  return (sorted[Math.floor(middleIndex)] + sorted[Math.ceil(middleIndex)]) / 2;
+}
