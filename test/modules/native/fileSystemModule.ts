@@ -1,0 +1,35 @@
+import { EMITTER_METHODS } from './nativeEvents';
+
+/** RNFSManager, over a set of paths. */
+export function createFileSystemModule() {
+  const filePaths = new Set<string>();
+  const directoryPaths = new Set(['/files', '/cache']);
+
+  return {
+    ...EMITTER_METHODS,
+    filePaths,
+    RNFSDocumentDirectoryPath: '/files',
+    RNFSTemporaryDirectoryPath: '/cache',
+    exists: async (path: string) => filePaths.has(path) || directoryPaths.has(path),
+    mkdir: jest.fn(async (path: string) => {
+      directoryPaths.add(path);
+    }),
+    moveFile: jest.fn(async (sourcePath: string, destinationPath: string) => {
+      filePaths.delete(sourcePath);
+      filePaths.add(destinationPath);
+    }),
+    unlink: jest.fn(async (path: string) => {
+      if (!filePaths.delete(path)) {
+        throw new Error('File does not exist');
+      }
+    }),
+    async readDir(directoryPath: string) {
+      if (!directoryPaths.has(directoryPath)) {
+        throw new Error('Directory does not exist');
+      }
+      return [...filePaths]
+        .filter(path => path.startsWith(`${directoryPath}/`))
+        .map(path => ({ path, name: path.slice(directoryPath.length + 1) }));
+    },
+  };
+}

@@ -1,0 +1,15 @@
+import { EMITTER_METHODS } from './nativeEvents';
+
+/** React Native's own native modules that its Jest preset omits. */
+export function createReactNativeModules() {
+  return {
+    Appearance: { ...EMITTER_METHODS, getColorScheme: () => 'light' },
+    AppState: {
+      ...EMITTER_METHODS,
+      getConstants: jest.fn(() => ({ initialAppState: 'active' })),
+      getCurrentAppState() {},
+    },
+    HeadlessJsTaskSupport: { notifyTaskFinished: jest.fn() },
+    Vibration: { vibrate: jest.fn(), cancel: jest.fn() },
+  };
+}
