@@ -106,8 +106,7 @@ function createHandlers(): Record<PermissionId, PermissionHandler> {
     fullScreen: unavailableHandler,
     camera: createRuntimeHandler(PERMISSIONS.IOS.CAMERA),
     microphone: createRuntimeHandler(PERMISSIONS.IOS.MICROPHONE),
-    // The SSID also needs an entitlement that the iOS app does not have.
-    location: unavailableHandler,
+    location: createRuntimeHandler(PERMISSIONS.IOS.LOCATION_WHEN_IN_USE),
     admin: unavailableHandler,
   };
 }

@@ -20,8 +20,12 @@ function refreshState(): void {
 }
 
 export function createWifi(): Source<WifiReading> {
-  // By default NetInfo sends periodic HTTP requests to test Internet reachability.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
+  NetInfo.configure({
+    // By default NetInfo sends periodic HTTP requests to test Internet reachability.
+    reachabilityShouldRun: () => false,
+    // Applies to iOS, where the SSID is null until the location permission is granted.
+    shouldFetchWiFiSSID: true,
+  });
 
   return {
     subscribe(listener) {

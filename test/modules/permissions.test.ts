@@ -10,6 +10,7 @@ describe.each([
   ['android', 'notifications', 'android.permission.POST_NOTIFICATIONS'],
   ['ios', 'camera', 'ios.permission.CAMERA'],
   ['ios', 'microphone', 'ios.permission.MICROPHONE'],
+  ['ios', 'location', 'ios.permission.LOCATION_WHEN_IN_USE'],
   ['ios', 'notifications', 'notifications'],
 ] as const)('%s %s', (platform, id, nativeName) => {
   test('a denied check reads as requestable', async () => {
@@ -28,7 +29,7 @@ describe.each([
   });
 });
 
-test.each(['fullScreen', 'admin', 'location'] as const)('%s is unavailable on iOS', async id => {
+test.each(['fullScreen', 'admin'] as const)('%s is unavailable on iOS', async id => {
   const { permissions } = createPhone('ios').device;
 
   expect(await permissions.checkPermission(id)).toBe('unavailable');

@@ -74,6 +74,12 @@ test('unsubscribing discards a pending read and stops polling', async () => {
   expect(native.RNCNetInfo.getCurrentState).not.toHaveBeenCalled();
 });
 
+test('iOS is configured to read the SSID', () => {
+  const { configure } = createPhone('ios').native.RNCNetInfo;
+
+  expect(configure.mock.calls).toMatchObject([[{ shouldFetchWiFiSSID: true }]]);
+});
+
 test('no reachability request is sent', async () => {
   const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('Network is off'));
   await recordValues(createPhone('ios').device.sensors.wifi);
