@@ -10,13 +10,11 @@ export const PERMISSION_IDS = [
 ] as const;
 export type PermissionId = (typeof PERMISSION_IDS)[number];
 
-/** 'unknown': not checked yet. 'undetermined': the user has not been asked. */
-export type PermissionStatus = 'unknown' | 'undetermined' | 'granted' | 'denied' | 'unavailable';
+/** 'undetermined': the user has not been asked. */
+export type PermissionStatus = 'undetermined' | 'granted' | 'denied' | 'unavailable';
 
 /** Stored because Android does not distinguish a refused permission from one never requested. */
 export const promptedPermissionsSchema = v.object({
   ids: v.fallback(v.array(v.picklist(PERMISSION_IDS)), []),
 });
-export interface PromptedPermissions {
-  ids: readonly PermissionId[];
-}
+export type PromptedPermissions = v.InferOutput<typeof promptedPermissionsSchema>;

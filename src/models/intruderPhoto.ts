@@ -1,0 +1,11 @@
+import * as v from 'valibot';
+
+export const intruderPhotoSchema = v.object({
+  id: v.string(),
+  eventId: v.string(),
+  /** Relative to the photo directory, whose absolute path changes when iOS updates the app. */
+  filePath: v.string(),
+  takenAt: v.number(),
+  failedAttempts: v.number(),
+});
+export type IntruderPhoto = v.InferOutput<typeof intruderPhotoSchema>;

@@ -1,0 +1,9 @@
+import { createRecordStores, type RecordStores } from './recordStores';
+import { createRuntimeStores, type RuntimeStores } from './runtimeStores';
+
+/** Services write these stores; screens only read them. */
+export type Stores = RecordStores & RuntimeStores;
+
+export function createStores(): Stores {
+  return { ...createRecordStores(), ...createRuntimeStores() };
+}
