@@ -1,0 +1,12 @@
+import { defineStateDetector } from './stateDetector';
+
+export const PROXIMITY_CONFIRM_MS = 200;
+
+export const proximityDetector = defineStateDetector({
+  sensorId: 'proximity',
+  capability: 'hasProximitySensor',
+  confirmMs: PROXIMITY_CONFIRM_MS,
+  createBaseline: ({ isNear }) => ({ isNear }),
+  shouldFire: ({ isNear }, baseline) => isNear !== baseline.isNear,
+  getCause: ({ isNear }) => (isNear ? 'covered' : null),
+});

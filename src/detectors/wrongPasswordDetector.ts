@@ -1,0 +1,42 @@
+import type { UnlockAttempt } from '../device/sensors';
+import type { DetectorDefinition } from './detectorDefinition';
+
+export const wrongPasswordDetector: DetectorDefinition = {
+  sensorId: 'unlockAttempts',
+  capability: 'reportsUnlockAttempts',
+  permission: 'admin',
+  findBlocker: async ({ hasScreenLock }) =>
+    (await hasScreenLock()) ? null : 'screen_lock_missing',
+  startWatch({ sensors, failCounter, getDetector, triggerAlarm }) {
+    function resetCounter(): void {
+      failCounter.setState({ count: 0, lastFailAt: null });
+    }
+
+    function handleAttempt({ isSuccessful, epochMs }: UnlockAttempt): void {
+      const { state, threshold } = getDetector();
+      if (isSuccessful) {
+        resetCounter();
+      } else if (state === 'armed') {
+        const count = failCounter.getState().count + 1;
+        failCounter.setState({ count, lastFailAt: epochMs });
+        if (count >= threshold) {
+          triggerAlarm({ failedAttempts: count });
+        }
+      }
+    }
+
+    const unsubscribe = sensors.unlockAttempts.subscribe(handleAttempt);
+    return {
+      handleArmed(reason) {
+        // A restored count at the threshold belongs to an alarm that expired while the app was dead.
+        if (reason !== 'restore' || failCounter.getState().count >= getDetector().threshold) {
+          resetCounter();
+        }
+      },
+      stop() {
+        unsubscribe();
+        resetCounter();
+      },
+    };
+  },
+};
