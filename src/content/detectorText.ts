@@ -1,0 +1,166 @@
+import type { Blocker, DetectorId, DetectorState } from '../models/detector';
+
+interface DetectorText {
+  name: string;
+  description: string;
+  steps: readonly string[];
+  /** What to do during the countdown. */
+  armingPrompt: string;
+  /** What happened, unless the event's cause is more specific. */
+  headline: string;
+  tip?: string;
+}
+
+export const DETECTOR_TEXT: Record<DetectorId, DetectorText> = {
+  motion: {
+    name: 'Motion',
+    description: 'Sounds the alarm when your phone is moved.',
+    steps: [
+      'Tap Activate',
+      'Put the phone down before the countdown ends',
+      'Moving it rings the alarm until you enter your PIN',
+    ],
+    armingPrompt: 'Put the phone down',
+    headline: 'Phone moved',
+    tip: 'A train or a car moves your phone too. Use Pocket or Charger there.',
+  },
+  pocket: {
+    name: 'Pocket',
+    description: 'Sounds the alarm when it leaves your pocket.',
+    steps: [
+      'Tap Activate',
+      'Put the phone in a pocket or bag before the countdown ends',
+      'Pulling it out rings the alarm until you enter your PIN',
+    ],
+    armingPrompt: 'Put the phone in your pocket',
+    headline: 'Taken from pocket',
+  },
+  proximity: {
+    name: 'Proximity',
+    description: 'Sounds the alarm when covered or uncovered.',
+    steps: [
+      'Tap Activate',
+      'Cover the top of the screen, or leave it clear',
+      'Any change rings the alarm until you enter your PIN',
+    ],
+    armingPrompt: 'Put the phone in its place',
+    headline: 'Phone uncovered',
+  },
+  charger: {
+    name: 'Charger',
+    description: 'Sounds the alarm when it is unplugged.',
+    steps: [
+      'Connect your charger',
+      'Tap Activate',
+      'Unplugging it rings the alarm until you enter your PIN',
+    ],
+    armingPrompt: 'Leave the charger in',
+    headline: 'Charger unplugged',
+  },
+  battery_full: {
+    name: 'Battery Full',
+    description: 'Rings once the battery is fully charged.',
+    steps: ['Connect your charger', 'Tap Activate', 'It rings at 100%. Tap Stop: no PIN needed'],
+    armingPrompt: 'Leave it charging',
+    headline: 'Fully charged',
+    tip: 'A phone that limits charging to 80% may never report that it is full.',
+  },
+  headset: {
+    name: 'Headset',
+    description: 'Sounds the alarm when your headset is pulled.',
+    steps: [
+      'Connect a wired headset',
+      'Tap Activate',
+      'Unplugging it rings the alarm until you enter your PIN',
+    ],
+    armingPrompt: 'Leave the headset in',
+    headline: 'Headset unplugged',
+    tip: 'Only a wired headset counts. Bluetooth ones do not.',
+  },
+  wifi: {
+    name: 'Wi-Fi',
+    description: 'Sounds the alarm when it drops off Wi-Fi.',
+    steps: [
+      'Join a Wi-Fi network',
+      'Tap Activate',
+      'Leaving the network rings the alarm until you enter your PIN',
+    ],
+    armingPrompt: 'Stay on this network',
+    headline: 'Wi-Fi disconnected',
+  },
+  wrong_password: {
+    name: 'Wrong Password',
+    description: 'Photographs whoever tries to unlock it.',
+    steps: [
+      'Tap Activate',
+      'Lock the screen',
+      'Wrong unlock codes take a silent photo and ring the alarm',
+    ],
+    armingPrompt: 'Lock the screen',
+    headline: 'Wrong unlock code',
+    tip: 'Your phone does not report failed fingerprints, or codes shorter than 4 characters.',
+  },
+  clap_find: {
+    name: 'Clap/Whistle',
+    description: 'Rings when you call, so that you can find it.',
+    steps: [
+      'Tap Activate',
+      'Clap twice, or hold a whistle for a second',
+      'Follow the sound and tap Stop: no PIN needed',
+    ],
+    armingPrompt: 'Getting ready to listen',
+    headline: 'Here I am',
+    tip: 'Nothing that the microphone hears is ever saved or sent.',
+  },
+};
+
+export const STATE_LABELS: Record<DetectorState, string> = {
+  off: 'Off',
+  arming: 'Arming',
+  armed: 'Armed',
+  triggered: 'Triggered',
+};
+
+/** `instruction` answers a refused Activate. `explanation` says why a detector was turned off. */
+export const BLOCKER_TEXT: Record<Blocker, { instruction: string; explanation: string }> = {
+  unsupported: {
+    instruction: 'Not supported on this device',
+    explanation: 'This phone does not have the sensor.',
+  },
+  pin_unavailable: {
+    instruction: 'Your PIN can’t be read right now. Try again in a moment',
+    explanation: 'Your PIN could not be read.',
+  },
+  sensor_unresponsive: {
+    instruction: 'The sensor isn’t responding. Try again, or use another detector',
+    explanation: 'The sensor did not respond.',
+  },
+  sensor_uncovered: {
+    instruction: 'Cover the sensor first',
+    explanation: 'The phone was not in a pocket when the countdown ended.',
+  },
+  charger_unplugged: {
+    instruction: 'Plug in the charger first',
+    explanation: 'The charger was out when the countdown ended.',
+  },
+  headset_unplugged: {
+    instruction: 'Plug in a wired headset first',
+    explanation: 'The headset was out when the countdown ended.',
+  },
+  wifi_disconnected: {
+    instruction: 'Connect to Wi-Fi first',
+    explanation: 'There was no Wi-Fi when the countdown ended.',
+  },
+  microphone_missing: {
+    instruction: 'Allow the microphone first',
+    explanation: 'Lapwing may no longer use the microphone.',
+  },
+  admin_missing: {
+    instruction: 'Allow device admin first',
+    explanation: 'Lapwing is no longer a device admin.',
+  },
+  screen_lock_missing: {
+    instruction: 'Set a screen lock in your phone’s settings first',
+    explanation: 'The phone has no screen lock.',
+  },
+};

@@ -1,0 +1,19 @@
+type StopTask = () => void;
+
+/** Returns a function that keeps exactly one task running for each of the keys that it is given. */
+export function createTaskSet<Key>(startTask: (key: Key) => StopTask): (keys: Key[]) => void {
+  const runningTasks = new Map<Key, StopTask>();
+  return keys => {
+    for (const key of keys) {
+      if (!runningTasks.has(key)) {
+        runningTasks.set(key, startTask(key));
+      }
+    }
+    for (const [key, stopTask] of runningTasks) {
+      if (!keys.includes(key)) {
+        runningTasks.delete(key);
+        stopTask();
+      }
+    }
+  };
+}

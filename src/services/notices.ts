@@ -1,0 +1,6 @@
+import type { NotificationText, Notifier } from '../device/notifier';
+
+/** Best effort: whatever a notice says is also shown in the app. */
+export function showNotice(notifier: Notifier, id: string, text: NotificationText): void {
+  notifier.showNotification({ id, kind: 'notice', ...text }).catch(() => {});
+}

@@ -1,0 +1,53 @@
+import type { ArmingPhase, DetectorEnvironment } from '../detectors/detectorDefinition';
+import { DETECTOR_DEFINITIONS, isDetectorSupported } from '../detectors/detectorRegistry';
+import { getTurnedOffText } from '../content/notificationText';
+import type { Blocker, DetectorId } from '../models/detector';
+import { showNotice } from './notices';
+import type { ServiceContext } from './serviceContext';
+
+const FAILURE_VIBRATION_MS = 400;
+
+export interface Preconditions {
+  findBlocker(id: DetectorId, phase: ArmingPhase): Promise<Blocker | null>;
+  findPermissionBlocker(id: DetectorId): Blocker | null;
+  /** Turns an arming or armed detector off and tells the owner why. */
+  abortDetector(id: DetectorId, blocker: Blocker): void;
+}
+
+export function createPreconditions(
+  { device, stores, engine }: ServiceContext,
+  environment: DetectorEnvironment,
+): Preconditions {
+  /** A permission that could not be checked does not block: a failed check must not disarm. */
+  function findPermissionBlocker(id: DetectorId): Blocker | null {
+    const { permission } = DETECTOR_DEFINITIONS[id];
+    const status = permission && stores.permissions.getState()[permission];
+    return permission && status && status !== 'granted' ? `${permission}_missing` : null;
+  }
+
+  return {
+    findPermissionBlocker,
+    async findBlocker(id, phase) {
+      if (!isDetectorSupported(id, stores.capabilities.getState())) {
+        return 'unsupported';
+      }
+      if (phase === 'activation' && stores.settings.getState().pinHash === '') {
+        return 'pin_unavailable';
+      }
+      try {
+        const blocker =
+          findPermissionBlocker(id) ??
+          (await DETECTOR_DEFINITIONS[id].findBlocker?.(environment, phase));
+        return blocker ?? null;
+      } catch {
+        return 'sensor_unresponsive';
+      }
+    },
+    abortDetector(id, blocker) {
+      stores.armingFailures.setState({ [id]: { blocker, wasTurnedOff: true } });
+      device.vibrator.startVibration(FAILURE_VIBRATION_MS);
+      showNotice(device.notifier, `turned-off-${id}`, getTurnedOffText(id, blocker));
+      engine.dispatch({ type: 'deactivate', detectorId: id });
+    },
+  };
+}

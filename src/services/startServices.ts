@@ -1,0 +1,96 @@
+import type { DetectorEnvironment } from '../detectors/detectorDefinition';
+import { createSharedSensors } from '../detectors/sharedSensors';
+import type { Clock } from '../device/clock';
+import type { Device } from '../device/device';
+import type { System } from '../device/system';
+import { createStores, type Stores } from '../stores/stores';
+import { createAccessService, type AccessService } from './accessService';
+import { createAlarmEngine } from './alarm/alarmEngine';
+import { createArmingService, type ArmingService } from './armingService';
+import { createCameraService } from './cameraService';
+import { createArmingEffect } from './effects/armingEffect';
+import { createBackgroundEffect } from './effects/backgroundEffect';
+import { createCameraEffect } from './effects/cameraEffect';
+import { createPhotoCleanupEffect } from './effects/photoCleanupEffect';
+import { createRingingEffect } from './effects/ringingEffect';
+import { createTimeoutEffect } from './effects/timeoutEffect';
+import { createWatchEffect } from './effects/watchEffect';
+import { createHistoryService, type HistoryService } from './historyService';
+import { createLiveReadings, type LiveReadings } from './liveReadings';
+import { createPermissionService, type PermissionService } from './permissionService';
+import { createPersistenceService } from './persistence/persistenceService';
+import { createPhotoService } from './photoService';
+import { createPinService, type PinService } from './pinService';
+import { createPreconditions } from './preconditions';
+import { restoreApp } from './restoreApp';
+import { createSettingsService, type SettingsService } from './settingsService';
+import { createSoundService, type SoundService } from './soundService';
+
+/** Everything that the screens use. The services keep running when no screen is mounted. */
+export interface Services extends Pick<System, 'isForeground' | 'displayPreferences'> {
+  /** Resolves once the stored state is restored and the detectors are watching. */
+  ready: Promise<void>;
+  clock: Clock;
+  stores: Stores;
+  access: AccessService;
+  arming: ArmingService;
+  history: HistoryService;
+  liveReadings: LiveReadings;
+  permissions: PermissionService;
+  pin: PinService;
+  settings: SettingsService;
+  sound: Pick<SoundService, 'startPreview' | 'stopPreview'>;
+}
+
+export function startServices(device: Device): Services {
+  const { clock, system } = device;
+  const stores = createStores();
+  const engine = createAlarmEngine(clock, stores);
+  const context = { device, stores, engine };
+
+  const persistence = createPersistenceService(device, stores);
+  const permissions = createPermissionService(context);
+  const pin = createPinService(context, persistence);
+  const sound = createSoundService(context);
+  const camera = createCameraService(device);
+  const photos = createPhotoService(context, camera);
+  const sensors = createSharedSensors(device.sensors, clock, (id, isStalled) =>
+    stores.stalledSensors.setState({ [id]: isStalled }),
+  );
+  const environment: DetectorEnvironment = {
+    clock,
+    sensors,
+    failCounter: stores.failCounter,
+    getSettings: stores.settings.getState,
+    hasScreenLock: system.hasScreenLock,
+    isSpeakerAudible: sound.isSpeakerAudible,
+  };
+  const preconditions = createPreconditions(context, environment);
+
+  // The sound comes first: it waits for nothing.
+  engine.addEffects(
+    createRingingEffect(context, sound),
+    createCameraEffect(context, camera, photos),
+    createBackgroundEffect(context),
+    createWatchEffect(context, environment),
+    createArmingEffect(context, preconditions),
+    createTimeoutEffect(context),
+    createPhotoCleanupEffect(photos),
+  );
+
+  return {
+    ready: restoreApp(context, persistence, permissions, pin),
+    clock,
+    stores,
+    isForeground: system.isForeground,
+    displayPreferences: system.displayPreferences,
+    access: createAccessService(context, pin),
+    arming: createArmingService(context, preconditions, permissions, pin),
+    history: createHistoryService(context),
+    liveReadings: createLiveReadings(sensors, stores),
+    permissions,
+    pin,
+    settings: createSettingsService(context, permissions),
+    sound,
+  };
+}
