@@ -3,6 +3,6 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   resolver: 'react-native-worklets/jest/resolver',
   transformIgnorePatterns: [
-    'node_modules/(?!@?react-native|@react-navigation|@notifee|standard-navigation)',
+    'node_modules/(?!@?react-native|@react-navigation|@notifee|standard-navigation|uuid)',
   ],
 };

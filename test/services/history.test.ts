@@ -1,0 +1,71 @@
+import { createOpenEvent } from '../../src/models/alarmEvent';
+import { encodeRecord } from '../../src/services/persistence/recordFormat';
+import { recordPhotoEvent, triggerCharger } from '../support/scenarios';
+import { startTestApp } from '../support/testApp';
+
+const getPhotos = app => app.services.stores.photos.getState().items;
+
+describe('deleting', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await startTestApp();
+    await recordPhotoEvent(app);
+    await recordPhotoEvent(app);
+  });
+
+  test('an event deletes its photo file and no other', () => {
+    const [, keptPhoto] = getPhotos(app);
+    app.services.history.deleteEvent(app.getEvents()[0].id);
+    expect(app.getFileNames()).toEqual([keptPhoto.filePath]);
+  });
+
+  test('a photo keeps its event and the attempt count', () => {
+    app.services.history.deletePhoto(getPhotos(app)[0]);
+    expect(app.getEvents()[0]).toMatchObject({ photoId: null, failedAttempts: 2 });
+    expect(app.getFileNames()).toHaveLength(1);
+  });
+
+  test('everything leaves no event, photo record or file', () => {
+    app.services.history.clearHistory();
+    expect([app.getEvents(), getPhotos(app), app.getFileNames()]).toEqual([[], [], []]);
+  });
+
+  test('succeeds when the files are already gone', async () => {
+    app.phone.disk.setState({ files: {} });
+    app.services.history.clearHistory();
+    await app.advanceTime(0);
+    expect(getPhotos(app)).toEqual([]);
+    expect(app.phone.clock.getTimerCount()).toBe(0);
+  });
+});
+
+describe('a full history', () => {
+  /** Fills the history, oldest event last, triggers one more and returns the evicted ids. */
+  async function findEvictedIds(getFields) {
+    const app = await startTestApp();
+    const items = Array.from({ length: 1000 }, (_, index) => ({
+      ...createOpenEvent({ id: `${index}`, detectorId: 'motion', triggeredAt: 0, armedAt: 0 }),
+      outcome: 'stopped_pin',
+      ...getFields(index),
+    }));
+    app.writeStoredText('events', encodeRecord({ items }));
+    await app.restartApp();
+    await triggerCharger(app);
+    const keptIds = new Set(app.getEvents().map(event => event.id));
+    return items.map(item => item.id).filter(id => !keptIds.has(id));
+  }
+
+  test('evicts the oldest event', async () => {
+    expect(await findEvictedIds(() => ({}))).toEqual(['999']);
+  });
+
+  test.each(['clap_find', 'battery_full'])('evicts a %s event first', async detectorId => {
+    expect(await findEvictedIds(index => (index === 5 ? { detectorId } : {}))).toEqual(['5']);
+  });
+
+  test('evicts events with a photo last', async () => {
+    const evictedIds = await findEvictedIds(index => (index > 2 ? { photoId: `p${index}` } : {}));
+    expect(evictedIds).toEqual(['2']);
+  });
+});

@@ -1,0 +1,129 @@
+import { recordPhotoEvent, triggerCharger, triggerWrongPassword } from '../support/scenarios';
+import { PIN, startTestApp } from '../support/testApp';
+
+const getPhotos = app => app.services.stores.photos.getState().items;
+
+function addOrphanFile(app) {
+  app.phone.disk.setState(({ files }) => ({ files: { ...files, 'orphan.jpg': 'jpeg-content' } }));
+}
+
+describe('the intruder photo', () => {
+  test('is saved and linked to its event', async () => {
+    const app = await startTestApp();
+    await recordPhotoEvent(app);
+    const [event] = app.getEvents();
+    expect(getPhotos(app)).toMatchObject([
+      { id: event.photoId, eventId: event.id, failedAttempts: 2, filePath: app.getFileNames()[0] },
+    ]);
+  });
+
+  test('is taken once for one ring', async () => {
+    const app = await startTestApp();
+    await triggerWrongPassword(app);
+    app.phone.attemptUnlock(false);
+    app.phone.attemptUnlock(false);
+    await app.advanceTime(2000);
+    expect([app.getEvents().length, app.getFileNames().length]).toEqual([1, 1]);
+  });
+
+  test('is taken before the torch starts', async () => {
+    const app = await startTestApp({ preferences: { flash: true } });
+    await triggerWrongPassword(app);
+    expect(app.getOutputs().cameraSessions).toEqual(['photo']);
+    await app.advanceTime(1000);
+    expect(app.getOutputs().cameraSessions).toEqual(['torch']);
+  });
+
+  test('takes the camera from the torch of an alarm that is already ringing', async () => {
+    const app = await startTestApp({ preferences: { flash: true } });
+    await triggerCharger(app);
+    await triggerWrongPassword(app);
+    expect(app.getOutputs().cameraSessions).toEqual(['photo']);
+  });
+
+  test('is kept when the alarm is stopped during the capture', async () => {
+    const app = await startTestApp();
+    await triggerWrongPassword(app);
+    await app.enterPin(PIN);
+    await app.advanceTime(1000);
+    expect(app.getEvents()[0].photoId).toBe(getPhotos(app)[0].id);
+  });
+
+  test('is discarded when its event is deleted during the capture', async () => {
+    const app = await startTestApp();
+    await triggerWrongPassword(app);
+    await app.enterPin(PIN);
+    app.services.history.clearHistory();
+    await app.advanceTime(1000);
+    expect([getPhotos(app), app.getFileNames()]).toEqual([[], []]);
+  });
+});
+
+describe.each([
+  ['a denied camera', 'camera_denied', app => app.phone.setPermission('camera', 'blocked')],
+  ['a hung camera', 'camera_timeout', app => app.setPhone({ photoFault: 'hang' })],
+  ['a failing camera', 'camera_failed', app => app.setPhone({ photoFault: 'error' })],
+  ['a full disk', 'save_failed', app => app.setPhone({ photoFault: 'diskFull' })],
+])('%s', (_name, note, injectFault) => {
+  let app;
+
+  beforeEach(async () => {
+    app = await startTestApp();
+    injectFault(app);
+    await triggerWrongPassword(app);
+  });
+
+  test('does not delay the sound', () => {
+    expect(app.getPlayingSounds()).toEqual(['siren']);
+  });
+
+  test(`leaves the event with its attempt count and the note ${note}`, async () => {
+    await app.advanceTime(10_000);
+    expect(app.getEvents()).toMatchObject([{ photoId: null, failedAttempts: 2, note }]);
+  });
+
+  test('leaves no camera session open', async () => {
+    await app.advanceTime(10_000);
+    expect(app.getOutputs().cameraSessions).toEqual([]);
+  });
+});
+
+describe('at the next start', () => {
+  test('a capture that the kill interrupted gets a note', async () => {
+    const app = await startTestApp();
+    await triggerWrongPassword(app);
+    await app.restartApp();
+    expect(app.getEvents()).toMatchObject([{ note: 'capture_interrupted' }]);
+  });
+
+  test.each(['photos', 'events'])('a photo survives a lost write of the %s', async name => {
+    const app = await startTestApp();
+    await triggerWrongPassword(app);
+    await app.changePhone({ failingWrites: [name] });
+    await app.restartApp();
+    expect(app.getFileNames()).toHaveLength(1);
+    expect(getPhotos(app)).toMatchObject([
+      { id: app.getEvents()[0].photoId, filePath: app.getFileNames()[0] },
+    ]);
+  });
+
+  test('a file that no record names is removed', async () => {
+    const app = await startTestApp();
+    await recordPhotoEvent(app);
+    addOrphanFile(app);
+    await app.restartApp();
+    expect(app.getFileNames()).toEqual([getPhotos(app)[0].filePath]);
+  });
+
+  test.each([
+    ['failed', app => app.setPhone({ failingReads: ['photos'] })],
+    ['damaged', app => app.writeStoredText('events', '{"version":1,"data":{"ite')],
+  ])('no file is removed after a %s read', async (_name, injectFault) => {
+    const app = await startTestApp();
+    await recordPhotoEvent(app);
+    addOrphanFile(app);
+    injectFault(app);
+    await app.restartApp();
+    expect(app.getFileNames()).toHaveLength(2);
+  });
+});

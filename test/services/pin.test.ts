@@ -1,0 +1,160 @@
+import { startRingingApp } from '../support/scenarios';
+import { MINUTE_MS, PIN, startTestApp, WRONG_PIN } from '../support/testApp';
+
+async function startAppWithNewPin(pin) {
+  const app = await startTestApp({ isFirstLaunch: true });
+  await app.waitFor(app.services.pin.createPin(pin));
+  return app;
+}
+
+async function enterWrongPins(app, count) {
+  for (let index = 0; index < count; index++) {
+    await app.enterPin(WRONG_PIN);
+  }
+}
+
+describe('a new PIN', () => {
+  test('is stored only as a salted bcrypt hash of cost 6', async () => {
+    const app = await startAppWithNewPin('482916');
+    const { pinHash, pinSalt } = JSON.parse(app.readStoredText('settings')).data;
+    expect(pinSalt).toMatch(/^\$2b\$06\$.{22}$/);
+    expect(pinHash.startsWith(pinSalt)).toBe(true);
+    expect(JSON.stringify(app.phone.disk.getState())).not.toContain('482916');
+  });
+
+  test('gets a new salt each time', async () => {
+    const first = await startAppWithNewPin(PIN);
+    const second = await startAppWithNewPin(PIN);
+    expect(first.readStoredText('settings')).not.toBe(second.readStoredText('settings'));
+  });
+
+  test('keeps its leading zeros', async () => {
+    const app = await startAppWithNewPin('001234');
+    expect(await app.enterPin('1234')).toBe('wrong');
+    expect(await app.enterPin('001234')).toBe('correct');
+  });
+
+  test.each(['123', '1234567', '12a4', ''])('is rejected when it is "%s"', async pin => {
+    await expect(startAppWithNewPin(pin)).rejects.toThrow('pin must be 4 to 6 decimal digits');
+  });
+
+  test('cannot overwrite an existing one', async () => {
+    const app = await startTestApp();
+    await app.waitFor(app.services.pin.createPin('5678'));
+    expect(await app.enterPin('5678')).toBe('wrong');
+  });
+});
+
+describe('Change PIN', () => {
+  test('replaces the PIN', async () => {
+    const app = await startTestApp();
+    await app.waitFor(app.services.pin.changePin(PIN, '5678'));
+    await app.restartApp();
+    expect(await app.enterPin(PIN)).toBe('wrong');
+    expect(await app.enterPin('5678')).toBe('correct');
+  });
+
+  test('needs the old PIN', async () => {
+    const app = await startTestApp();
+    await app.waitFor(app.services.pin.changePin(WRONG_PIN, '5678'));
+    expect(await app.enterPin('5678')).toBe('wrong');
+  });
+});
+
+describe('the lockout', () => {
+  test('refuses even the correct PIN for 30 s after 5 wrong ones', async () => {
+    const app = await startRingingApp();
+    await enterWrongPins(app, 5);
+    await app.advanceTime(29_999);
+    expect(await app.enterPin(PIN)).toBe('locked');
+    await app.advanceTime(1);
+    expect(await app.enterPin(PIN)).toBe('correct');
+  });
+
+  test('counts wrong PINs across all prompts', async () => {
+    const app = await startTestApp();
+    await enterWrongPins(app, 2);
+    await app.waitFor(app.services.access.unlockAccess(WRONG_PIN));
+    await app.waitFor(app.services.arming.deactivateDetector('motion', WRONG_PIN));
+    await app.waitFor(app.services.pin.changePin(WRONG_PIN, '5678'));
+    expect(await app.enterPin(PIN)).toBe('locked');
+  });
+
+  test('starts counting again after a correct PIN', async () => {
+    const app = await startTestApp();
+    await enterWrongPins(app, 4);
+    await app.enterPin(PIN);
+    await enterWrongPins(app, 4);
+    expect(await app.enterPin(PIN)).toBe('correct');
+  });
+
+  test('starts counting again when it ends', async () => {
+    const app = await startTestApp();
+    await enterWrongPins(app, 5);
+    await app.advanceTime(30_000);
+    await enterWrongPins(app, 4);
+    expect(await app.enterPin(PIN)).toBe('correct');
+  });
+
+  test('starts a fresh 30 s after a restart', async () => {
+    const app = await startTestApp();
+    await enterWrongPins(app, 5);
+    await app.advanceTime(25_000);
+    await app.restartApp();
+    await app.advanceTime(25_000);
+    expect(await app.enterPin(PIN)).toBe('locked');
+  });
+
+  test('is not ended by setting the clock forward', async () => {
+    const app = await startTestApp();
+    await enterWrongPins(app, 5);
+    app.phone.clock.shiftWallClock(60 * MINUTE_MS);
+    expect(await app.enterPin(PIN)).toBe('locked');
+  });
+
+  test('counts an attempt although the app is killed before it is hashed', async () => {
+    const app = await startTestApp();
+    await enterWrongPins(app, 4);
+    app.services.pin.verifyPin(WRONG_PIN);
+    await app.advanceTime(0);
+    await app.restartApp();
+    expect(await app.enterPin(PIN)).toBe('locked');
+  });
+
+  test('holds against attempts that are submitted at the same time', async () => {
+    const app = await startTestApp();
+    const pins = [...Array(5).fill(WRONG_PIN), PIN];
+    const results = await app.waitFor(
+      Promise.all(pins.map(pin => app.services.pin.verifyPin(pin))),
+    );
+    expect(results.at(-1)).toBe('locked');
+  });
+});
+
+describe('access to Settings and History', () => {
+  const isUnlocked = app => app.services.stores.access.getState().isUnlocked;
+
+  test.each([
+    [PIN, true],
+    [WRONG_PIN, false],
+  ])('after PIN %s has isUnlocked=%s', async (pin, expected) => {
+    const app = await startTestApp();
+    await app.waitFor(app.services.access.unlockAccess(pin));
+    expect(isUnlocked(app)).toBe(expected);
+  });
+
+  test('locks again on leaving the app', async () => {
+    const app = await startTestApp();
+    await app.waitFor(app.services.access.unlockAccess(PIN));
+    app.setPhone({ isForeground: false });
+    expect(isUnlocked(app)).toBe(false);
+  });
+
+  test('stays locked if the owner leaves while the PIN is being verified', async () => {
+    const app = await startTestApp();
+    const verification = app.services.access.unlockAccess(PIN);
+    app.services.access.lockAccess();
+    await app.waitFor(verification);
+    expect(isUnlocked(app)).toBe(false);
+  });
+});

@@ -1,0 +1,120 @@
+import { createLiftSignal } from '../signals/motionSignals';
+import { startRingingApp } from '../support/scenarios';
+import { MINUTE_MS, PIN, startTestApp } from '../support/testApp';
+
+describe('after a kill', () => {
+  test('an Armed detector is Armed, with the service and the wake lock', async () => {
+    const app = await startTestApp();
+    await app.armDetectors('motion');
+    await app.restartApp();
+    await app.advanceTime(5000);
+    expect(app.getOutputs()).toMatchObject({
+      foregroundService: { body: 'Motion is armed' },
+      isWakeLockHeld: true,
+    });
+  });
+
+  test('a phone that was moved meanwhile rings', async () => {
+    const app = await startTestApp();
+    await app.armDetectors('motion');
+    app.process.kill();
+    app.phone.playMotion(createLiftSignal());
+    await app.skipTime(MINUTE_MS);
+    await app.restartApp();
+    await app.advanceTime(1000);
+    expect(app.getDetectorState('motion')).toBe('triggered');
+  });
+
+  test('a phone that was unplugged meanwhile rings', async () => {
+    const app = await startTestApp({ phone: { isChargerPluggedIn: true } });
+    await app.armDetectors('charger');
+    app.process.kill();
+    app.setPhone({ isChargerPluggedIn: false });
+    await app.restartApp();
+    await app.advanceTime(1000);
+    expect(app.getDetectorState('charger')).toBe('triggered');
+  });
+
+  test('an Arming detector starts its countdown again', async () => {
+    const app = await startTestApp();
+    await app.activateDetector('motion');
+    await app.advanceTime(4000);
+    await app.restartApp();
+    await app.advanceTime(4999);
+    expect(app.getDetectorState('motion')).toBe('arming');
+    await app.advanceTime(1);
+    expect(app.getDetectorState('motion')).toBe('armed');
+  });
+
+  test('an open theft event under 10 minutes old rings again, on the same event', async () => {
+    const app = await startRingingApp();
+    const [{ id }] = app.getEvents();
+    await app.restartApp();
+    expect(app.getPlayingSounds()).toEqual(['siren']);
+    expect(app.getEvents()).toMatchObject([{ id, outcome: null, wasInterrupted: true }]);
+  });
+
+  test('a resumed alarm rings for the rest of its 10 minutes', async () => {
+    const app = await startRingingApp();
+    await app.skipTime(9 * MINUTE_MS);
+    await app.restartApp();
+    await app.skipTime(MINUTE_MS);
+    expect(app.getEvents()).toMatchObject([{ outcome: 'auto_timeout' }]);
+  });
+
+  test('an older open event closes as auto_timeout, and its detector is Armed', async () => {
+    const app = await startRingingApp();
+    app.process.kill();
+    await app.skipTime(10 * MINUTE_MS);
+    await app.restartApp();
+    await app.advanceTime(2000);
+    expect(app.getEvents()).toMatchObject([{ outcome: 'auto_timeout' }]);
+    expect(app.getDetectorState('charger')).toBe('armed');
+    expect(app.getNotifications()).toMatchObject([{ title: 'Missed alarm: Charger' }]);
+  });
+
+  test('an open Battery Full event closes as auto_timeout, and its detector is Off', async () => {
+    const app = await startTestApp({ phone: { isChargerPluggedIn: true } });
+    await app.armDetectors('battery_full');
+    await app.changePhone({ batteryPercent: 100 });
+    await app.restartApp();
+    expect(app.getEvents()).toMatchObject([{ outcome: 'auto_timeout' }]);
+    expect(app.getDetectorState('battery_full')).toBe('off');
+  });
+});
+
+describe('a kill between two writes', () => {
+  function killAfterNextWrite(app) {
+    const unsubscribe = app.phone.disk.subscribe(() => {
+      unsubscribe();
+      app.process.kill();
+    });
+  }
+
+  test('at the trigger leaves the event, which rings at the next start', async () => {
+    const app = await startTestApp({ phone: { isChargerPluggedIn: true } });
+    await app.armDetectors('charger');
+    killAfterNextWrite(app);
+    await app.changePhone({ isChargerPluggedIn: false });
+    app.setPhone({ isChargerPluggedIn: true });
+    expect(JSON.parse(app.readStoredText('detectors')).data.charger.state).toBe('armed');
+    await app.restartApp();
+    expect(app.getDetectorState('charger')).toBe('triggered');
+  });
+
+  test('at the stop leaves the closed event, which turns the detector off', async () => {
+    const app = await startRingingApp();
+    app.setPhone({ failingWrites: ['detectors'] });
+    await app.enterPin(PIN);
+    await app.restartApp();
+    expect(app.getDetectorState('charger')).toBe('off');
+  });
+
+  test('that loses the event still rings, from the detector', async () => {
+    const app = await startRingingApp({ phone: { failingWrites: ['events'] } });
+    const [{ id }] = app.getEvents();
+    await app.restartApp();
+    expect(app.getEvents()).toMatchObject([{ id, outcome: null }]);
+    expect(app.getPlayingSounds()).toEqual(['siren']);
+  });
+});

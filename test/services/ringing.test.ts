@@ -1,0 +1,197 @@
+import { IDLE_OUTPUTS } from '../fakes/phoneState';
+import { startRingingApp, triggerCharger } from '../support/scenarios';
+import { PIN, START_EPOCH_MS, startTestApp, WRONG_PIN } from '../support/testApp';
+
+/** Counts how often a boolean output turns on within `durationMs`. */
+async function countRisingEdges(app, output, durationMs) {
+  let edgeCount = 0;
+  app.process.outputs.subscribe((outputs, previous) => {
+    edgeCount += outputs[output] && !previous[output] ? 1 : 0;
+  });
+  await app.advanceTime(durationMs);
+  return edgeCount;
+}
+
+describe('a trigger', () => {
+  test('loops the chosen sound at the set volume', async () => {
+    const app = await startRingingApp({ preferences: { soundId: 'rooster', volume: 40 } });
+    expect(app.getOutputs().playbacks).toEqual([
+      { soundId: 'rooster', volumePercent: 40, isLooping: true },
+    ]);
+  });
+
+  test('honours volume 0', async () => {
+    const app = await startRingingApp({ preferences: { volume: 0 } });
+    expect(app.getOutputs().playbacks).toMatchObject([{ volumePercent: 0 }]);
+  });
+
+  test('stores an open event', async () => {
+    const app = await startRingingApp();
+    expect(JSON.parse(app.readStoredText('events')).data.items).toMatchObject([
+      {
+        detectorId: 'charger',
+        armedAt: START_EPOCH_MS + 5000,
+        triggeredAt: START_EPOCH_MS + 5500,
+        stoppedAt: null,
+        outcome: null,
+      },
+    ]);
+  });
+
+  test('shows an alarm notification and the app over the lock screen', async () => {
+    const app = await startRingingApp();
+    expect(app.getNotifications()).toMatchObject([{ kind: 'alarm', title: 'Charger unplugged' }]);
+    expect(app.getOutputs().isShownOverLockScreen).toBe(true);
+  });
+
+  test('sounds although storage and notifications fail', async () => {
+    const app = await startRingingApp({
+      phone: { failingWrites: ['lapwing'], areNotificationsFailing: true },
+    });
+    expect(app.getPlayingSounds()).toEqual(['siren']);
+  });
+
+  test('retries a notification that failed', async () => {
+    const app = await startRingingApp({ phone: { areNotificationsFailing: true } });
+    await app.changePhone({ areNotificationsFailing: false });
+    expect(app.getNotifications()).toMatchObject([{ kind: 'alarm' }]);
+  });
+
+  test.each([
+    [true, 5],
+    [false, 0],
+  ])('with vibrate=%s starts %i pulses in 10 s', async (vibrate, expectedCount) => {
+    const app = await startRingingApp({ preferences: { vibrate } });
+    expect(await countRisingEdges(app, 'isVibrating', 10_000)).toBe(expectedCount);
+  });
+
+  test.each([
+    [true, 20],
+    [false, 0],
+  ])('with flash=%s blinks the torch %i times in 10 s', async (flash, expectedCount) => {
+    const app = await startRingingApp({ preferences: { flash } });
+    expect(await countRisingEdges(app, 'isTorchOn', 10_000)).toBe(expectedCount);
+  });
+});
+
+describe('a sound that fails', () => {
+  test('falls back to the siren', async () => {
+    const app = await startRingingApp({
+      preferences: { soundId: 'rooster' },
+      phone: { failingSounds: ['rooster'] },
+    });
+    expect(app.getPlayingSounds()).toEqual(['siren']);
+  });
+
+  test('is retried when the siren fails too', async () => {
+    const app = await startRingingApp({ phone: { failingSounds: ['siren'] } });
+    await app.changePhone({ failingSounds: [] });
+    expect(app.getPlayingSounds()).toEqual(['siren']);
+  });
+});
+
+describe('a preview', () => {
+  test('plays once', async () => {
+    const app = await startTestApp();
+    app.services.sound.startPreview('doorbell');
+    expect(app.getPlayingSounds()).toEqual(['doorbell']);
+    await app.advanceTime(3000);
+    expect(app.services.stores.preview.getState().soundId).toBeUndefined();
+  });
+
+  test('replaces the one before it', async () => {
+    const app = await startTestApp();
+    app.services.sound.startPreview('doorbell');
+    app.services.sound.startPreview('train');
+    expect(app.getPlayingSounds()).toEqual(['train']);
+  });
+
+  test('is cut off by an alarm', async () => {
+    const app = await startTestApp();
+    await app.armDetectors('wifi');
+    app.services.sound.startPreview('doorbell');
+    await app.changePhone({ isWifiConnected: false });
+    expect(app.getPlayingSounds()).toEqual(['siren']);
+  });
+
+  test('cannot replace or stop an alarm', async () => {
+    const app = await startRingingApp();
+    app.services.sound.startPreview('doorbell');
+    app.services.sound.stopPreview();
+    expect(app.getPlayingSounds()).toEqual(['siren']);
+  });
+});
+
+describe('a theft alarm', () => {
+  test('records its stop and its wrong PINs on the event', async () => {
+    const app = await startRingingApp();
+    await app.enterPin(WRONG_PIN);
+    await app.enterPin(PIN);
+    expect(app.getEvents()).toMatchObject([
+      { outcome: 'stopped_pin', stoppedAt: app.phone.clock.getEpochMs(), wrongPinCount: 1 },
+    ]);
+  });
+
+  test('leaves nothing running after the correct PIN', async () => {
+    const app = await startRingingApp({ preferences: { flash: true } });
+    await app.enterPin(PIN);
+    expect(app.getOutputs()).toEqual(IDLE_OUTPUTS);
+    expect(app.getNotifications()).toEqual([]);
+    expect(app.phone.clock.getTimerCount()).toBe(0);
+  });
+
+  test.each([
+    ['a wrong PIN', app => app.enterPin(WRONG_PIN)],
+    ['Stop', app => app.services.arming.stopAlarmWithoutPin()],
+    ['clearing the history', app => app.services.history.clearHistory()],
+    ['plugging the charger back in', app => app.changePhone({ isChargerPluggedIn: true })],
+    ['plugging in a headset', app => app.changePhone({ isHeadsetPluggedIn: true })],
+    ['leaving the app', app => app.changePhone({ isForeground: false })],
+  ])('is not ended by %s', async (_name, performAction) => {
+    const app = await startRingingApp();
+    await performAction(app);
+    expect(app.getPlayingSounds()).toEqual(['siren']);
+  });
+});
+
+describe('several detectors at once', () => {
+  async function triggerTwoOfThree() {
+    const app = await startTestApp();
+    await app.armDetectors('motion', 'wifi');
+    await triggerCharger(app);
+    const [firstPlayback] = app.getOutputs().playbacks;
+    await app.changePhone({ isWifiConnected: false });
+    return { app, firstPlayback };
+  }
+
+  test('a second trigger keeps the current sound', async () => {
+    const { app, firstPlayback } = await triggerTwoOfThree();
+    expect(app.getOutputs().playbacks).toHaveLength(1);
+    expect(app.getOutputs().playbacks[0]).toBe(firstPlayback);
+  });
+
+  test('one PIN closes the event of each', async () => {
+    const { app } = await triggerTwoOfThree();
+    await app.enterPin(PIN);
+    expect(app.getEvents()).toMatchObject([
+      { detectorId: 'wifi', outcome: 'stopped_pin' },
+      { detectorId: 'charger', outcome: 'stopped_pin' },
+    ]);
+  });
+
+  test('the PIN turns off the triggered detectors only', async () => {
+    const { app } = await triggerTwoOfThree();
+    await app.enterPin(PIN);
+    const states = ['charger', 'wifi', 'motion'].map(id => app.getDetectorState(id));
+    expect(states).toEqual(['off', 'off', 'armed']);
+  });
+
+  test('a theft trigger during a Battery Full ring needs the PIN', async () => {
+    const app = await startTestApp({ phone: { isChargerPluggedIn: true } });
+    await app.armDetectors('battery_full', 'charger');
+    await app.changePhone({ batteryPercent: 100 });
+    await app.changePhone({ isChargerPluggedIn: false });
+    app.services.arming.stopAlarmWithoutPin();
+    expect(app.getEvents()).toMatchObject([{ outcome: null }, { outcome: null }]);
+  });
+});

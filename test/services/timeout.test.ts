@@ -1,0 +1,117 @@
+import {
+  createLiftSignal,
+  createRestSignal,
+  createSlowCarrySignal,
+} from '../signals/motionSignals';
+import { createWhistle } from '../signals/soundSignals';
+import { startRingingApp, triggerCharger } from '../support/scenarios';
+import { MINUTE_MS, startTestApp } from '../support/testApp';
+
+const TIMEOUT_MS = 10 * MINUTE_MS;
+
+test('an alarm stops by itself after 10 minutes', async () => {
+  const app = await startRingingApp();
+  await app.advanceTime(TIMEOUT_MS - 1);
+  expect(app.getPlayingSounds()).toEqual(['siren']);
+  await app.advanceTime(1);
+  expect(app.getPlayingSounds()).toEqual([]);
+  expect(app.getEvents()).toMatchObject([{ outcome: 'auto_timeout' }]);
+});
+
+test('setting the clock forward does not end an alarm', async () => {
+  const app = await startRingingApp();
+  app.phone.clock.shiftWallClock(60 * MINUTE_MS);
+  await app.advanceTime(MINUTE_MS);
+  expect(app.getPlayingSounds()).toEqual(['siren']);
+});
+
+test('setting the clock back does not change how long a timed-out alarm rang', async () => {
+  const app = await startRingingApp();
+  app.phone.clock.shiftWallClock(-60 * MINUTE_MS);
+  await app.skipTime(TIMEOUT_MS);
+  const [{ triggeredAt, stoppedAt }] = app.getEvents();
+  expect(stoppedAt - triggeredAt).toBe(TIMEOUT_MS);
+});
+
+test('each event has its own 10 minutes', async () => {
+  const app = await startTestApp();
+  await app.armDetectors('wifi');
+  await triggerCharger(app);
+  await app.skipTime(4 * MINUTE_MS);
+  await app.changePhone({ isWifiConnected: false });
+  await app.skipTime(6 * MINUTE_MS);
+  expect(app.getEvents()).toMatchObject([{ outcome: null }, { outcome: 'auto_timeout' }]);
+});
+
+test('a notification says what was missed', async () => {
+  const app = await startRingingApp();
+  await app.skipTime(TIMEOUT_MS);
+  expect(app.getNotifications()).toMatchObject([
+    {
+      title: 'Missed alarm: Charger',
+      body: 'Charger unplugged at 2:00 PM. Charger is armed again.',
+    },
+  ]);
+});
+
+describe('after a timeout', () => {
+  test('Charger stays Armed and quiet while the cable is out, even across a restart', async () => {
+    const app = await startRingingApp();
+    await app.skipTime(TIMEOUT_MS);
+    await app.restartApp();
+    await app.advanceTime(5000);
+    expect(app.getDetectorState('charger')).toBe('armed');
+  });
+
+  test('Charger fires again once the cable has gone in and out', async () => {
+    const app = await startRingingApp();
+    await app.skipTime(TIMEOUT_MS);
+    await app.changePhone({ isChargerPluggedIn: true });
+    await app.changePhone({ isChargerPluggedIn: false });
+    expect(app.getEvents()).toHaveLength(2);
+  });
+
+  test('Charger fires again if the cable went back in while it rang', async () => {
+    const app = await startRingingApp();
+    await app.changePhone({ isChargerPluggedIn: true });
+    await app.skipTime(TIMEOUT_MS);
+    await app.changePhone({ isChargerPluggedIn: false });
+    expect(app.getEvents()).toHaveLength(2);
+  });
+
+  test('Motion waits for the phone to lie still before it can fire', async () => {
+    const app = await startTestApp();
+    await app.armDetectors('motion');
+    app.phone.playMotion(createSlowCarrySignal());
+    await app.advanceTime(8000);
+    await app.skipTime(TIMEOUT_MS);
+    await app.restartApp();
+    await app.advanceTime(20_000);
+    expect(app.getDetectorState('motion')).toBe('armed');
+
+    app.phone.playMotion(createRestSignal());
+    await app.advanceTime(3000);
+    app.phone.playMotion(createLiftSignal());
+    await app.advanceTime(2000);
+    expect(app.getEvents()).toMatchObject([{ outcome: null }, { outcome: 'auto_timeout' }]);
+  });
+
+  test('Clap/Whistle is Armed again', async () => {
+    const app = await startTestApp();
+    await app.armDetectors('clap_find');
+    await app.advanceTime(1000);
+    app.phone.playAudio(createWhistle());
+    await app.advanceTime(2000);
+    await app.skipTime(TIMEOUT_MS);
+    expect(app.getEvents()).toMatchObject([{ outcome: 'auto_timeout' }]);
+    expect(app.getDetectorState('clap_find')).toBe('armed');
+  });
+
+  test('Battery Full is Off', async () => {
+    const app = await startTestApp({ phone: { isChargerPluggedIn: true } });
+    await app.armDetectors('battery_full');
+    await app.changePhone({ batteryPercent: 100 });
+    await app.skipTime(TIMEOUT_MS);
+    expect(app.getDetectorState('battery_full')).toBe('off');
+  });
+});

@@ -1,0 +1,151 @@
+import { hashSync } from 'bcryptjs';
+import { setImmediate as flushPromises } from 'node:timers/promises';
+import type { AlarmEvent } from '../../src/models/alarmEvent';
+import type { DetectorId, DetectorState } from '../../src/models/detector';
+import type { PinResult } from '../../src/models/pin';
+import type { Preferences, SoundId } from '../../src/models/settings';
+import { encodeRecord } from '../../src/services/persistence/recordFormat';
+import { startServices, type Services } from '../../src/services/startServices';
+import type { RecordName } from '../../src/stores/recordStores';
+import { createFakeDevice } from '../fakes/fakeDevice';
+import { createFakePhone, type FakePhone } from '../fakes/fakePhone';
+import { createFakeProcess, type FakeProcess } from '../fakes/fakeProcess';
+import type { PhoneState, ProcessOutputs } from '../fakes/phoneState';
+
+export const PIN = '1234';
+export const WRONG_PIN = '9999';
+export const START_EPOCH_MS = new Date(2027, 0, 15, 14, 0).getTime();
+export const MINUTE_MS = 60_000;
+
+/** The minimum bcrypt cost keeps the tests fast. */
+const PIN_HASH = hashSync(PIN, 4);
+const SETTLE_STEP_MS = 16;
+const SETTLE_TIMEOUT_MS = 20_000;
+
+export interface TestAppOptions {
+  phone?: Partial<PhoneState>;
+  preferences?: Partial<Preferences>;
+  isFirstLaunch?: boolean;
+}
+
+/** The real services on a fake phone, with no screen mounted. */
+export class TestApp {
+  readonly phone: FakePhone = createFakePhone({
+    initialEpochMs: START_EPOCH_MS,
+    promptForPermission: async () => true,
+    captureImage: async () => 'jpeg-content',
+    getSoundDurationMs: () => 3000,
+  });
+  process: FakeProcess = createFakeProcess(this.phone);
+  services: Services;
+
+  constructor({ phone = {}, preferences, isFirstLaunch }: TestAppOptions) {
+    this.setPhone(phone);
+    if (!isFirstLaunch) {
+      const settings = { pinHash: PIN_HASH, onboarded: true, ...preferences };
+      this.writeStoredText('settings', encodeRecord(settings));
+    }
+    this.services = startServices(createFakeDevice(this.process));
+  }
+
+  /** Kills the process if it is running, and starts a new one on the same phone. */
+  async restartApp(): Promise<void> {
+    this.process.kill();
+    this.process = createFakeProcess(this.phone);
+    this.services = startServices(createFakeDevice(this.process));
+    await this.waitFor(this.services.ready);
+  }
+
+  /** Runs every timer due within `durationMs`, letting promises settle after each. */
+  async advanceTime(durationMs: number): Promise<void> {
+    const limitMs = this.phone.clock.getMonotonicMs() + durationMs;
+    do {
+      await flushPromises();
+    } while (this.phone.clock.runNextTimer(limitMs));
+  }
+
+  /** Like advanceTime, but without the sensor samples and interval ticks in between. */
+  async skipTime(durationMs: number): Promise<void> {
+    this.phone.clock.skipTime(durationMs);
+    await this.advanceTime(0);
+  }
+
+  /** Advances time until `promise` settles. */
+  async waitFor<Result>(promise: Promise<Result>): Promise<Result> {
+    let isSettled = false;
+    Promise.allSettled([promise]).then(() => (isSettled = true));
+    await this.advanceTime(0);
+    for (let elapsedMs = 0; !isSettled; elapsedMs += SETTLE_STEP_MS) {
+      if (elapsedMs > SETTLE_TIMEOUT_MS) {
+        throw new Error(`Promise did not settle within ${SETTLE_TIMEOUT_MS} simulated ms`);
+      }
+      await this.advanceTime(SETTLE_STEP_MS);
+    }
+    return promise;
+  }
+
+  async activateDetector(id: DetectorId): Promise<void> {
+    await this.waitFor(this.services.arming.activateDetector(id));
+  }
+
+  /** Activates each detector and waits for the countdown. */
+  async armDetectors(...ids: DetectorId[]): Promise<void> {
+    for (const id of ids) {
+      await this.activateDetector(id);
+    }
+    await this.advanceTime(this.services.stores.settings.getState().armDelaySec * 1000);
+  }
+
+  /** Enters `pin` as the Alarm screen does. */
+  enterPin(pin: string): Promise<PinResult> {
+    return this.waitFor(this.services.arming.stopAlarmWithPin(pin));
+  }
+
+  setPhone(changes: Partial<PhoneState>): void {
+    this.phone.state.setState(changes);
+  }
+
+  /** Applies `changes` and waits for longer than any detector takes to confirm one. */
+  async changePhone(changes: Partial<PhoneState>): Promise<void> {
+    this.setPhone(changes);
+    await this.advanceTime(2000);
+  }
+
+  getDetectorState(id: DetectorId): DetectorState {
+    return this.services.stores.detectors.getState()[id].state;
+  }
+
+  getEvents(): readonly AlarmEvent[] {
+    return this.services.stores.events.getState().items;
+  }
+
+  getOutputs(): ProcessOutputs {
+    return this.process.outputs.getState();
+  }
+
+  getPlayingSounds(): SoundId[] {
+    return this.getOutputs().playbacks.map(playback => playback.soundId);
+  }
+
+  getNotifications(): PhoneState['notifications'] {
+    return this.phone.state.getState().notifications;
+  }
+
+  getFileNames(): string[] {
+    return Object.keys(this.phone.disk.getState().files);
+  }
+
+  readStoredText(name: RecordName): string {
+    return this.phone.disk.getState().items[`lapwing.${name}`];
+  }
+
+  writeStoredText(name: RecordName, text: string): void {
+    this.phone.disk.setState(({ items }) => ({ items: { ...items, [`lapwing.${name}`]: text } }));
+  }
+}
+
+export async function startTestApp(options: TestAppOptions = {}): Promise<TestApp> {
+  const app = new TestApp(options);
+  await app.waitFor(app.services.ready);
+  return app;
+}
