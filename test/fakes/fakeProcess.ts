@@ -22,6 +22,7 @@ export interface FakeProcess {
   ): () => void;
   /** Runs `operation` as an asynchronous system call, which never completes after a kill. */
   callSystem<Result>(operation: () => Result | Promise<Result>): Promise<Result>;
+  isAlive(): boolean;
   kill(): void;
 }
 
@@ -78,7 +79,16 @@ export function createFakeProcess(phone: FakePhone): FakeProcess {
         }
       };
     },
-    callSystem: async operation => (isAlive ? operation() : new Promise(() => {})),
+    async callSystem(operation) {
+      if (isAlive) {
+        const result = await operation();
+        if (isAlive) {
+          return result;
+        }
+      }
+      return new Promise(() => {});
+    },
+    isAlive: () => isAlive,
     kill() {
       isAlive = false;
       cleanups.forEach(cleanup => cleanup());

@@ -1,10 +1,23 @@
 import type { KeyValueStorage, PhotoDirectory } from '../../src/device/storage';
+import { waitForDelay } from '../../src/utils/timers';
 import type { FakeProcess } from './fakeProcess';
 
 /** An image source that fails to load without a network request. */
 const MISSING_FILE_URI = 'data:image/jpeg;base64,';
 
-export function createFakeStorage({ phone, callSystem }: FakeProcess): KeyValueStorage {
+/** `operation` takes effect at once, and its result arrives after storageDelayMs. */
+async function callDisk<Result>(process: FakeProcess, operation: () => Result): Promise<Result> {
+  const { storageDelayMs } = process.phone.state.getState();
+  const result = await process.callSystem(operation);
+  if (storageDelayMs > 0) {
+    await waitForDelay(process.clock, storageDelayMs);
+  }
+  return result;
+}
+
+export function createFakeStorage(process: FakeProcess): KeyValueStorage {
+  const { phone } = process;
+
   function checkFault(fault: 'failingReads' | 'failingWrites', key: string): void {
     if (phone.state.getState()[fault].some(fragment => key.includes(fragment))) {
       throw new Error(`Storage fault ${fault} matches key ${key}`);
@@ -13,34 +26,35 @@ export function createFakeStorage({ phone, callSystem }: FakeProcess): KeyValueS
 
   return {
     getItem: key =>
-      callSystem(() => {
+      callDisk(process, () => {
         checkFault('failingReads', key);
         return phone.disk.getState().items[key] ?? null;
       }),
     setItem: (key, value) =>
-      callSystem(() => {
+      callDisk(process, () => {
         checkFault('failingWrites', key);
         phone.disk.setState(({ items }) => ({ items: { ...items, [key]: value } }));
       }),
   };
 }
 
-export function createFakePhotoDirectory({ phone, callSystem }: FakeProcess): PhotoDirectory {
+export function createFakePhotoDirectory(process: FakeProcess): PhotoDirectory {
+  const { phone } = process;
   return {
     saveFile: (content, fileName) =>
-      callSystem(() => {
+      callDisk(process, () => {
         if (phone.state.getState().photoFault === 'diskFull') {
           throw new Error(`ENOSPC: cannot write ${fileName}`);
         }
         phone.disk.setState(({ files }) => ({ files: { ...files, [fileName]: content } }));
       }),
     deleteFile: fileName =>
-      callSystem(() => {
+      callDisk(process, () => {
         const files = { ...phone.disk.getState().files };
         delete files[fileName];
         phone.disk.setState({ files });
       }),
-    listFileNames: () => callSystem(() => Object.keys(phone.disk.getState().files)),
+    listFileNames: () => callDisk(process, () => Object.keys(phone.disk.getState().files)),
     getFileUri: fileName => phone.disk.getState().files[fileName] ?? MISSING_FILE_URI,
   };
 }

@@ -35,6 +35,8 @@ export interface PhoneState {
   /** Storage keys that contain one of these strings fail. */
   failingReads: readonly string[];
   failingWrites: readonly string[];
+  /** How long each storage and photo directory call takes. */
+  storageDelayMs: number;
   photoFault: 'none' | 'hang' | 'error' | 'diskFull';
   areNotificationsFailing: boolean;
 }
@@ -88,6 +90,7 @@ export const DEFAULT_PHONE_STATE: PhoneState = {
   failingSounds: [],
   failingReads: [],
   failingWrites: [],
+  storageDelayMs: 0,
   photoFault: 'none',
   areNotificationsFailing: false,
 };

@@ -28,3 +28,13 @@ export async function startRingingApp(options?: TestAppOptions): Promise<TestApp
   await triggerCharger(app);
   return app;
 }
+
+/** Starts the app and adds `eventCount` closed Charger events to its history. */
+export async function startAppWithEvents(eventCount: number): Promise<TestApp> {
+  const app = await startTestApp();
+  for (let index = 0; index < eventCount; index++) {
+    await triggerCharger(app);
+    await app.enterPin(PIN);
+  }
+  return app;
+}

@@ -1,7 +1,9 @@
 import { hashSync } from 'bcryptjs';
 import { setImmediate as flushPromises } from 'node:timers/promises';
+import type { Unsubscribe } from '../../src/device/source';
 import type { AlarmEvent } from '../../src/models/alarmEvent';
 import type { DetectorId, DetectorState } from '../../src/models/detector';
+import type { IntruderPhoto } from '../../src/models/intruderPhoto';
 import type { PinResult } from '../../src/models/pin';
 import type { Preferences, SoundId } from '../../src/models/settings';
 import { encodeRecord } from '../../src/services/persistence/recordFormat';
@@ -49,11 +51,29 @@ export class TestApp {
   }
 
   /** Kills the process if it is running, and starts a new one on the same phone. */
-  async restartApp(): Promise<void> {
+  launchProcess(): void {
     this.process.kill();
     this.process = createFakeProcess(this.phone);
     this.services = startServices(createFakeDevice(this.process));
+  }
+
+  /** Like launchProcess, but waits until the stored state is restored. */
+  async restartApp(): Promise<void> {
+    this.launchProcess();
     await this.waitFor(this.services.ready);
+  }
+
+  /** Kills the process right after `writeCount` more changes to storage or the photo directory. */
+  killAfterWrites(writeCount: number): Unsubscribe {
+    let remainingCount = writeCount;
+    const unsubscribe = this.phone.disk.subscribe(() => {
+      remainingCount -= 1;
+      if (remainingCount === 0) {
+        unsubscribe();
+        this.process.kill();
+      }
+    });
+    return unsubscribe;
   }
 
   /** Runs every timer due within `durationMs`, letting promises settle after each. */
@@ -117,6 +137,10 @@ export class TestApp {
 
   getEvents(): readonly AlarmEvent[] {
     return this.services.stores.events.getState().items;
+  }
+
+  getPhotos(): readonly IntruderPhoto[] {
+    return this.services.stores.photos.getState().items;
   }
 
   getOutputs(): ProcessOutputs {
