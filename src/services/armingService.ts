@@ -20,7 +20,7 @@ export interface ArmingService {
   /** Stops a find or Battery Full ring. Has no effect while a theft alarm rings. */
   stopAlarmWithoutPin(): void;
   dismissFailure(id: DetectorId): void;
-  /** Dismisses the detector's failure as soon as its preconditions hold. */
+  /** Dismisses a refused Activate once the preconditions hold. The reason for a turn-off stays. */
   dismissFailureWhenResolved(id: DetectorId): Unsubscribe;
 }
 
@@ -53,7 +53,13 @@ export function createArmingService(
       activatingIds.delete(id);
     },
     deactivateDetector: (id, pin) =>
-      pinService.verifyPin(pin, () => engine.dispatch({ type: 'deactivate', detectorId: id })),
+      pinService.verifyPin(pin, () => {
+        // The detector can fire while the PIN is being verified.
+        if (stores.detectors.getState()[id].state === 'triggered') {
+          engine.dispatch({ type: 'stopWithPin' });
+        }
+        engine.dispatch({ type: 'deactivate', detectorId: id });
+      }),
     setAttemptThreshold: threshold =>
       engine.dispatch({
         type: 'setThreshold',
@@ -66,7 +72,8 @@ export function createArmingService(
     dismissFailure,
     dismissFailureWhenResolved: id =>
       startInterval(device.clock, BLOCKER_POLL_INTERVAL_MS, async () => {
-        if ((await preconditions.findBlocker(id, 'activation')) === null) {
+        const blocker = await preconditions.findBlocker(id, 'activation');
+        if (blocker === null && !stores.armingFailures.getState()[id]?.wasTurnedOff) {
           dismissFailure(id);
         }
       }),

@@ -17,7 +17,10 @@ export function createHistoryService({ device, stores, engine }: ServiceContext)
       engine.dispatch({ type: 'deleteEvents', eventIds });
     },
     deletePhoto: ({ eventId }) =>
-      engine.dispatch({ type: 'setPhoto', eventId, photoId: null, note: 'photo_deleted' }),
+      engine.dispatch({
+        type: 'setPhotos',
+        resultsByEventId: new Map([[eventId, { photoId: null, note: 'photo_deleted' }]]),
+      }),
     getPhotoUri: photo => device.photoDirectory.getFileUri(photo.filePath),
   };
 }

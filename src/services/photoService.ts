@@ -1,9 +1,10 @@
-import { v4 as createUuid } from 'uuid';
 import type { AlarmEvent, PhotoNote } from '../models/alarmEvent';
 import type { IntruderPhoto } from '../models/intruderPhoto';
 import type { RecordName } from '../stores/recordStores';
 import { TimeoutError } from '../utils/timers';
+import type { PhotoResult } from './alarm/alarmMachine';
 import type { CameraService } from './cameraService';
+import { createPhotoRecord, findPhotoRepairs } from './photoRecords';
 import type { ServiceContext } from './serviceContext';
 
 const RETRY_DELAY_MS = 5000;
@@ -26,6 +27,10 @@ export function createPhotoService(context: ServiceContext, camera: CameraServic
   const getPhotos = (): readonly IntruderPhoto[] => stores.photos.getState().items;
   const getEvents = (): readonly AlarmEvent[] => stores.events.getState().items;
 
+  function setPhotoResult(eventId: string, result: PhotoResult): void {
+    engine.dispatch({ type: 'setPhotos', resultsByEventId: new Map([[eventId, result]]) });
+  }
+
   /** Resolves with null on success. */
   async function captureFile(filePath: string): Promise<PhotoNote | null> {
     const status = stores.permissions.getState().camera;
@@ -44,17 +49,17 @@ export function createPhotoService(context: ServiceContext, camera: CameraServic
   }
 
   async function capturePhoto(event: AlarmEvent): Promise<void> {
-    const photo = createPhotoRecord(createUuid(), event);
+    const photo = createPhotoRecord(event);
     pendingPhotos.set(event.id, photo);
     const note = await captureFile(photo.filePath);
     pendingPhotos.delete(event.id);
     if (note) {
-      engine.dispatch({ type: 'setPhoto', eventId: event.id, photoId: null, note });
+      setPhotoResult(event.id, { photoId: null, note });
     } else if (getEvents().some(({ id }) => id === event.id)) {
       stores.photos.setState({
         items: [{ ...photo, takenAt: clock.getEpochMs() }, ...getPhotos()],
       });
-      engine.dispatch({ type: 'setPhoto', eventId: event.id, photoId: photo.id, note: null });
+      setPhotoResult(event.id, { photoId: photo.id, note: null });
     } else {
       deleteFile(photo.filePath);
     }
@@ -74,15 +79,24 @@ export function createPhotoService(context: ServiceContext, camera: CameraServic
     }
   }
 
-  function deleteOrphanFiles(): void {
-    photoDirectory.listFileNames().then(
-      fileNames => {
-        const photos = [...getPhotos(), ...pendingPhotos.values()];
-        const namedFiles = new Set(photos.map(photo => photo.filePath));
-        fileNames.filter(fileName => !namedFiles.has(fileName)).forEach(deleteFile);
-      },
-      () => clock.startTimer(RETRY_DELAY_MS, deleteOrphanFiles),
-    );
+  function repairRecords(events: readonly AlarmEvent[], fileNames: string[]): void {
+    const repairs = findPhotoRepairs(events, getPhotos(), new Set(fileNames));
+    if (repairs.missingRecords.length > 0) {
+      stores.photos.setState({ items: [...repairs.missingRecords, ...getPhotos()] });
+    }
+    if (repairs.resultsByEventId.size > 0) {
+      engine.dispatch({ type: 'setPhotos', resultsByEventId: repairs.resultsByEventId });
+    }
+  }
+
+  function deleteOrphans(fileNames: string[]): void {
+    const photos = [...getPhotos(), ...pendingPhotos.values()];
+    const namedFiles = new Set(photos.map(photo => photo.filePath));
+    fileNames.filter(fileName => !namedFiles.has(fileName)).forEach(deleteFile);
+
+    const namedIds = new Set(getEvents().map(event => event.photoId));
+    const orphanRecords = getPhotos().filter(photo => !namedIds.has(photo.id));
+    discardPhotos(new Set(orphanRecords.map(photo => photo.id)));
   }
 
   function reconcilePhotos(): void {
@@ -90,52 +104,24 @@ export function createPhotoService(context: ServiceContext, camera: CameraServic
     if (unreadRecords.some(isHistoryRecord)) {
       return;
     }
-    const photosByEventId = new Map(getPhotos().map(photo => [photo.eventId, photo]));
-    const orphanIds = new Set(getPhotos().map(photo => photo.id));
-    const rebuiltPhotos: IntruderPhoto[] = [];
-
-    for (const event of getEvents()) {
-      if (event.photoId !== null) {
-        const hasRecord = orphanIds.delete(event.photoId);
-        if (!hasRecord) {
-          rebuiltPhotos.push(createPhotoRecord(event.photoId, event));
+    // The listing can miss a file that is saved after this point.
+    const settledEvents = getEvents().filter(event => !pendingPhotos.has(event.id));
+    const settledIds = new Set(settledEvents.map(event => event.id));
+    photoDirectory.listFileNames().then(
+      fileNames => {
+        const events = getEvents().filter(event => settledIds.has(event.id));
+        repairRecords(events, fileNames);
+        if (!damagedRecords.some(isHistoryRecord)) {
+          deleteOrphans(fileNames);
         }
-      } else if (isAwaitingPhoto(event) && !pendingPhotos.has(event.id)) {
-        const photoId = photosByEventId.get(event.id)?.id ?? null;
-        const note = photoId === null ? 'capture_interrupted' : null;
-        engine.dispatch({ type: 'setPhoto', eventId: event.id, photoId, note });
-        if (photoId !== null) {
-          orphanIds.delete(photoId);
-        }
-      }
-    }
-
-    if (rebuiltPhotos.length > 0) {
-      stores.photos.setState({ items: [...rebuiltPhotos, ...getPhotos()] });
-    }
-    if (!damagedRecords.some(isHistoryRecord)) {
-      discardPhotos(orphanIds);
-      deleteOrphanFiles();
-    }
+      },
+      () => clock.startTimer(RETRY_DELAY_MS, reconcilePhotos),
+    );
   }
 
   return { capturePhoto, discardPhotos, reconcilePhotos };
 }
 
-export function isAwaitingPhoto(event: AlarmEvent): boolean {
-  return event.detectorId === 'wrong_password' && event.photoId === null && event.note === null;
-}
-
 function isHistoryRecord(name: RecordName): boolean {
   return name === 'events' || name === 'photos';
-}
-
-function createPhotoRecord(id: string, event: AlarmEvent): IntruderPhoto {
-  return {
-    id,
-    eventId: event.id,
-    filePath: `${id}.jpg`,
-    takenAt: event.triggeredAt,
-    failedAttempts: event.failedAttempts ?? 0,
-  };
 }

@@ -99,6 +99,14 @@ describe('preconditions', () => {
     await app.changePhone({ isChargerPluggedIn: true });
     expect(getFailure(app, 'charger')).toBeUndefined();
   });
+
+  test('the reason why Pocket turned off stays, although it could be activated again', async () => {
+    const app = await startTestApp();
+    await app.armDetectors('pocket');
+    app.services.arming.dismissFailureWhenResolved('pocket');
+    await app.advanceTime(2000);
+    expect(getFailure(app, 'pocket')).toMatchObject({ blocker: 'sensor_uncovered' });
+  });
 });
 
 describe('Deactivate', () => {
@@ -107,6 +115,25 @@ describe('Deactivate', () => {
     await app.armDetectors('motion');
     await app.waitFor(app.services.arming.deactivateDetector('motion', WRONG_PIN));
     expect(app.getDetectorState('motion')).toBe('armed');
+  });
+
+  test('also stops a detector that fires while the PIN is being verified', async () => {
+    const app = await startTestApp({ phone: { isChargerPluggedIn: true } });
+    await app.armDetectors('charger');
+    app.setPhone({ isChargerPluggedIn: false });
+    await app.advanceTime(490);
+    await app.waitFor(app.services.arming.deactivateDetector('charger', PIN));
+    expect(app.getEvents()).toMatchObject([{ outcome: 'stopped_pin' }]);
+    expect(app.getDetectorState('charger')).toBe('off');
+  });
+
+  test('does not pause detection while a wrong PIN is being verified', async () => {
+    const app = await startTestApp({ phone: { isChargerPluggedIn: true } });
+    await app.armDetectors('charger');
+    app.setPhone({ isChargerPluggedIn: false });
+    await app.advanceTime(490);
+    await app.waitFor(app.services.arming.deactivateDetector('charger', WRONG_PIN));
+    expect(app.getPlayingSounds()).toEqual(['siren']);
   });
 
   test.each([

@@ -3,8 +3,6 @@ import { encodeRecord } from '../../src/services/persistence/recordFormat';
 import { recordPhotoEvent, triggerCharger } from '../support/scenarios';
 import { startTestApp } from '../support/testApp';
 
-const getPhotos = app => app.services.stores.photos.getState().items;
-
 describe('deleting', () => {
   let app;
 
@@ -15,27 +13,27 @@ describe('deleting', () => {
   });
 
   test('an event deletes its photo file and no other', () => {
-    const [, keptPhoto] = getPhotos(app);
+    const [, keptPhoto] = app.getPhotos();
     app.services.history.deleteEvent(app.getEvents()[0].id);
     expect(app.getFileNames()).toEqual([keptPhoto.filePath]);
   });
 
   test('a photo keeps its event and the attempt count', () => {
-    app.services.history.deletePhoto(getPhotos(app)[0]);
+    app.services.history.deletePhoto(app.getPhotos()[0]);
     expect(app.getEvents()[0]).toMatchObject({ photoId: null, failedAttempts: 2 });
     expect(app.getFileNames()).toHaveLength(1);
   });
 
   test('everything leaves no event, photo record or file', () => {
     app.services.history.clearHistory();
-    expect([app.getEvents(), getPhotos(app), app.getFileNames()]).toEqual([[], [], []]);
+    expect([app.getEvents(), app.getPhotos(), app.getFileNames()]).toEqual([[], [], []]);
   });
 
   test('succeeds when the files are already gone', async () => {
     app.phone.disk.setState({ files: {} });
     app.services.history.clearHistory();
     await app.advanceTime(0);
-    expect(getPhotos(app)).toEqual([]);
+    expect(app.getPhotos()).toEqual([]);
     expect(app.phone.clock.getTimerCount()).toBe(0);
   });
 });
@@ -50,6 +48,9 @@ describe('a full history', () => {
       ...getFields(index),
     }));
     app.writeStoredText('events', encodeRecord({ items }));
+    const photoIds = items.map(item => item.photoId).filter(photoId => photoId !== null);
+    const files = Object.fromEntries(photoIds.map(photoId => [`${photoId}.jpg`, 'jpeg-content']));
+    app.phone.disk.setState({ files });
     await app.restartApp();
     await triggerCharger(app);
     const keptIds = new Set(app.getEvents().map(event => event.id));

@@ -1,8 +1,6 @@
 import { recordPhotoEvent, triggerCharger, triggerWrongPassword } from '../support/scenarios';
 import { PIN, startTestApp } from '../support/testApp';
 
-const getPhotos = app => app.services.stores.photos.getState().items;
-
 function addOrphanFile(app) {
   app.phone.disk.setState(({ files }) => ({ files: { ...files, 'orphan.jpg': 'jpeg-content' } }));
 }
@@ -12,7 +10,7 @@ describe('the intruder photo', () => {
     const app = await startTestApp();
     await recordPhotoEvent(app);
     const [event] = app.getEvents();
-    expect(getPhotos(app)).toMatchObject([
+    expect(app.getPhotos()).toMatchObject([
       { id: event.photoId, eventId: event.id, failedAttempts: 2, filePath: app.getFileNames()[0] },
     ]);
   });
@@ -46,7 +44,7 @@ describe('the intruder photo', () => {
     await triggerWrongPassword(app);
     await app.enterPin(PIN);
     await app.advanceTime(1000);
-    expect(app.getEvents()[0].photoId).toBe(getPhotos(app)[0].id);
+    expect(app.getEvents()[0].photoId).toBe(app.getPhotos()[0].id);
   });
 
   test('is discarded when its event is deleted during the capture', async () => {
@@ -55,7 +53,7 @@ describe('the intruder photo', () => {
     await app.enterPin(PIN);
     app.services.history.clearHistory();
     await app.advanceTime(1000);
-    expect([getPhotos(app), app.getFileNames()]).toEqual([[], []]);
+    expect([app.getPhotos(), app.getFileNames()]).toEqual([[], []]);
   });
 });
 
@@ -102,9 +100,42 @@ describe('at the next start', () => {
     await app.changePhone({ failingWrites: [name] });
     await app.restartApp();
     expect(app.getFileNames()).toHaveLength(1);
-    expect(getPhotos(app)).toMatchObject([
+    expect(app.getPhotos()).toMatchObject([
       { id: app.getEvents()[0].photoId, filePath: app.getFileNames()[0] },
     ]);
+  });
+
+  test('a photo that was saved just before the kill is linked to its event', async () => {
+    const app = await startTestApp();
+    await triggerWrongPassword(app);
+    app.killAfterWrites(1);
+    await app.advanceTime(1000);
+    const [filePath] = app.getFileNames();
+    await app.restartApp();
+    expect(app.getFileNames()).toEqual([filePath]);
+    expect(app.getPhotos()).toMatchObject([{ id: app.getEvents()[0].photoId, filePath }]);
+  });
+
+  test('a photo whose file was deleted just before the kill is unlinked', async () => {
+    const app = await startTestApp();
+    await recordPhotoEvent(app);
+    app.killAfterWrites(1);
+    app.services.history.deletePhoto(app.getPhotos()[0]);
+    await app.restartApp();
+    expect(app.getEvents()).toMatchObject([{ photoId: null, note: 'photo_deleted' }]);
+    expect(app.getPhotos()).toEqual([]);
+  });
+
+  test('a photo that is taken while the directory is being listed is kept', async () => {
+    const app = await startTestApp();
+    await app.armDetectors('wrong_password');
+    app.setPhone({ storageDelayMs: 2000 });
+    await app.restartApp();
+    app.setPhone({ storageDelayMs: 0 });
+    app.phone.attemptUnlock(false);
+    app.phone.attemptUnlock(false);
+    await app.advanceTime(3000);
+    expect(app.getFileNames()).toHaveLength(1);
   });
 
   test('a file that no record names is removed', async () => {
@@ -112,7 +143,7 @@ describe('at the next start', () => {
     await recordPhotoEvent(app);
     addOrphanFile(app);
     await app.restartApp();
-    expect(app.getFileNames()).toEqual([getPhotos(app)[0].filePath]);
+    expect(app.getFileNames()).toEqual([app.getPhotos()[0].filePath]);
   });
 
   test.each([

@@ -84,17 +84,10 @@ describe('after a kill', () => {
 });
 
 describe('a kill between two writes', () => {
-  function killAfterNextWrite(app) {
-    const unsubscribe = app.phone.disk.subscribe(() => {
-      unsubscribe();
-      app.process.kill();
-    });
-  }
-
   test('at the trigger leaves the event, which rings at the next start', async () => {
     const app = await startTestApp({ phone: { isChargerPluggedIn: true } });
     await app.armDetectors('charger');
-    killAfterNextWrite(app);
+    app.killAfterWrites(1);
     await app.changePhone({ isChargerPluggedIn: false });
     app.setPhone({ isChargerPluggedIn: true });
     expect(JSON.parse(app.readStoredText('detectors')).data.charger.state).toBe('armed');
@@ -116,5 +109,13 @@ describe('a kill between two writes', () => {
     await app.restartApp();
     expect(app.getEvents()).toMatchObject([{ id, outcome: null }]);
     expect(app.getPlayingSounds()).toEqual(['siren']);
+  });
+
+  test('that loses the event still reports it as missed after 10 minutes', async () => {
+    const app = await startRingingApp({ phone: { failingWrites: ['events'] } });
+    app.process.kill();
+    await app.skipTime(10 * MINUTE_MS);
+    await app.restartApp();
+    expect(app.getNotifications()).toMatchObject([{ title: 'Missed alarm: Charger' }]);
   });
 });

@@ -3,7 +3,7 @@ import {
   createOpenEvent,
   isOpenEvent,
   isTheftEvent,
-  type PhotoNote,
+  type AlarmEvent,
   type TriggerDetails,
 } from '../../models/alarmEvent';
 import type { Baseline, DetectorId, DetectorState } from '../../models/detector';
@@ -15,10 +15,14 @@ import {
   turnDetectorOff,
   updateDetector,
   updateEvent,
+  updateEvents,
   type AlarmState,
 } from './alarmState';
 import { applyHistoryLimit } from './historyLimit';
 import { restoreState, type RestoreOptions } from './restoreState';
+
+/** The photo of an event, or the reason why it has none. */
+export type PhotoResult = Pick<AlarmEvent, 'photoId' | 'note'>;
 
 type DetectorInput = { detectorId: DetectorId } & (
   | { type: 'activate' }
@@ -34,7 +38,7 @@ type EventInput =
   | { type: 'stopWithoutPin' }
   | { type: 'countWrongPin' }
   | { type: 'timeOut'; eventId: string }
-  | { type: 'setPhoto'; eventId: string; photoId: string | null; note: PhotoNote | null }
+  | { type: 'setPhotos'; resultsByEventId: ReadonlyMap<string, PhotoResult> }
   | { type: 'deleteEvents'; eventIds: ReadonlySet<string> }
   | ({ type: 'restore' } & RestoreOptions)
   /** Changes no state. It reruns the effects after a setting or a permission has changed. */
@@ -108,8 +112,8 @@ function applyEventInput(state: AlarmState, input: EventInput, nowMs: number): A
       );
     case 'timeOut':
       return timeOutEvent(state, input.eventId, nowMs);
-    case 'setPhoto':
-      return updateEvent(state, input.eventId, { photoId: input.photoId, note: input.note });
+    case 'setPhotos':
+      return updateEvents(state, input.resultsByEventId);
     case 'deleteEvents':
       return {
         ...state,

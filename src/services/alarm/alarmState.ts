@@ -30,9 +30,17 @@ export function updateEvent(
   eventId: string,
   changes: Partial<AlarmEvent>,
 ): AlarmState {
-  const events = state.events.map(event =>
-    event.id === eventId ? { ...event, ...changes } : event,
-  );
+  return updateEvents(state, new Map([[eventId, changes]]));
+}
+
+export function updateEvents(
+  state: AlarmState,
+  changesById: ReadonlyMap<string, Partial<AlarmEvent>>,
+): AlarmState {
+  const events = state.events.map(event => {
+    const changes = changesById.get(event.id);
+    return changes ? { ...event, ...changes } : event;
+  });
   return { ...state, events };
 }
 

@@ -33,12 +33,15 @@ export function restoreState(
   let state = DETECTOR_IDS.reduce((next, id) => reconcileDetector(next, id, nowMs), loadedState);
 
   const openEvents = getOpenEvents(state);
-  for (const event of openEvents.filter(({ id }) => !ringingEventIds.includes(id))) {
+  for (const event of openEvents) {
+    const isRinging = ringingEventIds.includes(event.id);
     const isNewest = event === openEvents.find(({ detectorId }) => detectorId === event.detectorId);
     const isRecent = nowMs - event.triggeredAt < ALARM_TIMEOUT_MS;
-    const shouldResume = isTheftEvent(event) && isNewest && isRecent && !isPinMissing;
-    state = updateEvent(state, event.id, { wasInterrupted: true });
-    if (!shouldResume) {
+    const shouldRing = isRinging || (isTheftEvent(event) && isNewest && isRecent);
+    if (!isRinging) {
+      state = updateEvent(state, event.id, { wasInterrupted: true });
+    }
+    if (!shouldRing || isPinMissing) {
       state = closeEvent(state, event, 'auto_timeout', nowMs);
     }
   }

@@ -2,7 +2,7 @@ import { getMissedAlarmText } from '../../content/notificationText';
 import { ALARM_TIMEOUT_MS } from '../../models/alarmEvent';
 import { clamp } from '../../utils/clamp';
 import type { Effect } from '../alarm/alarmEngine';
-import { getOpenEvents } from '../alarm/alarmState';
+import { getOpenEvents, type AlarmState } from '../alarm/alarmState';
 import { showNotice } from '../notices';
 import type { ServiceContext } from '../serviceContext';
 import { createTaskSet } from './taskSet';
@@ -23,8 +23,9 @@ export function createTimeoutEffect({ device, engine }: ServiceContext): Effect 
   return ({ previousState, state, openEvents }) => {
     setTimedEventIds(openEvents.map(event => event.id));
 
-    for (const event of getOpenEvents(previousState)) {
-      if (state.events.find(({ id }) => id === event.id)?.outcome === 'auto_timeout') {
+    for (const eventId of getOpenEventIds(previousState)) {
+      const event = state.events.find(({ id }) => id === eventId);
+      if (event?.outcome === 'auto_timeout') {
         const text = getMissedAlarmText(
           event,
           state.detectors[event.detectorId],
@@ -34,4 +35,10 @@ export function createTimeoutEffect({ device, engine }: ServiceContext): Effect 
       }
     }
   };
+}
+
+/** Before a restore, an open event may be named by its detector alone. */
+function getOpenEventIds(state: AlarmState): Set<string> {
+  const detectorEvents = Object.values(state.detectors).flatMap(({ openEvent }) => openEvent ?? []);
+  return new Set([...getOpenEvents(state), ...detectorEvents].map(event => event.id));
 }

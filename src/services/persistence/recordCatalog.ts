@@ -1,5 +1,5 @@
 import type * as v from 'valibot';
-import { alarmEventSchema, type AlarmEvent } from '../../models/alarmEvent';
+import { alarmEventSchema } from '../../models/alarmEvent';
 import { detectorsSchema } from '../../models/detector';
 import { failCounterSchema } from '../../models/failCounter';
 import { intruderPhotoSchema } from '../../models/intruderPhoto';
@@ -8,6 +8,7 @@ import { pinAttemptsSchema } from '../../models/pin';
 import { settingsSchema } from '../../models/settings';
 import type { ListState, RecordStores } from '../../stores/recordStores';
 import { decodeList, decodeObject } from './recordFormat';
+import { mergeCounters, mergeDetectors, mergeEvents, mergeFields, mergeLists } from './recordMerge';
 import { createStoredRecord, type RecordCodec, type StoredRecord } from './storedRecord';
 
 /** In write order. Events come first: after a kill, the other records are corrected from them. */
@@ -16,9 +17,21 @@ export function createStoredRecords(stores: RecordStores): StoredRecord[] {
     createStoredRecord('events', stores.events, createListCodec(alarmEventSchema, mergeEvents)),
     createStoredRecord('photos', stores.photos, createListCodec(intruderPhotoSchema)),
     createStoredRecord('settings', stores.settings, createObjectCodec(settingsSchema)),
-    createStoredRecord('failCounter', stores.failCounter, createObjectCodec(failCounterSchema)),
-    createStoredRecord('detectors', stores.detectors, createObjectCodec(detectorsSchema)),
-    createStoredRecord('pinAttempts', stores.pinAttempts, createObjectCodec(pinAttemptsSchema)),
+    createStoredRecord(
+      'failCounter',
+      stores.failCounter,
+      createObjectCodec(failCounterSchema, mergeCounters),
+    ),
+    createStoredRecord(
+      'detectors',
+      stores.detectors,
+      createObjectCodec(detectorsSchema, mergeDetectors),
+    ),
+    createStoredRecord(
+      'pinAttempts',
+      stores.pinAttempts,
+      createObjectCodec(pinAttemptsSchema, mergeCounters),
+    ),
     createStoredRecord(
       'promptedPermissions',
       stores.promptedPermissions,
@@ -27,49 +40,21 @@ export function createStoredRecords(stores: RecordStores): StoredRecord[] {
   ];
 }
 
-/** On a merge, a field that was changed in memory overrides the stored one. */
 function createObjectCodec<State extends object>(
   schema: v.GenericSchema<unknown, State>,
+  mergeStates: RecordCodec<State>['mergeStates'] = mergeFields,
 ): RecordCodec<State> {
-  return {
-    decodeText: text => decodeObject(schema, text),
-    mergeStates(stored, current, initial) {
-      const merged = { ...stored };
-      for (const field in current) {
-        if (current[field] !== initial[field]) {
-          merged[field] = current[field];
-        }
-      }
-      return merged;
-    },
-  };
+  return { decodeText: text => decodeObject(schema, text), mergeStates };
 }
 
-/** A merge keeps the items of both lists. `mergeItems` resolves an id that is in both. */
 function createListCodec<Item extends { id: string }>(
   itemSchema: v.GenericSchema<unknown, Item>,
   mergeItems: (stored: Item, current: Item) => Item = stored => stored,
 ): RecordCodec<ListState<Item>> {
   return {
     decodeText: text => decodeList(itemSchema, text),
-    mergeStates(stored, current) {
-      const itemsById = new Map(current.items.map(item => [item.id, item]));
-      for (const item of stored.items) {
-        const currentItem = itemsById.get(item.id);
-        itemsById.set(item.id, currentItem ? mergeItems(item, currentItem) : item);
-      }
-      return { items: [...itemsById.values()] };
-    },
-  };
-}
-
-/** `rebuilt` was recreated from its detector while the history was unread, so it lacks details. */
-function mergeEvents(stored: AlarmEvent, rebuilt: AlarmEvent): AlarmEvent {
-  return {
-    ...stored,
-    outcome: rebuilt.outcome,
-    stoppedAt: rebuilt.stoppedAt,
-    wasInterrupted: true,
-    wrongPinCount: stored.wrongPinCount + rebuilt.wrongPinCount,
+    mergeStates: (stored, current) => ({
+      items: mergeLists(stored.items, current.items, mergeItems),
+    }),
   };
 }

@@ -7,8 +7,8 @@ export interface StoredRecord {
   name: RecordName;
   key: string;
   readStatus: 'unread' | 'intact' | 'damaged';
-  /** The state that storage is known to hold. */
-  savedState: object;
+  /** The state that storage is known to hold. Null while it holds damaged text. */
+  savedState: object | null;
   store: Pick<StoreApi<object>, 'getState' | 'subscribe'>;
   /** Puts the result of a successful read into the store. */
   loadText(text: string | null): void;
@@ -36,7 +36,7 @@ export function createStoredRecord<State extends object>(
       const decoded = text === null ? { state: initial, isDamaged: false } : codec.decodeText(text);
       const current = store.getState();
       record.readStatus = decoded.isDamaged ? 'damaged' : 'intact';
-      record.savedState = decoded.state;
+      record.savedState = decoded.isDamaged ? null : decoded.state;
       store.setState(
         current === initial ? decoded.state : codec.mergeStates(decoded.state, current, initial),
         true,

@@ -1,0 +1,118 @@
+import { startAppWithEvents, startRingingApp, triggerCharger } from '../support/scenarios';
+import { PIN, startTestApp, WRONG_PIN } from '../support/testApp';
+
+describe('a failed read', () => {
+  async function restartWithFailingRead(app, name) {
+    app.setPhone({ failingReads: [name] });
+    await app.restartApp();
+  }
+
+  test('of the settings neither asks for a new PIN nor ends an alarm', async () => {
+    const app = await startRingingApp();
+    await restartWithFailingRead(app, 'settings');
+    expect(app.services.pin.isPinMissing()).toBe(false);
+    expect(app.getPlayingSounds()).toEqual(['siren']);
+  });
+
+  test('of the settings is retried until the PIN works again', async () => {
+    const app = await startRingingApp();
+    await restartWithFailingRead(app, 'settings');
+    expect(await app.enterPin(PIN)).toBe('unavailable');
+    await app.changePhone({ failingReads: [] });
+    expect(await app.enterPin(PIN)).toBe('correct');
+  });
+
+  test('of the settings merges what was changed meanwhile', async () => {
+    const app = await startTestApp({ preferences: { soundId: 'rooster' } });
+    await restartWithFailingRead(app, 'settings');
+    app.services.settings.updatePreferences({ volume: 30 });
+    await app.changePhone({ failingReads: [] });
+    await app.restartApp();
+    expect(app.services.stores.settings.getState()).toMatchObject({
+      soundId: 'rooster',
+      volume: 30,
+    });
+  });
+
+  test('of the history blocks writes to it', async () => {
+    const app = await startAppWithEvents(2);
+    const text = app.readStoredText('events');
+    await restartWithFailingRead(app, 'events');
+    await triggerCharger(app);
+    expect(app.readStoredText('events')).toBe(text);
+  });
+
+  test('of the history merges the events added meanwhile', async () => {
+    const app = await startAppWithEvents(2);
+    await restartWithFailingRead(app, 'events');
+    await triggerCharger(app);
+    await app.changePhone({ failingReads: [] });
+    const outcomes = JSON.parse(app.readStoredText('events')).data.items.map(item => item.outcome);
+    expect(outcomes).toEqual([null, 'stopped_pin', 'stopped_pin']);
+  });
+
+  test('of the history does not duplicate or reopen an alarm stopped meanwhile', async () => {
+    const app = await startRingingApp();
+    await restartWithFailingRead(app, 'events');
+    expect(app.getPlayingSounds()).toEqual(['siren']);
+    await app.enterPin(PIN);
+    await app.changePhone({ failingReads: [] });
+    expect(app.getEvents()).toMatchObject([{ outcome: 'stopped_pin' }]);
+  });
+
+  test('of the history keeps a stop that the detector record missed', async () => {
+    const app = await startRingingApp();
+    app.setPhone({ failingWrites: ['detectors'] });
+    await app.enterPin(PIN);
+    await restartWithFailingRead(app, 'events');
+    await app.changePhone({ failingReads: [] });
+    expect(app.getEvents()).toMatchObject([{ outcome: 'stopped_pin' }]);
+    expect(app.getPlayingSounds()).toEqual([]);
+  });
+
+  test('of the history keeps the events newest first', async () => {
+    const app = await startTestApp();
+    await app.armDetectors('wifi');
+    await app.changePhone({ isWifiConnected: false });
+    await triggerCharger(app);
+    await restartWithFailingRead(app, 'events');
+    await app.changePhone({ failingReads: [] });
+    expect(app.getEvents().map(event => event.detectorId)).toEqual(['charger', 'wifi']);
+  });
+
+  test('of settings that hold no PIN ends the alarm that nothing could stop', async () => {
+    const app = await startRingingApp();
+    app.writeStoredText('settings', '{"version":1,"data":{}}');
+    await restartWithFailingRead(app, 'settings');
+    await app.changePhone({ failingReads: [] });
+    expect(app.getPlayingSounds()).toEqual([]);
+  });
+
+  test('of the detectors does not let a threshold change disarm Wrong Password', async () => {
+    const app = await startTestApp();
+    await app.armDetectors('wrong_password');
+    await restartWithFailingRead(app, 'detectors');
+    app.services.arming.setAttemptThreshold(4);
+    await app.changePhone({ failingReads: [] });
+    expect(app.getDetectorState('wrong_password')).toBe('armed');
+  });
+
+  test('of the detectors keeps the stored threshold of one armed meanwhile', async () => {
+    const app = await startTestApp();
+    app.services.arming.setAttemptThreshold(4);
+    await app.advanceTime(0);
+    await restartWithFailingRead(app, 'detectors');
+    await app.armDetectors('wrong_password');
+    await app.changePhone({ failingReads: [] });
+    expect(app.services.stores.detectors.getState().wrong_password.threshold).toBe(4);
+  });
+
+  test('of the wrong PIN count does not undo a reset by the correct PIN', async () => {
+    const app = await startTestApp();
+    await app.enterPin(WRONG_PIN);
+    await restartWithFailingRead(app, 'pinAttempts');
+    await app.enterPin(PIN);
+    await app.changePhone({ failingReads: [] });
+    expect(app.services.stores.pinAttempts.getState().wrongCount).toBe(0);
+  });
+});
