@@ -3,6 +3,9 @@ import type { Source } from '../../src/device/source';
 import { installNativeModules, type PlatformName } from './native/installNativeModules';
 import { emitDeviceEvent } from './native/nativeEvents';
 
+// Modules are loaded inside each test, so with a cold cache the first one also runs Babel.
+jest.setTimeout(120_000);
+
 beforeEach(() => {
   jest.useFakeTimers();
 });
