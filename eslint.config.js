@@ -25,8 +25,8 @@ const ALLOWED_IMPORTS = {
   detectors: ['models', 'device', 'utils'],
   stores: ['models', 'device'],
   services: ['models', 'device', 'utils', 'content', 'detectors', 'stores'],
-  hooks: ['models', 'device', 'content', 'stores', 'services', 'theme'],
-  components: ['models', 'device', 'content', 'services', 'theme', 'hooks'],
+  hooks: ['models', 'device', 'utils', 'content', 'stores', 'services', 'theme'],
+  components: ['models', 'device', 'utils', 'content', 'services', 'theme', 'hooks'],
   screens: ['models', 'content', 'services', 'theme', 'hooks', 'components', 'navigation'],
   navigation: ['models', 'theme', 'hooks', 'components', 'screens'],
 };

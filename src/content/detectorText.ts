@@ -1,4 +1,4 @@
-import type { Blocker, DetectorId, DetectorState } from '../models/detector';
+import type { Blocker, DetectorId, DetectorStatus } from '../models/detector';
 
 interface DetectorText {
   name: string;
@@ -114,17 +114,20 @@ export const DETECTOR_TEXT: Record<DetectorId, DetectorText> = {
   },
 };
 
-export const STATE_LABELS: Record<DetectorState, string> = {
+export const STATUS_LABELS: Record<DetectorStatus, string> = {
   off: 'Off',
   arming: 'Arming',
   armed: 'Armed',
   triggered: 'Triggered',
+  unsupported: 'Not supported on this device',
+  microphone_needed: 'Microphone needed',
+  unresponsive: 'Not responding',
 };
 
 /** `instruction` answers a refused Activate. `explanation` says why a detector was turned off. */
 export const BLOCKER_TEXT: Record<Blocker, { instruction: string; explanation: string }> = {
   unsupported: {
-    instruction: 'Not supported on this device',
+    instruction: STATUS_LABELS.unsupported,
     explanation: 'This phone does not have the sensor.',
   },
   pin_unavailable: {

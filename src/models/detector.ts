@@ -46,6 +46,9 @@ const detectorSchema = v.object({
 export type Detector = v.InferOutput<typeof detectorSchema>;
 export type DetectorState = Detector['state'];
 
+/** What the owner is shown: the state, or a problem that overrides it. */
+export type DetectorStatus = DetectorState | 'unsupported' | 'microphone_needed' | 'unresponsive';
+
 export const detectorsSchema = v.object(
   v.entriesFromList(DETECTOR_IDS, v.fallback(detectorSchema, v.parse(detectorSchema, {}))),
 );

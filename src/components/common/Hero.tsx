@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsLargeText, useIsShortScreen } from '../../hooks/useDisplay';
+import { ON_FILL } from '../../theme/colors';
+import { CONTENT_COLUMN, SPACING } from '../../theme/spacing';
+import { AppText } from './AppText';
+
+export interface HeroProps {
+  illustration: ReactNode;
+  title: string;
+  subtitle: string;
+}
+
+/** An illustration over centered white text. When space is scarce, only the text is shown. */
+export function Hero({ illustration, title, subtitle }: HeroProps): ReactElement {
+  const isShortScreen = useIsShortScreen();
+  const isCramped = useIsLargeText() && isShortScreen;
+  return (
+    <ScrollView
+      tabIndex={0}
+      bounces={false}
+      contentContainerStyle={[styles.content, isShortScreen && styles.shortContent]}
+    >
+      {illustration && !isCramped && <View style={styles.illustration}>{illustration}</View>}
+      <AppText
+        role="heading"
+        variant={isShortScreen ? 'title' : 'headline'}
+        color={ON_FILL.text}
+        isCentered
+      >
+        {title}
+      </AppText>
+      <AppText color={ON_FILL.mutedText} isCentered>
+        {subtitle}
+      </AppText>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    ...CONTENT_COLUMN,
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xl,
+    paddingBottom: SPACING.xl,
+  },
+  shortContent: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  illustration: { marginBottom: SPACING.md },
+});

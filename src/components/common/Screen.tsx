@@ -1,0 +1,77 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDisplay } from '../../hooks/useDisplay';
+import { useGoBack } from '../../hooks/useGoBack';
+import { CONTENT_COLUMN, SPACING } from '../../theme/spacing';
+import { AppText } from './AppText';
+import { FocusedStatusBar } from './FocusedStatusBar';
+import { IconButton } from './IconButton';
+
+interface ScreenProps {
+  title: string;
+  headerAccessory?: ReactNode;
+  dialog?: ReactNode;
+  children: ReactNode;
+}
+
+/** A screen with a Back button and a title. Its content manages its own scrolling. */
+export function Screen({ title, headerAccessory, dialog, children }: ScreenProps): ReactElement {
+  const goBack = useGoBack();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={styles.fill}>
+      <FocusedStatusBar isOnDark={useDisplay().colorScheme === 'dark'} />
+      <View aria-hidden={Boolean(dialog)} style={[styles.fill, { paddingTop: top }]}>
+        <View style={styles.header}>
+          <IconButton icon="arrow-back" label="Back" onPress={goBack} />
+          <View style={styles.headerText}>
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+            {headerAccessory}
+          </View>
+        </View>
+        {children}
+      </View>
+      {dialog}
+    </View>
+  );
+}
+
+export function ScrollScreen({ children, ...screenProps }: ScreenProps): ReactElement {
+  return (
+    <Screen {...screenProps}>
+      <ScrollView tabIndex={0} contentContainerStyle={[useScrollContentStyle(), styles.stack]}>
+        {children}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+/** The content container style of a screen's scroll view or list. */
+export function useScrollContentStyle(): StyleProp<ViewStyle> {
+  return [styles.content, { paddingBottom: useSafeAreaInsets().bottom + SPACING.lg }];
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    ...CONTENT_COLUMN,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+  },
+  headerText: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  content: { ...CONTENT_COLUMN, flexGrow: 1, paddingHorizontal: SPACING.lg },
+  stack: { gap: SPACING.md },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DETECTOR_TEXT } from '../../content/detectorText';
+import { useTimeFormatter } from '../../hooks/useDisplay';
+import { useStoreState } from '../../hooks/useServices';
+import type { DetectorId } from '../../models/detector';
+import { SPACING } from '../../theme/spacing';
+import { AppText } from '../common/AppText';
+
+/** Tells the owner what to do while a detector is on. */
+export function ArmingPrompt({ detectorId }: { detectorId: DetectorId }): ReactElement {
+  const formatTime = useTimeFormatter();
+  const { armedAt } = useStoreState('detectors')[detectorId];
+  // An open microphone keeps the app running on iOS too.
+  const canLockScreen =
+    useStoreState('capabilities').runsInBackground || detectorId === 'clap_find';
+  return (
+    <View aria-live="polite" style={styles.prompt}>
+      <AppText variant="title" isCentered>
+        {armedAt === null
+          ? DETECTOR_TEXT[detectorId].armingPrompt
+          : `Armed since ${formatTime(armedAt)}`}
+      </AppText>
+      <AppText isMuted isCentered>
+        {canLockScreen ? 'You can lock the screen.' : 'Leave Lapwing open. The screen stays on.'}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { gap: SPACING.xs, marginBottom: SPACING.sm },
+});

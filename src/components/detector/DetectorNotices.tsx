@@ -1,0 +1,88 @@
+import { useCallback, type ReactElement } from 'react';
+import { BLOCKER_TEXT } from '../../content/detectorText';
+import { useServices, useStoreState } from '../../hooks/useServices';
+import { useVisibleEffect } from '../../hooks/useVisibleEffect';
+import type { Blocker, DetectorId, DetectorStatus } from '../../models/detector';
+import { Notice } from '../common/Notice';
+import { NotificationsNotice, PermissionNotice } from '../common/PermissionNotice';
+import { StorageNotice } from '../common/StorageNotice';
+import { TurnedOffNotice } from './TurnedOffNotice';
+
+interface DetectorNoticesProps {
+  detectorId: DetectorId;
+  status: DetectorStatus;
+  onOpenSettings: () => void;
+}
+
+export function DetectorNotices({
+  detectorId,
+  status,
+  onOpenSettings,
+}: DetectorNoticesProps): ReactElement {
+  const failure = useStoreState('armingFailures')[detectorId];
+  const { volume } = useStoreState('settings');
+  return (
+    <>
+      <TurnedOffNotice detectorId={detectorId} />
+      {failure && !failure.wasTurnedOff && (
+        <BlockerNotice detectorId={detectorId} blocker={failure.blocker} />
+      )}
+      {status === 'unresponsive' && (
+        <Notice
+          tone="danger"
+          message="The sensor has stopped responding. Lapwing keeps trying to reach it."
+        />
+      )}
+      {detectorId === 'clap_find' && (
+        <PermissionNotice
+          permissionId="microphone"
+          message="Lapwing can’t hear you without the microphone."
+        />
+      )}
+      {detectorId === 'wrong_password' && (
+        <PermissionNotice
+          permissionId="camera"
+          isShownBeforeRequest={status !== 'off'}
+          message="Without the camera the alarm still rings, but no photo is taken."
+        />
+      )}
+      {detectorId === 'wifi' && (
+        <PermissionNotice
+          permissionId="location"
+          tone="primary"
+          isShownBeforeRequest
+          message="To also ring on a switch to another network, Lapwing needs location access to read its name."
+        />
+      )}
+      {volume === 0 && (
+        <Notice
+          message="The volume is 0, so the alarm will be silent."
+          action={{ label: 'Change volume', onPress: onOpenSettings }}
+        />
+      )}
+      <NotificationsNotice />
+      <StorageNotice />
+    </>
+  );
+}
+
+/** Answers a refused Activate, until its cause is gone. */
+function BlockerNotice({
+  detectorId,
+  blocker,
+}: {
+  detectorId: DetectorId;
+  blocker: Blocker;
+}): ReactElement {
+  const { arming } = useServices();
+  const message = BLOCKER_TEXT[blocker].instruction;
+  useVisibleEffect(
+    useCallback(() => arming.dismissFailureWhenResolved(detectorId), [arming, detectorId]),
+  );
+
+  if (blocker === 'admin_missing' || blocker === 'microphone_missing') {
+    const permissionId = blocker === 'admin_missing' ? 'admin' : 'microphone';
+    return <PermissionNotice permissionId={permissionId} isShownBeforeRequest message={message} />;
+  }
+  return <Notice message={message} />;
+}

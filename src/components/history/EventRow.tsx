@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DETECTOR_TEXT } from '../../content/detectorText';
+import { formatFailedAttempts, getOutcomeLabel } from '../../content/eventText';
+import { useColors, useTimeFormatter } from '../../hooks/useDisplay';
+import { usePhoto } from '../../hooks/usePhoto';
+import { useServices } from '../../hooks/useServices';
+import type { AlarmEvent } from '../../models/alarmEvent';
+import { SPACING } from '../../theme/spacing';
+import { useCardStyle } from '../common/Card';
+import { DETECTOR_ICONS, Icon } from '../common/Icon';
+import { SummaryRow } from '../common/SummaryRow';
+import { Touchable } from '../common/Touchable';
+import { getEventTone } from './eventTone';
+import { PhotoImage } from './PhotoImage';
+import { SwipeToDelete } from './SwipeToDelete';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+
+export const EventRow = memo(EventRowContent);
+
+function EventRowContent({ event }: { event: AlarmEvent }): ReactElement {
+  const navigation = useNavigation();
+  const { history } = useServices();
+  const colors = useColors();
+  const formatTime = useTimeFormatter();
+  const photo = usePhoto(event.photoId);
+  const deleteEvent = (): void => history.deleteEvent(event.id);
+
+  const captionLines = [`${formatTime(event.triggeredAt)} · ${getOutcomeLabel(event)}`];
+  if (event.failedAttempts !== null) {
+    captionLines.push(
+      formatFailedAttempts(event.failedAttempts) + (event.note ? ' · No photo' : ''),
+    );
+  }
+
+  return (
+    <SwipeToDelete onDelete={deleteEvent}>
+      <View style={[useCardStyle(), styles.card]}>
+        <Touchable
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            nativeEvent.actionName === 'delete' && deleteEvent()
+          }
+          onPress={() => navigation.navigate('EventDetails', { eventId: event.id })}
+          style={styles.summary}
+        >
+          <SummaryRow
+            icon={DETECTOR_ICONS[event.detectorId]}
+            tone={getEventTone(event)}
+            title={DETECTOR_TEXT[event.detectorId].name}
+            caption={captionLines.join('\n')}
+          >
+            {!photo && <Icon name="chevron-right" color={colors.muted} />}
+          </SummaryRow>
+        </Touchable>
+        {photo && (
+          <Touchable
+            aria-label="View photo"
+            onPress={() => navigation.navigate('PhotoViewer', { photoId: photo.id })}
+            style={styles.photoButton}
+          >
+            <PhotoImage photo={photo} variant="thumbnail" style={styles.thumbnail} />
+          </Touchable>
+        )}
+      </View>
+    </SwipeToDelete>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row' },
+  summary: { flex: 1, padding: SPACING.md, paddingRight: SPACING.xs },
+  photoButton: { paddingRight: SPACING.md },
+  thumbnail: { width: 52, height: 52 },
+});

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { DETECTOR_TEXT } from '../../content/detectorText';
+import { useColors } from '../../hooks/useDisplay';
+import { DETECTOR_IDS, type DetectorId } from '../../models/detector';
+import { FILLS, ON_FILL } from '../../theme/colors';
+import { CONTENT_COLUMN, RADII, SPACING } from '../../theme/spacing';
+import { AppText } from '../common/AppText';
+import { useCardStyle } from '../common/Card';
+import { Touchable } from '../common/Touchable';
+
+interface FilterChipsProps {
+  /** Null selects all detectors. */
+  selectedId: DetectorId | null;
+  onSelect: (id: DetectorId | null) => void;
+}
+
+export function FilterChips({ selectedId, onSelect }: FilterChipsProps): ReactElement {
+  const colors = useColors();
+  const cardStyle = useCardStyle();
+  return (
+    <View role="radiogroup" aria-label="Filter by detector" style={CONTENT_COLUMN}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        {[null, ...DETECTOR_IDS].map(id => (
+          <Touchable
+            key={id ?? 'all'}
+            role="radio"
+            aria-checked={id === selectedId}
+            onPress={() => onSelect(id)}
+            style={[cardStyle, styles.chip, id === selectedId && styles.selected]}
+          >
+            <AppText variant="smallLabel" color={id === selectedId ? ON_FILL.text : colors.text}>
+              {id ? DETECTOR_TEXT[id].name : 'All'}
+            </AppText>
+          </Touchable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  chip: { paddingHorizontal: SPACING.lg, borderRadius: RADII.round },
+  selected: { backgroundColor: FILLS.primary, borderColor: FILLS.primary },
+});

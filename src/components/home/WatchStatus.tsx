@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getWatchSummary } from '../../content/watchSummary';
+import { useIsLargeText, useIsShortScreen } from '../../hooks/useDisplay';
+import { useStoreState } from '../../hooks/useServices';
+import type { DetectorState } from '../../models/detector';
+import { FILLS, ON_FILL } from '../../theme/colors';
+import { CONTENT_COLUMN, SPACING } from '../../theme/spacing';
+import { AppText } from '../common/AppText';
+import { Disc } from '../common/Disc';
+import { Icon, type IconName } from '../common/Icon';
+
+const BADGES: Record<DetectorState, { icon: IconName; color: string }> = {
+  off: { icon: 'shield', color: ON_FILL.disc },
+  arming: { icon: 'hourglass-top', color: FILLS.warning },
+  armed: { icon: 'verified-user', color: FILLS.success },
+  triggered: { icon: 'notifications-active', color: FILLS.danger },
+};
+
+export function WatchStatus(): ReactElement {
+  const { state, title, body } = getWatchSummary(useStoreState('detectors'));
+  const badgeSize = useIsShortScreen() ? 44 : 56;
+  return (
+    <View style={styles.status}>
+      {!useIsLargeText() && (
+        <Disc size={badgeSize} color={BADGES[state].color}>
+          <Icon name={BADGES[state].icon} color={ON_FILL.text} size={badgeSize / 2 + 2} />
+        </Disc>
+      )}
+      <View style={styles.text}>
+        <AppText role="heading" variant="title" color={ON_FILL.text}>
+          {title}
+        </AppText>
+        <AppText color={ON_FILL.mutedText}>{body}</AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: {
+    ...CONTENT_COLUMN,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xl,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useIsAccessLocked } from '../../hooks/useIsAccessLocked';
+import { useServices } from '../../hooks/useServices';
+import { PinPrompt } from './PinPrompt';
+
+/** Shows a PIN prompt in place of `children` while access is locked. */
+export function PinGate({ children }: { children: ReactElement }): ReactElement {
+  const { access } = useServices();
+  if (!useIsAccessLocked()) {
+    return children;
+  }
+  return (
+    <PinPrompt
+      title="Is it you?"
+      subtitle="This stays locked while Lapwing keeps watch."
+      verifyPin={access.unlockAccess}
+    />
+  );
+}

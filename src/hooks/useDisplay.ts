@@ -1,0 +1,45 @@
+import { createContext, useContext } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { formatDay, formatTime } from '../content/format';
+import type { DisplayPreferences } from '../device/system';
+import { COLORS, type Colors } from '../theme/colors';
+import { useServices } from './useServices';
+
+const SHORT_SCREEN_HEIGHT = 700;
+const LARGE_FONT_SCALE = 1.3;
+
+export const DisplayContext = createContext<DisplayPreferences>({
+  colorScheme: 'light',
+  fontScale: 1,
+  uses24HourClock: false,
+});
+
+export function useDisplay(): DisplayPreferences {
+  return useContext(DisplayContext);
+}
+
+export function useColors(): Colors {
+  return COLORS[useDisplay().colorScheme];
+}
+
+/** True when side-by-side text should be stacked. */
+export function useIsLargeText(): boolean {
+  return useDisplay().fontScale >= LARGE_FONT_SCALE;
+}
+
+export function useIsShortScreen(): boolean {
+  return useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT;
+}
+
+/** "2:14 PM", or "14:14" on a phone set to 24 hours. */
+export function useTimeFormatter(): (epochMs: number) => string {
+  const { uses24HourClock } = useDisplay();
+  return epochMs => formatTime(epochMs, uses24HourClock);
+}
+
+/** "Today at 2:14 PM". */
+export function useDateTimeFormatter(): (epochMs: number) => string {
+  const { clock } = useServices();
+  const formatClockTime = useTimeFormatter();
+  return epochMs => `${formatDay(epochMs, clock.getEpochMs())} at ${formatClockTime(epochMs)}`;
+}

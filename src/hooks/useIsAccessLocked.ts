@@ -1,0 +1,8 @@
+import { isAnyTheftDetectorOn } from '../models/detector';
+import { useStoreState } from './useServices';
+
+/** True while Settings, History and the attempt threshold need the PIN. */
+export function useIsAccessLocked(): boolean {
+  const { isUnlocked } = useStoreState('access');
+  return isAnyTheftDetectorOn(useStoreState('detectors')) && !isUnlocked;
+}

@@ -1,0 +1,81 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useRef, type ReactElement } from 'react';
+import { PinGate } from '../components/pin/PinGate';
+import { useAppMode } from '../hooks/useAppMode';
+import { useServices } from '../hooks/useServices';
+import { AlarmScreen } from '../screens/alarm/AlarmScreen';
+import { RingingScreen } from '../screens/alarm/RingingScreen';
+import { ChangeThresholdScreen } from '../screens/detector/ChangeThresholdScreen';
+import { DeactivateScreen } from '../screens/detector/DeactivateScreen';
+import { DetectorScreen } from '../screens/detector/DetectorScreen';
+import { EventDetailsScreen } from '../screens/history/EventDetailsScreen';
+import { HistoryScreen } from '../screens/history/HistoryScreen';
+import { PhotoViewerScreen } from '../screens/history/PhotoViewerScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { CreatePinScreen } from '../screens/onboarding/CreatePinScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { ChangePinScreen } from '../screens/settings/ChangePinScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import type { Routes } from './routes';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+/** A PIN entered for a screen also holds for its child screens. Leaving them locks again. */
+const PARENT_ROUTES: Partial<Record<keyof Routes, keyof Routes>> = {
+  ChangeThreshold: 'Detector',
+  EventDetails: 'History',
+  PhotoViewer: 'History',
+  ChangePin: 'Settings',
+};
+
+function renderBehindPin({ children }: { children: ReactElement }): ReactElement {
+  return <PinGate>{children}</PinGate>;
+}
+
+/** Only the current mode's screens exist, so there is nothing to go back to from an alarm. */
+export function AppNavigator(): ReactElement {
+  const { access } = useServices();
+  const mode = useAppMode();
+  const lastParentRoute = useRef<keyof Routes>(null);
+
+  function handleFocus(routeName: keyof Routes): void {
+    const parentRoute = PARENT_ROUTES[routeName] ?? routeName;
+    if (parentRoute !== lastParentRoute.current) {
+      lastParentRoute.current = parentRoute;
+      access.lockAccess();
+    }
+  }
+
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenListeners={({ route }) => ({ focus: () => handleFocus(route.name) })}
+    >
+      {mode === 'alarm' && (
+        <Stack.Screen name="Alarm" component={AlarmScreen} options={{ animation: 'none' }} />
+      )}
+      {mode === 'ringing' && (
+        <Stack.Screen name="Ringing" component={RingingScreen} options={{ animation: 'none' }} />
+      )}
+      {mode === 'onboarding' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
+      {(mode === 'onboarding' || mode === 'pinLost') && (
+        <Stack.Screen name="CreatePin" component={CreatePinScreen} />
+      )}
+      {mode === 'main' && (
+        <>
+          <Stack.Screen name="Home" component={HomeScreen} />
+          <Stack.Screen name="Detector" component={DetectorScreen} />
+          <Stack.Screen name="Deactivate" component={DeactivateScreen} />
+          <Stack.Screen name="ChangeThreshold" component={ChangeThresholdScreen} />
+          <Stack.Group screenLayout={renderBehindPin}>
+            <Stack.Screen name="History" component={HistoryScreen} />
+            <Stack.Screen name="EventDetails" component={EventDetailsScreen} />
+            <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="ChangePin" component={ChangePinScreen} />
+          </Stack.Group>
+        </>
+      )}
+    </Stack.Navigator>
+  );
+}
