@@ -1,0 +1,50 @@
+import { queryVisibleElements } from './appDom';
+
+const BUTTON_NAMES: Record<string, string> = { Enter: 'OK', Backspace: 'Delete digit' };
+const SLIDER_STEPS: Record<string, number> = { ArrowLeft: -5, ArrowRight: 5, Home: -100, End: 100 };
+const SLIDER_THUMB_WIDTH = 20;
+
+/** Turns key presses into taps on the PIN keypad and the volume slider. */
+export function connectKeyboard(): void {
+  let lastKey = '';
+  window.addEventListener(
+    'keydown',
+    event => {
+      // After Tab, Enter belongs to the control that has just received the focus.
+      const isFocusActivation = event.key === 'Enter' && lastKey === 'Tab';
+      const isTextInput = event.target instanceof HTMLInputElement && event.target.type === 'text';
+      lastKey = event.key;
+      if (isFocusActivation || isTextInput || event.ctrlKey || event.metaKey || event.altKey) {
+        return;
+      }
+      if (tapKeypadButton(event.key) || tapFocusedSlider(event.key)) {
+        event.preventDefault();
+        event.stopPropagation();
+      }
+    },
+    { capture: true },
+  );
+}
+
+function tapKeypadButton(key: string): boolean {
+  const name = /^\d$/.test(key) ? key : BUTTON_NAMES[key];
+  const button = queryVisibleElements('button').find(
+    element => (element.ariaLabel ?? element.textContent) === name,
+  );
+  button?.click();
+  return button !== undefined;
+}
+
+function tapFocusedSlider(key: string): boolean {
+  const slider = queryVisibleElements('[role="slider"]:focus').at(0);
+  if (!slider || !(key in SLIDER_STEPS)) {
+    return false;
+  }
+  const { left, top, width } = slider.getBoundingClientRect();
+  const fraction = (Number(slider.ariaValueNow) + SLIDER_STEPS[key]) / 100;
+  const clientX = left + SLIDER_THUMB_WIDTH / 2 + fraction * (width - SLIDER_THUMB_WIDTH);
+  for (const type of ['mousedown', 'mouseup']) {
+    slider.dispatchEvent(new MouseEvent(type, { bubbles: true, clientX, clientY: top }));
+  }
+  return true;
+}

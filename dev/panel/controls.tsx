@@ -1,0 +1,111 @@
+import { useId, useState, type ReactElement, type ReactNode } from 'react';
+import type { PhoneState } from '../../test/fakes/phoneState';
+import { usePhoneState } from '../useSimulator';
+
+type BooleanField = {
+  [Field in keyof PhoneState]: PhoneState[Field] extends boolean ? Field : never;
+}[keyof PhoneState];
+
+interface SwitchProps {
+  label: string;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+export function Switch({ label, isOn, onChange }: SwitchProps): ReactElement {
+  return (
+    <label className="field">
+      {label}
+      <input
+        type="checkbox"
+        role="switch"
+        checked={isOn}
+        onChange={event => onChange(event.target.checked)}
+      />
+    </label>
+  );
+}
+
+interface PhoneSwitchProps {
+  label: string;
+  field: BooleanField;
+  onChanged?: () => void;
+}
+
+export function PhoneSwitch({ label, field, onChanged }: PhoneSwitchProps): ReactElement {
+  const [phone, setPhone] = usePhoneState();
+
+  function handleChange(isOn: boolean): void {
+    setPhone({ [field]: isOn });
+    onChanged?.();
+  }
+
+  return <Switch label={label} isOn={phone[field]} onChange={handleChange} />;
+}
+
+interface MediaSwitchProps {
+  label: string;
+  /** Resolves with a stop function. */
+  startDevice: () => Promise<() => void>;
+}
+
+/** Turns on one of the computer's own devices, which the browser may refuse. */
+export function MediaSwitch({ label, startDevice }: MediaSwitchProps): ReactElement {
+  const [device, setDevice] = useState<Promise<(() => void) | void> | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  function handleError(error: Error): void {
+    setDevice(null);
+    setErrorMessage(`The browser could not open it: ${error.message}`);
+  }
+
+  function handleChange(isOn: boolean): void {
+    device?.then(stopDevice => stopDevice?.());
+    setErrorMessage(null);
+    setDevice(isOn ? startDevice().catch(handleError) : null);
+  }
+
+  return (
+    <>
+      <Switch label={label} isOn={device !== null} onChange={handleChange} />
+      {errorMessage && <p role="alert">{errorMessage}</p>}
+    </>
+  );
+}
+
+interface SelectProps<Value extends string> {
+  label: string;
+  value: Value;
+  options: Record<Value, string>;
+  onChange: (value: Value) => void;
+}
+
+export function Select<Value extends string>({
+  label,
+  value,
+  options,
+  onChange,
+}: SelectProps<Value>): ReactElement {
+  const id = useId();
+  return (
+    <div className="field">
+      <label htmlFor={id}>{label}</label>
+      <select id={id} value={value} onChange={event => onChange(event.target.value as Value)}>
+        {Object.entries<string>(options).map(([optionValue, optionLabel]) => (
+          <option key={optionValue} value={optionValue}>
+            {optionLabel}
+          </option>
+        ))}
+      </select>
+    </div>
+  );
+}
+
+export function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <section className="group">
+      <h2>{title}</h2>
+      {children}
+    </section>
+  );
+}
