@@ -6,6 +6,9 @@ import { createRandom } from './random';
 export type MotionSignal = (elapsedMs: number) => Vector;
 
 export const GRAVITY_MPS2 = 9.81;
+export const REST_VECTOR: Vector = { x: 0, y: 0, z: GRAVITY_MPS2 };
+
+const NOISE_SEED = 1;
 const NOISE_AMPLITUDE_MPS2 = 0.03;
 
 const LIFT_DURATION_MS = 500;
@@ -26,9 +29,8 @@ function getSine(frequencyHz: number, elapsedMs: number, phaseRadians = 0): numb
 /** A phone lying face up, with sensor noise, plus the acceleration from `getOffset`. */
 export function createOffsetSignal(
   getOffset: (elapsedMs: number) => Partial<Vector>,
-  seed = 1,
 ): MotionSignal {
-  const random = createRandom(seed);
+  const random = createRandom(NOISE_SEED);
   const generateNoise = (): number => (2 * random() - 1) * NOISE_AMPLITUDE_MPS2;
   return elapsedMs => {
     const { x = 0, y = 0, z = 0 } = getOffset(elapsedMs);
@@ -66,6 +68,11 @@ export function createSlowCarrySignal(): MotionSignal {
     y: 0.55 * getSine(STEP_FREQUENCY_HZ, elapsedMs, Math.PI / 2),
     z: 0.95 * getSine(STEP_FREQUENCY_HZ, elapsedMs),
   }));
+}
+
+/** Moves back and forth along `axis` twice a second. */
+export function createOscillationSignal(axis: keyof Vector, amplitudeMps2: number): MotionSignal {
+  return createOffsetSignal(elapsedMs => ({ [axis]: amplitudeMps2 * getSine(2, elapsedMs) }));
 }
 
 export interface PulseOptions {

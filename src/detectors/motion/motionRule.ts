@@ -1,11 +1,10 @@
 import type { AccelerometerSample } from '../../device/sensors';
 import type { MotionCause, Vector } from '../../models/motion';
-import { buildDeviationTrace, TRACE_DURATION_MS } from './deviationTrace';
+import { BASELINE_WINDOW_MS, computeBaseline, isSteady } from './baseline';
+import { buildDeviationTrace } from './deviationTrace';
 import { createMeanFilter, MEAN_WINDOW_MS, type Mean } from './meanFilter';
-import { getLatestMeans } from './meanHistory';
-import { isSteady, REFERENCE_WINDOW_MS } from './movement';
+import { appendMean, type MeanHistory } from './meanHistory';
 import { createTriggerCheck, type TriggerCheck } from './triggerCheck';
-import { getAverageVector } from './vectors';
 
 const BASELINE_TIMEOUT_MS = 5000;
 
@@ -50,19 +49,18 @@ interface ArmedState {
 }
 
 export function createMotionRule({ onBaseline, onTrigger }: MotionRuleCallbacks): MotionRule {
-  let history: Mean[] = [];
+  let history: MeanHistory = [];
   let state: ArmedState | null = null;
 
   function handleMean(mean: Mean): void {
-    history = getLatestMeans([...history, mean], TRACE_DURATION_MS);
+    history = appendMean(history, mean);
     if (!state) {
       return;
     }
     const { baseline, search, checkTrigger } = state;
-    const lastSecond = getLatestMeans(history, REFERENCE_WINDOW_MS);
 
     if (baseline) {
-      const cause = checkTrigger(lastSecond, baseline);
+      const cause = checkTrigger(history, baseline);
       if (cause) {
         state = null;
         onTrigger({ cause, trace: buildDeviationTrace(history, baseline) });
@@ -73,10 +71,10 @@ export function createMotionRule({ onBaseline, onTrigger }: MotionRuleCallbacks)
     if (search) {
       search.startMs ??= mean.timeMs - MEAN_WINDOW_MS;
       const elapsedMs = mean.timeMs - search.startMs;
-      const hasSteadySecond = elapsedMs >= REFERENCE_WINDOW_MS && isSteady(lastSecond);
+      const hasSteadySecond = elapsedMs >= BASELINE_WINDOW_MS && isSteady(history);
       if (hasSteadySecond || elapsedMs >= search.timeoutMs) {
         state.search = null;
-        state.baseline = getAverageVector(lastSecond);
+        state.baseline = computeBaseline(history);
         onBaseline(state.baseline);
       }
     }
@@ -89,8 +87,7 @@ export function createMotionRule({ onBaseline, onTrigger }: MotionRuleCallbacks)
   return {
     pushSample: createMeanFilter(handleMean),
     armAfterCountdown() {
-      const lastSecond = getLatestMeans(history, REFERENCE_WINDOW_MS);
-      const provisionalBaseline = isSteady(lastSecond) ? getAverageVector(lastSecond) : null;
+      const provisionalBaseline = isSteady(history) ? computeBaseline(history) : null;
       enterArmedState(provisionalBaseline, { timeoutMs: BASELINE_TIMEOUT_MS, startMs: null });
       if (provisionalBaseline) {
         onBaseline(provisionalBaseline);

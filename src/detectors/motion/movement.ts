@@ -1,20 +1,47 @@
-import type { Mean } from './meanFilter';
-import { getAverageVector, getDistance, getMedianVector } from './vectors';
+import type { Vector } from '../../models/motion';
+import { getLatestMeans, type MeanHistory } from './meanHistory';
+import { getDistance, getMagnitude, getMedianVector } from './vectors';
 
-/** The length of a baseline, and of the recent history that movement is measured against. */
-export const REFERENCE_WINDOW_MS = 1000;
-const MOVEMENT_THRESHOLD_MPS2 = 0.5;
+const REFERENCE_WINDOW_MS = 2000;
+/** Several times the sensor noise that remains in a mean. */
+const NOISE_FLOOR_MPS2 = 0.15;
+/** About 3° of tilt, which the sway of someone who sits or stands still rarely exceeds. */
+const SWAY_LIMIT_MPS2 = 0.5;
+/** The spread that hand tremor adds to the samples of one mean. */
+const TREMOR_SPREAD_MPS2 = 0.3;
 
-export function isSteady(lastSecond: readonly Mean[]): boolean {
-  if (!lastSecond.some(mean => mean.continuousMs >= REFERENCE_WINDOW_MS)) {
-    return false;
+export type MovementKind = 'vertical' | 'anyDirection';
+
+/** Returns the kinds of movement that the newest mean of `history` shows. */
+export function classifyMovement(history: MeanHistory, baseline: Vector): MovementKind[] {
+  if (history.length < 2) {
+    return [];
   }
-  const average = getAverageVector(lastSecond);
-  return lastSecond.every(mean => getDistance(mean, average) <= MOVEMENT_THRESHOLD_MPS2);
-}
+  const [previousMean, mean] = history.slice(-2);
 
-export function isMoving(lastSecond: readonly Mean[]): boolean {
-  const mean = lastSecond[lastSecond.length - 1];
-  const distanceMps2 = getDistance(mean, getMedianVector(lastSecond));
-  return distanceMps2 > MOVEMENT_THRESHOLD_MPS2 && distanceMps2 > mean.spreadMps2;
+  // A phone at rest can be far from the reference: between rapid knocks, or just after a tilt.
+  const isAtBaseline = getDistance(mean, baseline) <= NOISE_FLOOR_MPS2;
+  const isUnchanged = getDistance(mean, previousMean) <= NOISE_FLOOR_MPS2;
+  if (isAtBaseline || isUnchanged) {
+    return [];
+  }
+
+  // The reference is a median because one large jolt would shift an average for the whole window.
+  const reference = getMedianVector(getLatestMeans(history, REFERENCE_WINDOW_MS));
+  const distanceMps2 = getDistance(mean, reference);
+
+  // Vibration and knocks spread the samples further than they shift the mean.
+  if (mean.spreadMps2 > distanceMps2 + TREMOR_SPREAD_MPS2) {
+    return [];
+  }
+
+  const kinds: MovementKind[] = [];
+  // Tilt leaves the magnitude unchanged, so this test needs no allowance for sway.
+  if (Math.abs(getMagnitude(mean) - getMagnitude(reference)) > NOISE_FLOOR_MPS2) {
+    kinds.push('vertical');
+  }
+  if (distanceMps2 > SWAY_LIMIT_MPS2) {
+    kinds.push('anyDirection');
+  }
+  return kinds;
 }

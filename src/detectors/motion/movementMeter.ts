@@ -1,9 +1,10 @@
 import type { AccelerometerSample } from '../../device/sensors';
 import { MOTION_THRESHOLD_MPS2, type Vector } from '../../models/motion';
-import { createMeanFilter, type Mean } from './meanFilter';
-import { getLatestMeans } from './meanHistory';
-import { isMoving, REFERENCE_WINDOW_MS } from './movement';
-import { getAverageVector, getDistance } from './vectors';
+import { computeBaseline } from './baseline';
+import { createMeanFilter } from './meanFilter';
+import { appendMean, type MeanHistory } from './meanHistory';
+import { classifyMovement } from './movement';
+import { getDistance } from './vectors';
 
 export interface MovementReading {
   /** The distance from the baseline, or from the last second's average when there is none. */
@@ -17,14 +18,16 @@ export function createMovementMeter(
   getBaseline: () => Vector | null,
   onReading: (reading: MovementReading) => void,
 ): (sample: AccelerometerSample) => void {
-  let lastSecond: Mean[] = [];
+  let history: MeanHistory = [];
 
   return createMeanFilter(mean => {
-    lastSecond = getLatestMeans([...lastSecond, mean], REFERENCE_WINDOW_MS);
-    const deviationMps2 = getDistance(mean, getBaseline() ?? getAverageVector(lastSecond));
+    history = appendMean(history, mean);
+    const baseline = getBaseline() ?? computeBaseline(history);
+    const deviationMps2 = getDistance(mean, baseline);
     onReading({
       deviationMps2,
-      isMoving: deviationMps2 > MOTION_THRESHOLD_MPS2 || isMoving(lastSecond),
+      isMoving:
+        deviationMps2 > MOTION_THRESHOLD_MPS2 || classifyMovement(history, baseline).length > 0,
     });
   });
 }

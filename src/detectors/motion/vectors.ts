@@ -1,5 +1,9 @@
 import type { Vector } from '../../models/motion';
 
+export function getMagnitude({ x, y, z }: Vector): number {
+  return Math.hypot(x, y, z);
+}
+
 export function getDistance(first: Vector, second: Vector): number {
   return Math.hypot(first.x - second.x, first.y - second.y, first.z - second.z);
 }
