@@ -12,7 +12,7 @@ import {
 } from './audioSynthesis';
 
 /** The room noise before time 0 of every sound in this file. */
-export const LEAD_IN_MS = 100;
+export const LEAD_IN_MS = 200;
 /** The length of one clap or knock. It outlasts the matcher's wait after a second clap. */
 const IMPACT_MS = 600;
 const TONE_LEAD_OUT_MS = 200;

@@ -1,4 +1,3 @@
-import type { Impulse } from './impulseDetector';
 import { BIN_COUNT, computeSpectrum, convertHzToBin, sumBandPower } from './spectrum';
 import { getMedian } from './statistics';
 
@@ -8,14 +7,18 @@ const TREBLE_BAND_INDEX = BAND_EDGES_HZ.indexOf(2_800);
 
 /** Doors, floors and tables are large, so they resonate in the bass. Hands do not. */
 const MAX_BASS_SHARE = 0.4;
-const MIN_TREBLE_SHARE = 0.02;
+const MAX_BASS_TO_TREBLE_RATIO = 10;
+/** A bark has almost no treble, and the click of a small hard object has almost nothing else. */
+const MIN_TREBLE_SHARE = 0.005;
+const MAX_TREBLE_SHARE = 0.95;
 /** Dishes and glass ring at a few frequencies, and voices have harmonics. A clap is noise. */
-const MAX_TONAL_SHARE = 0.4;
-const MIN_SIMILARITY = 0.75;
+const MAX_TONAL_SHARE = 0.3;
+/** Lenient, since the hands meet differently each time. */
+const MIN_SIMILARITY = 0.65;
 
-const TONAL_START_HZ = 700;
-const FLOOR_BIN_COUNT = 16;
-/** Bins of noise rarely exceed this multiple of the median of their neighbours. */
+const TONAL_START_HZ = 1_000;
+const FLOOR_RADIUS_BINS = 10;
+/** Bins of noise rarely exceed this multiple of the median of their neighbors. */
 const TONAL_PEAK_RATIO = 4;
 
 export interface Timbre {
@@ -25,10 +28,14 @@ export interface Timbre {
   tonalShare: number;
 }
 
-export function measureTimbre(impulse: Impulse): Timbre {
+/** The attack stands furthest above the background, while ringing needs the decay to show. */
+export function measureTimbre(
+  attackSamples: Int16Array,
+  attackAndDecaySamples: Int16Array,
+): Timbre {
   return {
-    bandShares: measureBandShares(impulse.attackSamples),
-    tonalShare: measureTonalShare(impulse.samples),
+    bandShares: measureBandShares(attackSamples),
+    tonalShare: measureTonalShare(attackAndDecaySamples),
   };
 }
 
@@ -36,7 +43,11 @@ export function isClapTimbre({ bandShares, tonalShare }: Timbre): boolean {
   const bassShare = bandShares[0];
   const trebleShare = bandShares.slice(TREBLE_BAND_INDEX).reduce((sum, share) => sum + share);
   return (
-    bassShare <= MAX_BASS_SHARE && trebleShare >= MIN_TREBLE_SHARE && tonalShare <= MAX_TONAL_SHARE
+    bassShare <= MAX_BASS_SHARE &&
+    bassShare <= MAX_BASS_TO_TREBLE_RATIO * trebleShare &&
+    trebleShare >= MIN_TREBLE_SHARE &&
+    trebleShare <= MAX_TREBLE_SHARE &&
+    tonalShare <= MAX_TONAL_SHARE
   );
 }
 
@@ -60,10 +71,9 @@ function measureBandShares(samples: Int16Array): number[] {
 function measureTonalShare(samples: Int16Array): number {
   const spectrum = computeSpectrum(samples);
   let tonalPower = 0;
-  for (let bin = convertHzToBin(TONAL_START_HZ); bin < BIN_COUNT; bin += FLOOR_BIN_COUNT) {
-    const powers = spectrum.subarray(bin, bin + FLOOR_BIN_COUNT);
-    const maxNoisePower = TONAL_PEAK_RATIO * getMedian(powers);
-    tonalPower += powers.reduce((sum, power) => sum + Math.max(0, power - maxNoisePower), 0);
+  for (let bin = convertHzToBin(TONAL_START_HZ); bin < BIN_COUNT; bin += 1) {
+    const neighbors = spectrum.subarray(bin - FLOOR_RADIUS_BINS, bin + FLOOR_RADIUS_BINS + 1);
+    tonalPower += Math.max(0, spectrum[bin] - TONAL_PEAK_RATIO * getMedian(neighbors));
   }
   return tonalPower / sumBandPower(spectrum, TONAL_START_HZ);
 }

@@ -6,7 +6,7 @@ const MAX_FREQUENCY_HZ = 4_000;
 /** Hum and the fundamentals of speech are below this frequency, so they mask no whistle. */
 const ANALYSIS_START_HZ = 600;
 /** Covers the window's main lobe and the pitch movement within one window. */
-const TONE_HALF_WIDTH_HZ = 110;
+const TONE_HALF_WIDTH_RATIO = 0.07;
 const MIN_POWER_SHARE = 0.6;
 /** Where a voice or horn has other partials, if the tone is its first, second or third. */
 const PARTIAL_RATIOS = [1 / 2, 2 / 3, 4 / 3, 3 / 2, 2, 3];
@@ -28,8 +28,8 @@ export function findTone(spectrum: Spectrum): Tone | null {
   const frequencyHz = interpolatePeakHz(spectrum, peakBin);
   const power = sumBandPower(
     spectrum,
-    frequencyHz - TONE_HALF_WIDTH_HZ,
-    frequencyHz + TONE_HALF_WIDTH_HZ,
+    frequencyHz * (1 - TONE_HALF_WIDTH_RATIO),
+    frequencyHz * (1 + TONE_HALF_WIDTH_RATIO),
   );
   if (power < MIN_POWER_SHARE * sumBandPower(spectrum, ANALYSIS_START_HZ)) {
     return null;

@@ -1,6 +1,6 @@
 import { FRAME_MS, type Frame } from './framer';
 import { computeSpectrum, FFT_SIZE } from './spectrum';
-import { getMedian, getQuantile } from './statistics';
+import { getMedian } from './statistics';
 import { findTone, type Tone } from './tone';
 
 const HOP_MS = 2 * FRAME_MS;
@@ -8,18 +8,21 @@ const HOP_MS = 2 * FRAME_MS;
 const GATE_MARGIN_DB = 5;
 
 const HOLD_MS = 500;
+/** About one second of hops. */
 const MAX_TRACK_LENGTH = 64;
-const MAX_STEP_RATIO = 0.07;
+/** During a glide, the strongest peak jumps between the pitch and its own reverberation. */
+const MAX_STEP_RATIO = 0.15;
 /** Room reflections cancel a moving pitch for a few hops at a time. */
-const MAX_DROPOUT_MS = 80;
+const MAX_DROPOUT_MS = 96;
 const MIN_COVERAGE = 0.75;
 
 /** Lips produce nearly a sine wave. Cries, horns and sirens have strong partials. */
-const MAX_PARTIAL_DB = -22;
-/** A person's pitch wavers by at least this interquartile range. A beep's does not. */
-const MIN_PITCH_SPREAD_RATIO = 0.004;
+const MAX_PARTIAL_DB = -24;
+/** A person's pitch wavers more than a beep's, and less than the trill of a bird or an insect. */
+const MIN_MEDIAN_STEP_RATIO = 0.0006;
+const MAX_MEDIAN_STEP_RATIO = 0.025;
 /** A struck bell or glass fades faster, from the first third of the track to the last. */
-const MAX_FADE_DB = 8;
+const MAX_FADE_DB = 9;
 
 interface TrackPoint extends Tone {
   timeMs: number;
@@ -40,7 +43,8 @@ export function createWhistleMatcher(thresholdDbfs: number): (frame: Frame) => b
     }
 
     track = extendTrack(track, { ...tone, timeMs });
-    const isMatch = isHeld(track) && isPure(track) && isWavering(track) && !isFading(track);
+    const isMatch =
+      isHeld(track) && isPure(track) && hasHumanPitchVariation(track) && !isFading(track);
     if (isMatch) {
       track = [];
     }
@@ -54,8 +58,12 @@ function extendTrack(track: TrackPoint[], point: TrackPoint): TrackPoint[] {
   if (!previous || point.timeMs - previous.timeMs > MAX_DROPOUT_MS) {
     return [point];
   }
-  const stepRatio = Math.abs(point.frequencyHz / previous.frequencyHz - 1);
-  return stepRatio <= MAX_STEP_RATIO ? [...track, point].slice(-MAX_TRACK_LENGTH) : track;
+  const isSameTone = getStepRatio(previous, point) <= MAX_STEP_RATIO;
+  return isSameTone ? [...track, point].slice(-MAX_TRACK_LENGTH) : track;
+}
+
+function getStepRatio(previous: Tone, next: Tone): number {
+  return Math.abs(next.frequencyHz / previous.frequencyHz - 1);
 }
 
 function isHeld(track: TrackPoint[]): boolean {
@@ -67,10 +75,11 @@ function isPure(track: TrackPoint[]): boolean {
   return getMedian(track.map(point => point.partialDb)) <= MAX_PARTIAL_DB;
 }
 
-function isWavering(track: TrackPoint[]): boolean {
-  const frequenciesHz = track.map(point => point.frequencyHz);
-  const spreadRatio = getQuantile(frequenciesHz, 0.75) / getQuantile(frequenciesHz, 0.25) - 1;
-  return spreadRatio >= MIN_PITCH_SPREAD_RATIO;
+function hasHumanPitchVariation(track: TrackPoint[]): boolean {
+  const stepRatio = getMedian(
+    track.slice(1).map((point, index) => getStepRatio(track[index], point)),
+  );
+  return stepRatio >= MIN_MEDIAN_STEP_RATIO && stepRatio <= MAX_MEDIAN_STEP_RATIO;
 }
 
 function isFading(track: TrackPoint[]): boolean {
