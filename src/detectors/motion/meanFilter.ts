@@ -3,7 +3,7 @@ import { getAverageVector, getDistance } from './vectors';
 
 export const MEAN_WINDOW_MS = 100;
 /** Above Android's slowest standard interval of 200 ms, so a throttled sensor is still judged. */
-export const MAX_SAMPLE_INTERVAL_MS = 250;
+const MAX_SAMPLE_INTERVAL_MS = 250;
 
 /** The mean of one window of samples. `timeMs` is the end of the window. */
 export interface Mean extends AccelerometerSample {

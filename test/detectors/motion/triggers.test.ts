@@ -124,7 +124,7 @@ describe('the kept_moving trigger', () => {
 
   test.each(PHASES_MS)('ignores movement that ends after 1 s, at phase %i ms', phaseMs => {
     const { playSignal, triggers } = createArmedHarness(phaseMs);
-    playSignal(createSlowCarrySignal(), 1000);
+    playSignal(createOscillationSignal('z', 1.4), 1000);
     playSignal(createRestSignal(), 5000);
     expect(triggers).toEqual([]);
   });
@@ -174,6 +174,13 @@ describe('the rule stays quiet', () => {
       },
     );
     fc.assert(property, PROPERTY_OPTIONS);
+  });
+
+  test.each(PHASES_MS)('on gentle sway that follows a large jolt, at phase %i ms', phaseMs => {
+    const { playSignal, triggers } = createArmedHarness(phaseMs);
+    playSignal(createSteadySignal({ z: 50 }), 100);
+    playSignal(createOscillationSignal('x', 0.45), 5000);
+    expect(triggers).toEqual([]);
   });
 
   test.each(PHASES_MS)('on three knocks, at phase %i ms', phaseMs => {
