@@ -1,16 +1,14 @@
 import { compareSync, genSaltSync, hashSync } from 'bcryptjs';
 import { isValidPin, MAX_PIN_LENGTH, MIN_PIN_LENGTH, type PinResult } from '../models/pin';
-import { applyTimeout, waitForDelay } from '../utils/timers';
-import type { PersistenceService } from './persistence/persistenceService';
+import { waitForDelay } from '../utils/timers';
 import type { ServiceContext } from './serviceContext';
 
 /** Hashing blocks the JavaScript thread, and no cost protects 4-6 digits once the hash is copied. */
-const BCRYPT_COST = 6;
+export const BCRYPT_COST = 6;
 const MAX_WRONG_COUNT = 5;
 const LOCKOUT_MS = 30_000;
 /** Two frames, so that the busy state is drawn before hashing blocks the thread. */
 const RENDER_DELAY_MS = 32;
-const WRITE_TIMEOUT_MS = 100;
 
 export interface PinService {
   /** True if the settings were read and hold no usable hash. */
@@ -24,10 +22,11 @@ export interface PinService {
   enforceLockout(): void;
 }
 
-export function createPinService(
-  { device: { clock }, stores, engine }: ServiceContext,
-  persistence: PersistenceService,
-): PinService {
+export function createPinService({
+  device: { clock },
+  stores,
+  engine,
+}: ServiceContext): PinService {
   let lastVerification: Promise<unknown> = Promise.resolve();
 
   function isPinMissing(): boolean {
@@ -66,12 +65,10 @@ export function createPinService(
     if (stores.settings.getState().pinHash === '') {
       return 'unavailable';
     }
-    // Counted and stored before hashing, so that killing the app cannot undo a wrong attempt.
+    // Counted before hashing, so that killing the app cannot undo a wrong attempt. The write starts
+    // during the delay and completes on a native thread, so it is not awaited.
     stores.pinAttempts.setState(({ wrongCount }) => ({ wrongCount: wrongCount + 1 }));
-    await Promise.allSettled([
-      applyTimeout(clock, WRITE_TIMEOUT_MS, persistence.waitForWrites()),
-      waitForDelay(clock, RENDER_DELAY_MS),
-    ]);
+    await waitForDelay(clock, RENDER_DELAY_MS);
     if (!compareSync(pin, stores.settings.getState().pinHash)) {
       engine.dispatch({ type: 'countWrongPin' });
       enforceLockout();

@@ -50,7 +50,7 @@ export function startServices(device: Device): Services {
 
   const persistence = createPersistenceService(device, stores);
   const permissions = createPermissionService(context);
-  const pin = createPinService(context, persistence);
+  const pin = createPinService(context);
   const sound = createSoundService(context);
   const camera = createCameraService(device);
   const photos = createPhotoService(context, camera);

@@ -71,6 +71,15 @@ describe('the lockout', () => {
     expect(await app.enterPin(PIN)).toBe('correct');
   });
 
+  test('publishes its countdown', async () => {
+    const app = await startTestApp();
+    await enterWrongPins(app, 5);
+    expect(app.services.stores.pinLockout.getState().countdown).toEqual({
+      endMonotonicMs: app.phone.clock.getMonotonicMs() + 30_000,
+      durationMs: 30_000,
+    });
+  });
+
   test('counts wrong PINs across all prompts', async () => {
     const app = await startTestApp();
     await enterWrongPins(app, 2);

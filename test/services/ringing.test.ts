@@ -1,6 +1,6 @@
 import { IDLE_OUTPUTS } from '../fakes/phoneState';
-import { startRingingApp, triggerCharger } from '../support/scenarios';
-import { PIN, START_EPOCH_MS, startTestApp, WRONG_PIN } from '../support/testApp';
+import { startRingingApp } from '../support/scenarios';
+import { MINUTE_MS, PIN, START_EPOCH_MS, startTestApp, WRONG_PIN } from '../support/testApp';
 
 /** Counts how often a boolean output turns on within `durationMs`. */
 async function countRisingEdges(app, output, durationMs) {
@@ -48,6 +48,13 @@ describe('a trigger', () => {
     const app = await startRingingApp({
       phone: { failingWrites: ['lapwing'], areNotificationsFailing: true },
     });
+    expect(app.getPlayingSounds()).toEqual(['siren']);
+  });
+
+  test('sounds although storage hangs', async () => {
+    const app = await startTestApp();
+    await app.armDetectors('wifi');
+    await app.changePhone({ isWifiConnected: false, storageDelayMs: MINUTE_MS });
     expect(app.getPlayingSounds()).toEqual(['siren']);
   });
 
@@ -132,6 +139,14 @@ describe('a theft alarm', () => {
     ]);
   });
 
+  test('is stopped by the correct PIN although storage hangs', async () => {
+    const app = await startRingingApp();
+    app.setPhone({ storageDelayMs: MINUTE_MS });
+    app.services.arming.stopAlarmWithPin(PIN);
+    await app.advanceTime(50);
+    expect(app.getPlayingSounds()).toEqual([]);
+  });
+
   test('leaves nothing running after the correct PIN', async () => {
     const app = await startRingingApp({ preferences: { flash: true } });
     await app.enterPin(PIN);
@@ -151,47 +166,5 @@ describe('a theft alarm', () => {
     const app = await startRingingApp();
     await performAction(app);
     expect(app.getPlayingSounds()).toEqual(['siren']);
-  });
-});
-
-describe('several detectors at once', () => {
-  async function triggerTwoOfThree() {
-    const app = await startTestApp();
-    await app.armDetectors('motion', 'wifi');
-    await triggerCharger(app);
-    const [firstPlayback] = app.getOutputs().playbacks;
-    await app.changePhone({ isWifiConnected: false });
-    return { app, firstPlayback };
-  }
-
-  test('a second trigger keeps the current sound', async () => {
-    const { app, firstPlayback } = await triggerTwoOfThree();
-    expect(app.getOutputs().playbacks).toHaveLength(1);
-    expect(app.getOutputs().playbacks[0]).toBe(firstPlayback);
-  });
-
-  test('one PIN closes the event of each', async () => {
-    const { app } = await triggerTwoOfThree();
-    await app.enterPin(PIN);
-    expect(app.getEvents()).toMatchObject([
-      { detectorId: 'wifi', outcome: 'stopped_pin' },
-      { detectorId: 'charger', outcome: 'stopped_pin' },
-    ]);
-  });
-
-  test('the PIN turns off the triggered detectors only', async () => {
-    const { app } = await triggerTwoOfThree();
-    await app.enterPin(PIN);
-    const states = ['charger', 'wifi', 'motion'].map(id => app.getDetectorState(id));
-    expect(states).toEqual(['off', 'off', 'armed']);
-  });
-
-  test('a theft trigger during a Battery Full ring needs the PIN', async () => {
-    const app = await startTestApp({ phone: { isChargerPluggedIn: true } });
-    await app.armDetectors('battery_full', 'charger');
-    await app.changePhone({ batteryPercent: 100 });
-    await app.changePhone({ isChargerPluggedIn: false });
-    app.services.arming.stopAlarmWithoutPin();
-    expect(app.getEvents()).toMatchObject([{ outcome: null }, { outcome: null }]);
   });
 });

@@ -15,8 +15,6 @@ export interface PersistenceService {
    * tick as the store updates: after the first attempt, and after each retry that reads anything.
    */
   loadRecords(onLoad: () => void): Promise<void>;
-  /** Resolves when every change so far has been written, or has failed and awaits a retry. */
-  waitForWrites(): Promise<void>;
 }
 
 export function createPersistenceService(device: Device, stores: Stores): PersistenceService {
@@ -77,5 +75,5 @@ export function createPersistenceService(device: Device, stores: Stores): Persis
 
   records.forEach(record => record.store.subscribe(scheduleWrite));
 
-  return { loadRecords, waitForWrites: () => writeQueue };
+  return { loadRecords };
 }
