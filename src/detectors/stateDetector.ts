@@ -33,16 +33,20 @@ export function defineStateDetector<Id extends SensorId>(rule: StateRule<Id>): D
 function startStateWatch<Id extends SensorId>(rule: StateRule<Id>, context: WatchContext): Watch {
   const sensor = context.sensors[rule.sensorId];
   let cancelTimer: CancelTimer | null = null;
-  let cause: Cause | null = null;
 
   function cancelConfirmation(): void {
     cancelTimer?.();
     cancelTimer = null;
   }
 
+  function meetsPrecondition(reading: Readings[Id]): boolean {
+    return !rule.checkPrecondition?.(reading, 'countdownEnd');
+  }
+
   /** Null until the precondition holds: after a timeout, the cable must go back in first. */
-  function captureBaseline(reading: Readings[Id]): Baseline | null {
-    if (rule.checkPrecondition?.(reading, 'countdownEnd')) {
+  function captureBaseline(): Baseline | null {
+    const reading = sensor.getLatestReading();
+    if (reading === null || !meetsPrecondition(reading)) {
       return null;
     }
     const baseline = rule.createBaseline?.(reading) ?? {};
@@ -50,27 +54,34 @@ function startStateWatch<Id extends SensorId>(rule: StateRule<Id>, context: Watc
     return baseline;
   }
 
-  function evaluateReading(): void {
+  /** Without a `baseline`, the change to confirm is the return of the precondition. */
+  function evaluateReading(baseline: Baseline | null): void {
     const reading = sensor.getLatestReading();
-    const detector = context.getDetector();
-    if (reading === null || detector.state !== 'armed') {
+    if (reading === null || context.getDetector().state !== 'armed') {
       return;
     }
-    const baseline = detector.baseline ?? captureBaseline(reading);
-    if (baseline === null || !rule.shouldFire(reading, baseline)) {
+    const hasChanged = baseline ? rule.shouldFire(reading, baseline) : meetsPrecondition(reading);
+    if (hasChanged) {
+      cancelTimer ??= context.clock.startTimer(rule.confirmMs, handleConfirmedChange);
+    } else {
       cancelConfirmation();
-      return;
     }
-    cause = rule.getCause?.(reading) ?? null;
-    cancelTimer ??= context.clock.startTimer(rule.confirmMs, () => {
-      cancelTimer = null;
-      context.triggerAlarm({ cause });
-    });
   }
 
-  const unsubscribe = sensor.subscribe(evaluateReading);
+  function handleConfirmedChange(): void {
+    cancelTimer = null;
+    const reading = sensor.getLatestReading();
+    const { baseline } = context.getDetector();
+    if (baseline === null) {
+      evaluateReading(captureBaseline());
+    } else if (reading !== null && rule.shouldFire(reading, baseline)) {
+      context.triggerAlarm({ cause: rule.getCause?.(reading) ?? null });
+    }
+  }
+
+  const unsubscribe = sensor.subscribe(() => evaluateReading(context.getDetector().baseline));
   return {
-    handleArmed: evaluateReading,
+    handleArmed: () => evaluateReading(context.getDetector().baseline ?? captureBaseline()),
     stop() {
       cancelConfirmation();
       unsubscribe();

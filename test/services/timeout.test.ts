@@ -54,6 +54,16 @@ test('a notification says what was missed', async () => {
   ]);
 });
 
+test('the foreground service and the wake lock stay on through a timeout', async () => {
+  const app = await startRingingApp();
+  const observedValues = new Set();
+  app.process.outputs.subscribe(({ foregroundService, isWakeLockHeld }) =>
+    observedValues.add(foregroundService !== null && isWakeLockHeld),
+  );
+  await app.skipTime(TIMEOUT_MS);
+  expect([...observedValues]).toEqual([true]);
+});
+
 describe('after a timeout', () => {
   test('Charger stays Armed and quiet while the cable is out, even across a restart', async () => {
     const app = await startRingingApp();
@@ -69,6 +79,15 @@ describe('after a timeout', () => {
     await app.changePhone({ isChargerPluggedIn: true });
     await app.changePhone({ isChargerPluggedIn: false });
     expect(app.getEvents()).toHaveLength(2);
+  });
+
+  test('Charger stays quiet if the cable only flickers in', async () => {
+    const app = await startRingingApp();
+    await app.skipTime(TIMEOUT_MS);
+    app.setPhone({ isChargerPluggedIn: true });
+    await app.advanceTime(400);
+    await app.changePhone({ isChargerPluggedIn: false });
+    expect(app.getEvents()).toHaveLength(1);
   });
 
   test('Charger fires again if the cable went back in while it rang', async () => {
