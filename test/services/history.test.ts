@@ -39,8 +39,8 @@ describe('deleting', () => {
 });
 
 describe('a full history', () => {
-  /** Fills the history, oldest event last, triggers one more and returns the evicted ids. */
-  async function findEvictedIds(getFields) {
+  /** The ids run from '0', the newest event, to '999'. */
+  async function startAppWithFullHistory(getFields) {
     const app = await startTestApp();
     const items = Array.from({ length: 1000 }, (_, index) => ({
       ...createOpenEvent({ id: `${index}`, detectorId: 'motion', triggeredAt: 0, armedAt: 0 }),
@@ -52,6 +52,12 @@ describe('a full history', () => {
     const files = Object.fromEntries(photoIds.map(photoId => [`${photoId}.jpg`, 'jpeg-content']));
     app.phone.disk.setState({ files });
     await app.restartApp();
+    return app;
+  }
+
+  async function findEvictedIds(getFields) {
+    const app = await startAppWithFullHistory(getFields);
+    const items = app.getEvents();
     await triggerCharger(app);
     const keptIds = new Set(app.getEvents().map(event => event.id));
     return items.map(item => item.id).filter(id => !keptIds.has(id));
@@ -68,5 +74,12 @@ describe('a full history', () => {
   test('evicts events with a photo last', async () => {
     const evictedIds = await findEvictedIds(index => (index > 2 ? { photoId: `p${index}` } : {}));
     expect(evictedIds).toEqual(['2']);
+  });
+
+  test('deletes the photo file of an evicted event', async () => {
+    const app = await startAppWithFullHistory(index => ({ photoId: `p${index}` }));
+    await triggerCharger(app);
+    expect(app.getFileNames()).toHaveLength(999);
+    expect(app.getFileNames()).not.toContain('p999.jpg');
   });
 });
