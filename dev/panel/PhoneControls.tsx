@@ -21,7 +21,7 @@ export function AppControls(): ReactElement {
         <button onClick={() => skipTime(SKIP_MS)}>Skip 10 minutes</button>
         <button onClick={resetToFirstLaunch}>Reset to first launch</button>
         <button onClick={() => loadSamples()}>Load sample history</button>
-        <button onClick={() => loadSamples(MAX_EVENT_COUNT)}>Load a thousand alerts</button>
+        <button onClick={() => loadSamples(MAX_EVENT_COUNT)}>Load 1,000 alerts</button>
       </div>
       <p>
         Samples replace the app’s data. Their PIN is <strong>{SAMPLE_PIN}</strong>.

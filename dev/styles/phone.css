@@ -8,7 +8,7 @@
 }
 
 .phone-screen {
-  --inset-top: 20px;
+  --inset-top: 24px;
   --inset-bottom: 0px;
 
   display: flex;

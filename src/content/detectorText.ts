@@ -14,7 +14,7 @@ interface DetectorText {
 export const DETECTOR_TEXT: Record<DetectorId, DetectorText> = {
   motion: {
     name: 'Motion',
-    description: 'Sounds the alarm when your phone is moved.',
+    description: 'Rings when your phone is moved.',
     steps: [
       'Tap Activate',
       'Put the phone down before the countdown ends',
@@ -26,7 +26,7 @@ export const DETECTOR_TEXT: Record<DetectorId, DetectorText> = {
   },
   pocket: {
     name: 'Pocket',
-    description: 'Sounds the alarm when it leaves your pocket.',
+    description: 'Rings when it leaves your pocket.',
     steps: [
       'Tap Activate',
       'Put the phone in a pocket or bag before the countdown ends',
@@ -37,7 +37,7 @@ export const DETECTOR_TEXT: Record<DetectorId, DetectorText> = {
   },
   proximity: {
     name: 'Proximity',
-    description: 'Sounds the alarm when covered or uncovered.',
+    description: 'Rings when it is covered or uncovered.',
     steps: [
       'Tap Activate',
       'Cover the top of the screen, or leave it clear',
@@ -48,7 +48,7 @@ export const DETECTOR_TEXT: Record<DetectorId, DetectorText> = {
   },
   charger: {
     name: 'Charger',
-    description: 'Sounds the alarm when it is unplugged.',
+    description: 'Rings when the charger is unplugged.',
     steps: [
       'Connect your charger',
       'Tap Activate',
@@ -67,7 +67,7 @@ export const DETECTOR_TEXT: Record<DetectorId, DetectorText> = {
   },
   headset: {
     name: 'Headset',
-    description: 'Sounds the alarm when your headset is pulled.',
+    description: 'Rings when the headset is unplugged.',
     steps: [
       'Connect a wired headset',
       'Tap Activate',
@@ -79,7 +79,7 @@ export const DETECTOR_TEXT: Record<DetectorId, DetectorText> = {
   },
   wifi: {
     name: 'Wi-Fi',
-    description: 'Sounds the alarm when it drops off Wi-Fi.',
+    description: 'Rings when your phone drops off Wi-Fi.',
     steps: [
       'Join a Wi-Fi network',
       'Tap Activate',
@@ -102,7 +102,7 @@ export const DETECTOR_TEXT: Record<DetectorId, DetectorText> = {
   },
   clap_find: {
     name: 'Clap/Whistle',
-    description: 'Rings when you call, so that you can find it.',
+    description: 'Rings when you clap or whistle for it.',
     steps: [
       'Tap Activate',
       'Clap twice, or hold a whistle for a second',
@@ -155,11 +155,11 @@ export const BLOCKER_TEXT: Record<Blocker, { instruction: string; explanation: s
     explanation: 'There was no Wi-Fi when the countdown ended.',
   },
   microphone_missing: {
-    instruction: 'Allow the microphone first',
+    instruction: 'Lapwing can’t hear you without the microphone.',
     explanation: 'Lapwing may no longer use the microphone.',
   },
   admin_missing: {
-    instruction: 'Allow device admin first',
+    instruction: 'Lapwing can’t notice wrong codes unless it is a device admin.',
     explanation: 'Lapwing is no longer a device admin.',
   },
   screen_lock_missing: {

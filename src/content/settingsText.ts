@@ -24,11 +24,11 @@ export const FIND_MODE_TEXT: Record<FindMode, { label: string; status: string }>
 };
 
 export const PERMISSION_TEXT: Record<PermissionId, { name: string; purpose: string }> = {
-  notifications: { name: 'Notifications', purpose: 'Show alarms while Lapwing is out of sight' },
+  notifications: { name: 'Notifications', purpose: 'Show alarms outside the app' },
   fullScreen: { name: 'Full-screen alarm', purpose: 'Opens the keypad over the lock screen' },
-  camera: { name: 'Camera', purpose: 'Takes the intruder photo and blinks the flash' },
+  camera: { name: 'Camera', purpose: 'Takes the photo and blinks the flash' },
   microphone: { name: 'Microphone', purpose: 'Hears your clap or whistle' },
-  location: { name: 'Location', purpose: 'Optional. Only reads the Wi-Fi network’s name' },
+  location: { name: 'Location', purpose: 'Optional. Reads only the Wi-Fi name' },
   admin: { name: 'Device admin', purpose: 'Reports wrong unlock codes' },
 };
 

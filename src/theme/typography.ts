@@ -10,9 +10,10 @@ export const TEXT_VARIANTS = {
   key: { fontFamily: MEDIUM, fontSize: 26, lineHeight: 32, maxScale: 1.3 },
   title: { fontFamily: SEMI_BOLD, fontSize: 21, lineHeight: 28, maxScale: 1.6 },
   heading: { fontFamily: SEMI_BOLD, fontSize: 18, lineHeight: 24, maxScale: 1.35 },
+  subtitle: { fontFamily: REGULAR, fontSize: 15, lineHeight: 22, maxScale: 1.5 },
   label: { fontFamily: SEMI_BOLD, fontSize: 15, lineHeight: 22, maxScale: 2 },
   body: { fontFamily: REGULAR, fontSize: 15, lineHeight: 22, maxScale: 2 },
-  smallLabel: { fontFamily: SEMI_BOLD, fontSize: 13, lineHeight: 17, maxScale: 2 },
+  smallLabel: { fontFamily: SEMI_BOLD, fontSize: 14, lineHeight: 17, maxScale: 2 },
   caption: { fontFamily: REGULAR, fontSize: 13, lineHeight: 18, maxScale: 2 },
   badge: { fontFamily: SEMI_BOLD, fontSize: 12, lineHeight: 15, maxScale: 2 },
 };

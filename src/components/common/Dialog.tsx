@@ -39,13 +39,13 @@ export function Dialog({
         aria-label={messageProps.title}
         style={[useCardStyle(), styles.dialog]}
       >
-        <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <ScrollView tabIndex={0} bounces={false} contentContainerStyle={styles.content}>
           <IconMessage {...messageProps} />
-          <View style={styles.buttons}>
-            <Button label={confirmLabel} variant={messageProps.tone} onPress={onConfirm} />
-            <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
-          </View>
         </ScrollView>
+        <View style={styles.buttons}>
+          <Button label={confirmLabel} variant={messageProps.tone} onPress={onConfirm} />
+          <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+        </View>
       </View>
     </View>
   );
@@ -57,15 +57,15 @@ const styles = StyleSheet.create({
     backgroundColor: SCRIM,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xl,
+    paddingHorizontal: SPACING.lg,
   },
   dialog: {
     width: '100%',
-    maxWidth: 380,
+    maxWidth: 342,
     maxHeight: '100%',
     borderRadius: RADII.sheet,
     overflow: 'hidden',
   },
-  content: { padding: SPACING.xl, gap: SPACING.xl },
-  buttons: { gap: SPACING.sm },
+  content: { padding: SPACING.xl, paddingBottom: SPACING.sm },
+  buttons: { gap: SPACING.sm, padding: SPACING.lg },
 });

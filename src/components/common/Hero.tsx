@@ -30,7 +30,7 @@ export function Hero({ illustration, title, subtitle }: HeroProps): ReactElement
       >
         {title}
       </AppText>
-      <AppText color={ON_FILL.mutedText} isCentered>
+      <AppText variant="subtitle" color={ON_FILL.mutedText} isCentered>
         {subtitle}
       </AppText>
     </ScrollView>
@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.xl,
+    paddingHorizontal: SPACING.xxl,
     paddingBottom: SPACING.xl,
   },
   shortContent: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },

@@ -18,7 +18,7 @@ export const DETECTOR_ICONS: Record<DetectorId, IconName> = {
   headset: 'headphones',
   wifi: 'wifi',
   wrong_password: 'password',
-  clap_find: 'sign-language',
+  clap_find: 'waving-hand',
 };
 
 interface IconProps {

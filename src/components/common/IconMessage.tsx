@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '../../hooks/useDisplay';
+import { useColors, useIsLargeText } from '../../hooks/useDisplay';
 import type { Tone } from '../../theme/colors';
 import { SPACING } from '../../theme/spacing';
 import { AppText } from './AppText';
@@ -19,9 +19,11 @@ export function IconMessage({ icon, tone, title, message }: IconMessageProps): R
   const { foreground, tint } = useColors().tones[tone];
   return (
     <View style={styles.container}>
-      <Disc size={72} color={tint}>
-        <Icon name={icon} color={foreground} size={36} />
-      </Disc>
+      {!useIsLargeText() && (
+        <Disc size={72} color={tint}>
+          <Icon name={icon} color={foreground} size={36} />
+        </Disc>
+      )}
       <AppText role="heading" variant="title" isCentered style={styles.title}>
         {title}
       </AppText>

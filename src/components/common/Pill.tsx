@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
   pill: {
     minWidth: 38,
     maxWidth: '100%',
-    paddingHorizontal: 7,
+    paddingHorizontal: 6,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.control,
   },

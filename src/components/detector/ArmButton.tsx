@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors, useIsLargeText, useIsShortScreen } from '../../hooks/useDisplay';
+import { useColors, useIsShortScreen } from '../../hooks/useDisplay';
 import { useServices, useStoreState } from '../../hooks/useServices';
 import { useRemainingSeconds } from '../../hooks/useTime';
 import type { DetectorId, DetectorStatus } from '../../models/detector';
@@ -42,8 +42,7 @@ export function ArmButton({
   const { clock } = useServices();
   const { tone, icon, action } = APPEARANCES[status];
   const { tint } = useColors().tones[tone];
-  const isLargeText = useIsLargeText();
-  const size = useIsShortScreen() && !isLargeText ? 188 : 236;
+  const size = useIsShortScreen() ? 188 : 236;
   const countdown = useStoreState('countdowns')[detectorId];
   const remainingSeconds = useRemainingSeconds(countdown);
   const fraction =

@@ -36,7 +36,8 @@ export function DetectorNotices({
       {detectorId === 'clap_find' && (
         <PermissionNotice
           permissionId="microphone"
-          message="Lapwing can’t hear you without the microphone."
+          message={BLOCKER_TEXT.microphone_missing.instruction}
+          isShownBeforeRequest
         />
       )}
       {detectorId === 'wrong_password' && (
@@ -61,6 +62,12 @@ export function DetectorNotices({
         />
       )}
       <NotificationsNotice />
+      <PermissionNotice
+        permissionId="fullScreen"
+        tone="primary"
+        isShownBeforeRequest
+        message="The alarm will ring, but it can’t open over the lock screen."
+      />
       <StorageNotice />
     </>
   );
@@ -73,16 +80,16 @@ function BlockerNotice({
 }: {
   detectorId: DetectorId;
   blocker: Blocker;
-}): ReactElement {
+}): ReactElement | null {
   const { arming } = useServices();
   const message = BLOCKER_TEXT[blocker].instruction;
   useVisibleEffect(
     useCallback(() => arming.dismissFailureWhenResolved(detectorId), [arming, detectorId]),
   );
 
-  if (blocker === 'admin_missing' || blocker === 'microphone_missing') {
-    const permissionId = blocker === 'admin_missing' ? 'admin' : 'microphone';
-    return <PermissionNotice permissionId={permissionId} isShownBeforeRequest message={message} />;
+  if (blocker === 'admin_missing') {
+    return <PermissionNotice permissionId="admin" isShownBeforeRequest message={message} />;
   }
-  return <Notice message={message} />;
+  // The microphone has its own notice, which does not wait for Activate.
+  return blocker === 'microphone_missing' ? null : <Notice message={message} />;
 }

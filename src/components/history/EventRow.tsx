@@ -24,6 +24,7 @@ function EventRowContent({ event }: { event: AlarmEvent }): ReactElement {
   const navigation = useNavigation();
   const { history } = useServices();
   const colors = useColors();
+  const cardStyle = useCardStyle();
   const formatTime = useTimeFormatter();
   const photo = usePhoto(event.photoId);
   const deleteEvent = (): void => history.deleteEvent(event.id);
@@ -37,34 +38,36 @@ function EventRowContent({ event }: { event: AlarmEvent }): ReactElement {
 
   return (
     <SwipeToDelete onDelete={deleteEvent}>
-      <View style={[useCardStyle(), styles.card]}>
-        <Touchable
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === 'delete' && deleteEvent()
-          }
-          onPress={() => navigation.navigate('EventDetails', { eventId: event.id })}
-          style={styles.summary}
-        >
-          <SummaryRow
-            icon={DETECTOR_ICONS[event.detectorId]}
-            tone={getEventTone(event)}
-            title={DETECTOR_TEXT[event.detectorId].name}
-            caption={captionLines.join('\n')}
-          >
-            {!photo && <Icon name="chevron-right" color={colors.muted} />}
-          </SummaryRow>
-        </Touchable>
-        {photo && (
+      {isSwiped => (
+        <View style={[cardStyle, styles.card]}>
           <Touchable
-            aria-label="View photo"
-            onPress={() => navigation.navigate('PhotoViewer', { photoId: photo.id })}
-            style={styles.photoButton}
+            accessibilityActions={ACCESSIBILITY_ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) =>
+              nativeEvent.actionName === 'delete' && deleteEvent()
+            }
+            onPress={() => !isSwiped && navigation.navigate('EventDetails', { eventId: event.id })}
+            style={styles.summary}
           >
-            <PhotoImage photo={photo} variant="thumbnail" style={styles.thumbnail} />
+            <SummaryRow
+              icon={DETECTOR_ICONS[event.detectorId]}
+              tone={getEventTone(event)}
+              title={DETECTOR_TEXT[event.detectorId].name}
+              caption={captionLines.join('\n')}
+            >
+              {!photo && <Icon name="chevron-right" color={colors.muted} />}
+            </SummaryRow>
           </Touchable>
-        )}
-      </View>
+          {photo && (
+            <Touchable
+              aria-label="View photo"
+              onPress={() => !isSwiped && navigation.navigate('PhotoViewer', { photoId: photo.id })}
+              style={styles.photoButton}
+            >
+              <PhotoImage photo={photo} variant="thumbnail" style={styles.thumbnail} />
+            </Touchable>
+          )}
+        </View>
+      )}
     </SwipeToDelete>
   );
 }

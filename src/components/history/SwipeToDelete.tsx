@@ -13,7 +13,8 @@ const FULL_SWIPE_DISTANCE = 200;
 
 interface SwipeToDeleteProps {
   onDelete: () => void;
-  children: ReactNode;
+  /** The row must ignore presses while `isSwiped`, or releasing the swipe would also open it. */
+  children: (isSwiped: boolean) => ReactNode;
 }
 
 /** A short swipe to the left reveals a Delete button. A long one deletes at once. */
@@ -54,7 +55,7 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
       onSwipeableClose={() => setIsRevealed(false)}
       containerStyle={[styles.container, isRevealed && styles.revealedContainer]}
     >
-      <View style={isRevealed && styles.inert}>{children}</View>
+      {children(isRevealed)}
     </Swipeable>
   );
 }
@@ -64,5 +65,4 @@ const styles = StyleSheet.create({
   revealedContainer: { backgroundColor: FILLS.danger },
   action: { width: BUTTON_WIDTH },
   button: { flex: 1, alignItems: 'center' },
-  inert: { pointerEvents: 'none' },
 });

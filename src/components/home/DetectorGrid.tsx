@@ -4,14 +4,22 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useDisplay } from '../../hooks/useDisplay';
 import { DETECTOR_IDS, type DetectorId } from '../../models/detector';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/spacing';
-import { DetectorTile } from './DetectorTile';
+import { DetectorTile, type TileLayout } from './DetectorTile';
 
-/** The width in which three tiles fit their longest word at a font scale of 1. */
-const THREE_COLUMN_MIN_WIDTH = 320;
+/** The screen widths in which three tiles fit their longest word at a font scale of 1. */
+const MIN_WIDTHS = { regular: 375, narrow: 320 };
+
+function getTileLayout(scaledWidth: number): TileLayout {
+  if (scaledWidth >= MIN_WIDTHS.regular) {
+    return 'regular';
+  }
+  return scaledWidth >= MIN_WIDTHS.narrow ? 'narrow' : 'row';
+}
 
 export function DetectorGrid({ onSelect }: { onSelect: (id: DetectorId) => void }): ReactElement {
   const width = Math.min(useSafeAreaFrame().width, MAX_CONTENT_WIDTH);
-  const columnCount = width / useDisplay().fontScale >= THREE_COLUMN_MIN_WIDTH ? 3 : 1;
+  const layout = getTileLayout(width / useDisplay().fontScale);
+  const columnCount = layout === 'row' ? 1 : 3;
   const rows = Array.from({ length: Math.ceil(DETECTOR_IDS.length / columnCount) }, (_, index) =>
     DETECTOR_IDS.slice(index * columnCount, (index + 1) * columnCount),
   );
@@ -20,12 +28,7 @@ export function DetectorGrid({ onSelect }: { onSelect: (id: DetectorId) => void 
       {rows.map(ids => (
         <View key={ids[0]} style={styles.row}>
           {ids.map(id => (
-            <DetectorTile
-              key={id}
-              detectorId={id}
-              isWide={columnCount === 1}
-              onPress={() => onSelect(id)}
-            />
+            <DetectorTile key={id} detectorId={id} layout={layout} onPress={() => onSelect(id)} />
           ))}
         </View>
       ))}
@@ -35,5 +38,5 @@ export function DetectorGrid({ onSelect }: { onSelect: (id: DetectorId) => void 
 
 const styles = StyleSheet.create({
   grid: { flexGrow: 1, gap: SPACING.sm },
-  row: { flexGrow: 1, flexDirection: 'row', gap: SPACING.sm },
+  row: { flexGrow: 1, maxHeight: 240, flexDirection: 'row', gap: SPACING.sm },
 });

@@ -12,18 +12,21 @@ import { IconTile } from '../common/IconTile';
 import { Pill, STATUS_TONES } from '../common/Pill';
 import { Touchable } from '../common/Touchable';
 
+/** 'narrow' has a smaller name. 'row' is for a grid of one column. */
+export type TileLayout = 'regular' | 'narrow' | 'row';
+
 interface DetectorTileProps {
   detectorId: DetectorId;
-  /** Lays the tile out as a row, for a grid of one column. */
-  isWide: boolean;
+  layout: TileLayout;
   onPress: () => void;
 }
 
-export function DetectorTile({ detectorId, isWide, onPress }: DetectorTileProps): ReactElement {
+export function DetectorTile({ detectorId, layout, onPress }: DetectorTileProps): ReactElement {
   const { tones } = useColors();
   const status = useDetectorStatus(detectorId);
   const { name } = DETECTOR_TEXT[detectorId];
   const tone = STATUS_TONES[status];
+  const isRow = layout === 'row';
   return (
     <Touchable
       aria-label={`${name}, ${STATUS_LABELS[status]}`}
@@ -32,14 +35,20 @@ export function DetectorTile({ detectorId, isWide, onPress }: DetectorTileProps)
       style={[
         useCardStyle(),
         styles.tile,
-        isWide && styles.wideTile,
+        styles[layout],
         status === 'armed' && { borderColor: tones.success.foreground },
       ]}
     >
       <IconTile icon={DETECTOR_ICONS[detectorId]} tone={status === 'off' ? 'primary' : tone} />
-      <View style={isWide ? styles.wideText : styles.text}>
+      <View
+        style={[isRow ? styles.rowText : styles.text, layout === 'regular' && styles.regularText]}
+      >
         <View style={styles.name}>
-          <AppText variant="smallLabel" isMuted={status === 'unsupported'} isCentered={!isWide}>
+          <AppText
+            variant={layout === 'narrow' ? 'badge' : 'smallLabel'}
+            isMuted={status === 'unsupported'}
+            isCentered={!isRow}
+          >
             {name}
           </AppText>
         </View>
@@ -50,9 +59,17 @@ export function DetectorTile({ detectorId, isWide, onPress }: DetectorTileProps)
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignItems: 'center', paddingHorizontal: 2, paddingVertical: SPACING.md },
-  text: { flexGrow: 1, alignSelf: 'stretch', alignItems: 'center', maxHeight: 112 },
+  tile: { flex: 1, alignItems: 'center', paddingHorizontal: 3 },
+  regular: { paddingVertical: SPACING.md },
+  narrow: { paddingVertical: SPACING.sm },
+  text: { flexGrow: 1, alignSelf: 'stretch', alignItems: 'center' },
+  regularText: { flexGrow: 0, minHeight: 72, paddingHorizontal: SPACING.xs },
   name: { flexGrow: 1, justifyContent: 'center', paddingVertical: 6 },
-  wideTile: { flexDirection: 'row', gap: SPACING.lg, paddingHorizontal: SPACING.lg },
-  wideText: { flex: 1, alignItems: 'flex-start' },
+  row: {
+    flexDirection: 'row',
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  rowText: { flex: 1, alignItems: 'flex-start' },
 });

@@ -16,7 +16,7 @@ const ERROR_MESSAGES: Record<Exclude<SubmitResult, 'correct'> | 'too_short', str
   wrong: 'Wrong PIN. Try again',
   locked: 'Try again',
   unavailable: 'Can’t check the PIN yet. Try again',
-  mismatch: 'PINs didn’t match. Start again',
+  mismatch: 'PINs didn’t match',
 };
 
 export interface PinPadProps {
@@ -60,9 +60,7 @@ export function PinPad({ prompt, onSubmit }: PinPadProps): ReactElement {
   }
 
   const errorMessage =
-    lockoutSeconds === null
-      ? error && ERROR_MESSAGES[error]
-      : `Locked. Try again in ${lockoutSeconds} s`;
+    lockoutSeconds === null ? error && ERROR_MESSAGES[error] : `Locked for ${lockoutSeconds} s`;
 
   return (
     <View style={[styles.pad, !useIsShortScreen() && styles.tallPad]}>

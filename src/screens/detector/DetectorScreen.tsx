@@ -55,10 +55,10 @@ export function DetectorScreen({ navigation, route }: ScreenProps<'Detector'>): 
         onActivate={startActivation}
         onDeactivate={() => navigation.navigate('Deactivate', { detectorId })}
       />
-      {!isOff && <ArmingPrompt detectorId={detectorId} />}
+      {(status === 'arming' || status === 'armed') && <ArmingPrompt detectorId={detectorId} />}
       <DetectorNotices detectorId={detectorId} status={status} onOpenSettings={openSettings} />
       {detectorId === 'wrong_password' && <ThresholdStepper onChange={changeThreshold} />}
-      <ReadingCard detectorId={detectorId} />
+      {status !== 'unresponsive' && <ReadingCard detectorId={detectorId} />}
       {isOff && <StepsCard steps={steps} />}
       <SettingsSummary detectorId={detectorId} onPress={openSettings} />
       {tip && (

@@ -97,7 +97,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <LinkCard
           icon="remove-moderator"
           title="Give up device admin"
-          caption="Needed before you can uninstall Lapwing"
+          caption="Needed before you can uninstall"
           onPress={openDialog}
         />
       )}
