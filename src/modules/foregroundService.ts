@@ -37,9 +37,11 @@ export function createForegroundService(isForeground: ObservableValue<boolean>):
     if (currentRequest) {
       await restartDelay;
       const grantedTypes = await getGrantedTypes(currentRequest);
-      // On Android 14+, claiming camera or microphone from the background throws inside the
-      // service and crashes the app. Any change of the types claims all of them again.
-      const types = isForeground.getValue() ? grantedTypes : (runningTypes ?? BASE_TYPES);
+      const claimedTypes = runningTypes ?? BASE_TYPES;
+      // Any change claims every type again, and on Android 14+ claiming camera or microphone from
+      // the background crashes the app. Dropping a type alone would race the returning lock screen.
+      const needsNewType = grantedTypes.some(type => !claimedTypes.includes(type));
+      const types = needsNewType && isForeground.getValue() ? grantedTypes : claimedTypes;
       await startService(currentRequest, types);
       runningTypes = types;
     } else if (runningTypes) {

@@ -79,8 +79,9 @@ export function showNotification({ id, kind, ...text }: AppNotification): Promis
   return displayNotification(id, text, CHANNELS[kind], kind === 'alarm' ? ALARM_OPTIONS : {});
 }
 
+/** notifee.cancelNotification would also write to the databases of scheduled triggers. */
 export function cancelNotification(id: string): Promise<void> {
-  return notifee.cancelNotification(id);
+  return notifee.cancelDisplayedNotification(id);
 }
 
 /** Starts the Android foreground service, or updates its text and types. */

@@ -1,11 +1,9 @@
 import type { PlatformName } from './native/installNativeModules';
+import { SERVICE_TYPES } from './native/libraryModules';
 import { emitDeviceEvent } from './native/nativeEvents';
 import { advanceTime, createPhone, flushPromises, setAppState } from './phoneHarness';
 
-// The values of Android's ServiceInfo.FOREGROUND_SERVICE_TYPE_* constants.
-const SPECIAL_USE = 0x40000000;
-const CAMERA = 0x40;
-const MICROPHONE = 0x80;
+const { SPECIAL_USE, CAMERA, MICROPHONE } = SERVICE_TYPES;
 
 const BASIC_REQUEST = {
   title: 'Armed',
@@ -66,6 +64,26 @@ describe('service types', () => {
     await notifier.startForegroundService({ ...BASIC_REQUEST, needsMicrophone: true });
 
     expect(getClaimedTypes()).toEqual([SPECIAL_USE, CAMERA]);
+  });
+
+  test('a type that is no longer needed stays claimed', async () => {
+    const { notifier, getClaimedTypes } = createNotifier();
+    await notifier.startForegroundService(FULL_REQUEST);
+
+    await notifier.startForegroundService({ ...FULL_REQUEST, needsCamera: false });
+
+    expect(getClaimedTypes()).toEqual([SPECIAL_USE, CAMERA, MICROPHONE]);
+  });
+
+  test('a restarted service does not inherit the earlier types', async () => {
+    const { notifier, getClaimedTypes } = createNotifier();
+    await notifier.startForegroundService(FULL_REQUEST);
+    await notifier.stopForegroundService();
+    await advanceTime(1000);
+
+    await notifier.startForegroundService(BASIC_REQUEST);
+
+    expect(getClaimedTypes()).toEqual([SPECIAL_USE]);
   });
 
   test('no type is added when the app is hidden during the permission check', async () => {

@@ -36,13 +36,16 @@ export function createNetInfoModule() {
   };
 }
 
+/** The values of Android's ServiceInfo.FOREGROUND_SERVICE_TYPE_* constants. */
+export const SERVICE_TYPES = { SPECIAL_USE: 0x40000000, CAMERA: 0x40, MICROPHONE: 0x80 };
+
 export function createNotifeeModule() {
   return {
     ...EMITTER_METHODS,
     createChannel: jest.fn(async (_channel: AndroidChannel) => {}),
     displayNotification: jest.fn(async (_notification: Notification) => {}),
     cancelAllNotificationsWithIds: jest.fn(async (_ids: string[]) => {}),
-    cancelNotification: jest.fn(async (_id: string) => {}),
+    cancelDisplayedNotification: jest.fn(async (_id: string) => {}),
     stopForegroundService: jest.fn(async () => {}),
   };
 }
