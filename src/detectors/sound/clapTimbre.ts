@@ -9,16 +9,18 @@ const TREBLE_BAND_INDEX = BAND_EDGES_HZ.indexOf(2_800);
 const MAX_BASS_SHARE = 0.4;
 const MAX_BASS_TO_TREBLE_RATIO = 10;
 /** A bark has almost no treble, and the click of a small hard object has almost nothing else. */
-const MIN_TREBLE_SHARE = 0.005;
+const MIN_TREBLE_SHARE = 0.01;
 const MAX_TREBLE_SHARE = 0.95;
 /** Dishes and glass ring at a few frequencies, and voices have harmonics. A clap is noise. */
-const MAX_TONAL_SHARE = 0.3;
+const MAX_TONAL_SHARE = 0.25;
 /** Lenient, since the hands meet differently each time. */
-const MIN_SIMILARITY = 0.65;
+const MIN_SIMILARITY = 0.7;
 
 const TONAL_START_HZ = 1_000;
-const FLOOR_RADIUS_BINS = 10;
-/** Bins of noise rarely exceed this multiple of the median of their neighbors. */
+/** The noise floor is a sliding median. Adjacent bins share one, since sorting is slow. */
+const FLOOR_STRIDE_BINS = 4;
+const FLOOR_MARGIN_BINS = 8;
+/** Bins of noise rarely exceed this multiple of the floor. */
 const TONAL_PEAK_RATIO = 4;
 
 export interface Timbre {
@@ -71,9 +73,14 @@ function measureBandShares(samples: Int16Array): number[] {
 function measureTonalShare(samples: Int16Array): number {
   const spectrum = computeSpectrum(samples);
   let tonalPower = 0;
-  for (let bin = convertHzToBin(TONAL_START_HZ); bin < BIN_COUNT; bin += 1) {
-    const neighbors = spectrum.subarray(bin - FLOOR_RADIUS_BINS, bin + FLOOR_RADIUS_BINS + 1);
-    tonalPower += Math.max(0, spectrum[bin] - TONAL_PEAK_RATIO * getMedian(neighbors));
+  for (let bin = convertHzToBin(TONAL_START_HZ); bin < BIN_COUNT; bin += FLOOR_STRIDE_BINS) {
+    const endBin = bin + FLOOR_STRIDE_BINS;
+    const floorPower = getMedian(
+      spectrum.subarray(bin - FLOOR_MARGIN_BINS, endBin + FLOOR_MARGIN_BINS),
+    );
+    for (const power of spectrum.subarray(bin, endBin)) {
+      tonalPower += Math.max(0, power - TONAL_PEAK_RATIO * floorPower);
+    }
   }
   return tonalPower / sumBandPower(spectrum, TONAL_START_HZ);
 }

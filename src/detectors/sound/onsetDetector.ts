@@ -7,7 +7,7 @@ export const ONSET_DELAY_MS = 88;
 /** Two frames, since a frame boundary can split the attack. */
 const RISE_MS = 2 * FRAME_MS;
 const BACKGROUND_MS = 32;
-/** A quick second clap rises only this far above the first one's reverberation. */
+/** A quick second clap rises little more than this above the first one's reverberation. */
 const MIN_RISE_DB = 9;
 /** Early reflections can be slightly louder than the direct sound. */
 const MAX_OVERSHOOT_DB = 3;

@@ -4,6 +4,8 @@ import { getMedian } from './statistics';
 import { findTone, type Tone } from './tone';
 
 const HOP_MS = 2 * FRAME_MS;
+/** Used until a tone appears. It halves the FFTs in a noisy room. */
+const IDLE_HOP_MS = 2 * HOP_MS;
 /** The high-band filter attenuates a 1 kHz tone by 5 dB. Quieter frames need no FFT. */
 const GATE_MARGIN_DB = 5;
 
@@ -34,7 +36,11 @@ export function createWhistleMatcher(thresholdDbfs: number): (frame: Frame) => b
   let track: TrackPoint[] = [];
 
   return function matchFrame({ timeMs, highBandDbfs, history }) {
-    if (timeMs % HOP_MS !== 0 || highBandDbfs < thresholdDbfs - GATE_MARGIN_DB) {
+    if (hasEnded(track, timeMs)) {
+      track = [];
+    }
+    const hopMs = track.length > 0 ? HOP_MS : IDLE_HOP_MS;
+    if (timeMs % hopMs !== 0 || highBandDbfs < thresholdDbfs - GATE_MARGIN_DB) {
       return false;
     }
     const tone = findTone(computeSpectrum(history.subarray(-FFT_SIZE)));
@@ -52,13 +58,15 @@ export function createWhistleMatcher(thresholdDbfs: number): (frame: Frame) => b
   };
 }
 
-/** A point at another pitch counts as a dropout, and a long dropout starts a new track. */
+function hasEnded(track: TrackPoint[], nowMs: number): boolean {
+  const latest = track.at(-1);
+  return latest !== undefined && nowMs - latest.timeMs > MAX_DROPOUT_MS;
+}
+
+/** A point at another pitch counts as a dropout. */
 function extendTrack(track: TrackPoint[], point: TrackPoint): TrackPoint[] {
   const previous = track.at(-1);
-  if (!previous || point.timeMs - previous.timeMs > MAX_DROPOUT_MS) {
-    return [point];
-  }
-  const isSameTone = getStepRatio(previous, point) <= MAX_STEP_RATIO;
+  const isSameTone = !previous || getStepRatio(previous, point) <= MAX_STEP_RATIO;
   return isSameTone ? [...track, point].slice(-MAX_TRACK_LENGTH) : track;
 }
 
