@@ -134,6 +134,11 @@ describe('clap sound', () => {
     ).toEqual([]);
   });
 
+  test('ignores impacts that rebound', () => {
+    const rattle = createHiss(80, timeMs => (timeMs < 16 || timeMs >= 32 ? 0.2 : 0));
+    expect(matchCauses(repeatAfter(rattle, 400))).toEqual([]);
+  });
+
   test('ignores bursts that rise slowly', () => {
     const swell = createHiss(160, timeMs => 0.2 * Math.sin((Math.PI * timeMs) / 160));
     expect(matchCauses(repeatAfter(swell, 500))).toEqual([]);

@@ -54,6 +54,15 @@ describe('whistle sound', () => {
     expect(matchCauses(mixSamples(createWhistle(), noise))).toEqual(['whistle']);
   });
 
+  test('ignores a chord in which no tone dominates', () => {
+    const chord = mixSamples(
+      createWhistle({ frequencyHz: 1_800, peakDbfs: -16 }),
+      createWhistle({ frequencyHz: 1_500, peakDbfs: -19 }),
+      createWhistle({ frequencyHz: 2_100, peakDbfs: -19 }),
+    );
+    expect(matchCauses(chord)).toEqual([]);
+  });
+
   test.each([
     ['a beep with a constant pitch', { vibratoRatio: 0 }],
     ['a trill', { vibratoRatio: 0.25 }],
