@@ -118,4 +118,15 @@ describe('a kill between two writes', () => {
     await app.restartApp();
     expect(app.getNotifications()).toMatchObject([{ title: 'Missed alarm: Charger' }]);
   });
+
+  test('that leaves an expired event on the detector still resumes the newer alarm', async () => {
+    const app = await startRingingApp();
+    app.setPhone({ failingWrites: ['detectors'] });
+    await app.skipTime(10 * MINUTE_MS);
+    app.services.history.clearHistory();
+    await app.changePhone({ isChargerPluggedIn: true });
+    await app.changePhone({ isChargerPluggedIn: false });
+    await app.restartApp();
+    expect(app.getPlayingSounds()).toEqual(['siren']);
+  });
 });

@@ -33,15 +33,19 @@ export function restoreState(
   let state = DETECTOR_IDS.reduce((next, id) => reconcileDetector(next, id, nowMs), loadedState);
 
   const openEvents = getOpenEvents(state);
+  // Each detector keeps its first event in this list. Its other open events are closed.
+  const resumableEvents = [
+    ...openEvents.filter(event => ringingEventIds.includes(event.id)),
+    ...openEvents.filter(
+      event => isTheftEvent(event) && nowMs - event.triggeredAt < ALARM_TIMEOUT_MS,
+    ),
+  ];
   for (const event of openEvents) {
-    const isRinging = ringingEventIds.includes(event.id);
-    const isNewest = event === openEvents.find(({ detectorId }) => detectorId === event.detectorId);
-    const isRecent = nowMs - event.triggeredAt < ALARM_TIMEOUT_MS;
-    const shouldRing = isRinging || (isTheftEvent(event) && isNewest && isRecent);
-    if (!isRinging) {
+    const keptEvent = resumableEvents.find(({ detectorId }) => detectorId === event.detectorId);
+    if (!ringingEventIds.includes(event.id)) {
       state = updateEvent(state, event.id, { wasInterrupted: true });
     }
-    if (!shouldRing || isPinMissing) {
+    if (event !== keptEvent || isPinMissing) {
       state = closeEvent(state, event, 'auto_timeout', nowMs);
     }
   }
