@@ -122,6 +122,7 @@ export function createPhotoService(context: ServiceContext, camera: CameraServic
   return { capturePhoto, discardPhotos, reconcilePhotos };
 }
 
+/** Includes the detectors: after a lost write, an open event exists only there. */
 function isHistoryRecord(name: RecordName): boolean {
-  return name === 'events' || name === 'photos';
+  return name === 'events' || name === 'photos' || name === 'detectors';
 }

@@ -138,6 +138,15 @@ describe('at the next start', () => {
     expect(app.getFileNames()).toHaveLength(1);
   });
 
+  test('a photo is kept while its event is only in the unread detector record', async () => {
+    const app = await startTestApp({ phone: { failingWrites: ['events'] } });
+    await triggerWrongPassword(app);
+    await app.changePhone({ failingReads: ['detectors'] });
+    await app.restartApp();
+    await app.changePhone({ failingReads: [] });
+    expect(app.getPhotos()).toMatchObject([{ id: app.getEvents()[0].photoId }]);
+  });
+
   test('a file that no record names is removed', async () => {
     const app = await startTestApp();
     await recordPhotoEvent(app);
