@@ -46,3 +46,9 @@ test('device admin can be given up', async ({ app }) => {
   await app.tapButton('Give up admin');
   await expect(app.panel.getByLabel('Device admin permission')).toHaveValue('requestable');
 });
+
+test('a failed save shows when the list is scrolled down', async ({ app }) => {
+  await app.setPanelSwitch('Saving fails', true);
+  await app.chooseOption('High');
+  await expect(app.getText(/^Your latest changes aren’t saved yet/)).toBeInViewport();
+});

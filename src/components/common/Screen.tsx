@@ -1,24 +1,37 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useGoBack } from '../../hooks/useGoBack';
 import { CONTENT_COLUMN, SPACING } from '../../theme/spacing';
 import { AppText } from './AppText';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { IconButton } from './IconButton';
 
 interface ScreenProps {
   title: string;
   headerAccessory?: ReactNode;
+  /** Stays under the header while the content scrolls. */
+  banner?: ReactNode;
   dialog?: ReactNode;
   children: ReactNode;
 }
 
 /** A screen with a Back button and a title. Its content manages its own scrolling. */
-export function Screen({ title, headerAccessory, dialog, children }: ScreenProps): ReactElement {
+export function Screen({
+  title,
+  headerAccessory,
+  banner,
+  dialog,
+  children,
+}: ScreenProps): ReactElement {
   const goBack = useGoBack();
   const { top } = useSafeAreaInsets();
+  const [hasShownDialog, setHasShownDialog] = useState(false);
+  if (dialog && !hasShownDialog) {
+    setHasShownDialog(true);
+  }
   return (
     <View style={styles.fill}>
       <FocusedStatusBar isOnDark={useDisplay().colorScheme === 'dark'} />
@@ -32,9 +45,11 @@ export function Screen({ title, headerAccessory, dialog, children }: ScreenProps
             {headerAccessory}
           </View>
         </View>
+        <View style={styles.banner}>{banner}</View>
         {children}
       </View>
       {dialog}
+      {hasShownDialog && <DoubleTapGuard key={dialog ? 'open' : 'closed'} />}
     </View>
   );
 }
@@ -72,6 +87,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
+  banner: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg },
   content: { ...CONTENT_COLUMN, flexGrow: 1, paddingHorizontal: SPACING.lg },
   stack: { gap: SPACING.md },
 });

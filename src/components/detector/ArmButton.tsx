@@ -1,18 +1,16 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors, useIsShortScreen } from '../../hooks/useDisplay';
-import { useServices, useStoreState } from '../../hooks/useServices';
+import { useStoreState } from '../../hooks/useServices';
 import { useRemainingSeconds } from '../../hooks/useTime';
 import type { DetectorId, DetectorStatus } from '../../models/detector';
 import { FILLS, ON_FILL, type Tone } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/spacing';
 import { AppText } from '../common/AppText';
+import { DoubleTapGuard } from '../common/DoubleTapGuard';
 import { Icon, type IconName } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { CountdownRing } from './CountdownRing';
-
-/** The second tap of a double tap on Activate would otherwise land on Deactivate. */
-const DOUBLE_TAP_MS = 300;
 
 type Action = 'activate' | 'deactivate' | 'none';
 
@@ -39,7 +37,6 @@ export function ArmButton({
   onActivate,
   onDeactivate,
 }: ArmButtonProps): ReactElement {
-  const { clock } = useServices();
   const { tone, icon, action } = APPEARANCES[status];
   const { tint } = useColors().tones[tone];
   const size = useIsShortScreen() ? 188 : 236;
@@ -47,17 +44,7 @@ export function ArmButton({
   const remainingSeconds = useRemainingSeconds(countdown);
   const fraction =
     countdown && remainingSeconds ? ((remainingSeconds - 1) * 1000) / countdown.durationMs : 1;
-  const activatedAtMs = useRef(-Infinity);
   const label = action === 'deactivate' ? 'Deactivate' : 'Activate';
-
-  function handlePress(): void {
-    if (action === 'activate') {
-      activatedAtMs.current = clock.getMonotonicMs();
-      onActivate();
-    } else if (clock.getMonotonicMs() - activatedAtMs.current > DOUBLE_TAP_MS) {
-      onDeactivate();
-    }
-  }
 
   return (
     <View style={[styles.container, { width: size, height: size }]}>
@@ -70,7 +57,7 @@ export function ArmButton({
       <Touchable
         aria-label={label}
         disabled={action === 'none'}
-        onPress={handlePress}
+        onPress={action === 'activate' ? onActivate : onDeactivate}
         style={[styles.button, { backgroundColor: FILLS[tone] }]}
       >
         {remainingSeconds === null ? (
@@ -84,6 +71,7 @@ export function ArmButton({
           {label}
         </AppText>
       </Touchable>
+      <DoubleTapGuard key={action} />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { FILLS, ON_FILL } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/spacing';
 import { AppText } from '../common/AppText';
 import { useCardStyle } from '../common/Card';
+import { DoubleTapGuard } from '../common/DoubleTapGuard';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
@@ -74,6 +75,7 @@ export function Keypad({
           )}
         </Touchable>
       </View>
+      <DoubleTapGuard />
     </View>
   );
 }

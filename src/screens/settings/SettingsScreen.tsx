@@ -34,8 +34,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   });
 
   return (
-    <ScrollScreen title="Settings" dialog={dialog}>
-      <StorageNotice />
+    <ScrollScreen title="Settings" banner={<StorageNotice />} dialog={dialog}>
       <SectionLabel>Alarm sound</SectionLabel>
       <SoundList />
 
