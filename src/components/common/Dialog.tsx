@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SCRIM } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/spacing';
 import { Button } from './Button';
@@ -29,6 +30,7 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   usePreventRemove(true, onCancel);
+  useAnnouncement(messageProps.title);
   return (
     <View
       style={[styles.scrim, { paddingTop: top + SPACING.lg, paddingBottom: bottom + SPACING.lg }]}

@@ -26,7 +26,7 @@ export function Notice({ tone = 'warning', message, action }: NoticeProps): Reac
     <View style={[styles.notice, { backgroundColor: tint }]}>
       {!useIsLargeText() && <Icon name={ICONS[tone]} color={foreground} size={22} />}
       <View style={styles.body}>
-        <AppText role="alert" aria-live="polite" color={foreground}>
+        <AppText role="alert" color={foreground}>
           {message}
         </AppText>
         {action && (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { CONTENT_COLUMN, SPACING } from '../../theme/spacing';
@@ -17,6 +17,7 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function showToast(tone: ToastTone, message: string): void {
   Toast.show({ type: 'notice', text1: message, props: { tone } });
+  AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function showSettingsError(): void {

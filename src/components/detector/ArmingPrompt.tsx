@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DETECTOR_TEXT } from '../../content/detectorText';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTimeFormatter } from '../../hooks/useDisplay';
 import { useStoreState } from '../../hooks/useServices';
 import type { DetectorId } from '../../models/detector';
@@ -14,12 +15,15 @@ export function ArmingPrompt({ detectorId }: { detectorId: DetectorId }): ReactE
   // An open microphone keeps the app running on iOS too.
   const canLockScreen =
     useStoreState('capabilities').runsInBackground || detectorId === 'clap_find';
+  const title =
+    armedAt === null
+      ? DETECTOR_TEXT[detectorId].armingPrompt
+      : `Armed since ${formatTime(armedAt)}`;
+  useAnnouncement(title);
   return (
-    <View aria-live="polite" style={styles.prompt}>
+    <View style={styles.prompt}>
       <AppText variant="title" isCentered>
-        {armedAt === null
-          ? DETECTOR_TEXT[detectorId].armingPrompt
-          : `Armed since ${formatTime(armedAt)}`}
+        {title}
       </AppText>
       <AppText isMuted isCentered>
         {canLockScreen ? 'You can lock the screen.' : 'Leave Lapwing open. The screen stays on.'}

@@ -1,5 +1,6 @@
 import { useCallback, type ReactElement } from 'react';
 import { BLOCKER_TEXT } from '../../content/detectorText';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices, useStoreState } from '../../hooks/useServices';
 import { useVisibleEffect } from '../../hooks/useVisibleEffect';
 import type { Blocker, DetectorId, DetectorStatus } from '../../models/detector';
@@ -83,6 +84,7 @@ function BlockerNotice({
 }): ReactElement | null {
   const { arming } = useServices();
   const message = BLOCKER_TEXT[blocker].instruction;
+  useAnnouncement(message);
   useVisibleEffect(
     useCallback(() => arming.dismissFailureWhenResolved(detectorId), [arming, detectorId]),
   );

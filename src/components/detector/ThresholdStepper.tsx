@@ -24,7 +24,12 @@ export function ThresholdStepper({
     const isDisabled =
       nextThreshold < MIN_ATTEMPT_THRESHOLD || nextThreshold > MAX_ATTEMPT_THRESHOLD;
     return (
-      <Touchable aria-label={label} disabled={isDisabled} onPress={() => onChange(nextThreshold)}>
+      <Touchable
+        aria-label={label}
+        accessibilityValue={{ text: `${threshold}` }}
+        disabled={isDisabled}
+        onPress={() => onChange(nextThreshold)}
+      >
         <IconTile icon={icon} tone={isDisabled ? 'neutral' : 'primary'} />
       </Touchable>
     );
@@ -35,7 +40,7 @@ export function ThresholdStepper({
       <AppText style={styles.label}>Wrong codes before it rings</AppText>
       <View style={styles.row}>
         {renderButton('remove', 'Fewer attempts', threshold - 1)}
-        <AppText aria-live="polite" variant="title" isCentered style={styles.value}>
+        <AppText variant="title" isCentered style={styles.value}>
           {threshold}
         </AppText>
         {renderButton('add', 'More attempts', threshold + 1)}

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useColors, useIsShortScreen } from '../../hooks/useDisplay';
 import { useStoreState } from '../../hooks/useServices';
 import { useRemainingSeconds } from '../../hooks/useTime';
@@ -61,11 +62,12 @@ export function PinPad({ prompt, onSubmit }: PinPadProps): ReactElement {
 
   const errorMessage =
     lockoutSeconds === null ? error && ERROR_MESSAGES[error] : `Locked for ${lockoutSeconds} s`;
+  // The countdown is not announced, since it would interrupt the screen reader every second.
+  useAnnouncement(lockoutSeconds === null ? errorMessage : 'Too many tries. The keypad is locked');
 
   return (
     <View style={[styles.pad, !useIsShortScreen() && styles.tallPad]}>
       <AppText
-        aria-live={lockoutSeconds === null ? 'polite' : 'off'}
         variant="heading"
         color={errorMessage ? colors.tones.danger.foreground : colors.text}
         isCentered
