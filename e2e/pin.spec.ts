@@ -110,3 +110,13 @@ test('Back in the middle of Change PIN keeps the old one', async ({ app }) => {
   await app.enterPin(PIN);
   await expect(app.getText('Choose a new PIN')).toBeVisible();
 });
+
+test('OK can be scrolled into a window shorter than the keypad', async ({
+  freshApp: app,
+  page,
+}) => {
+  await app.tapButton('Skip');
+  await page.setViewportSize({ width: 360, height: 280 });
+  await app.getButton('OK').scrollIntoViewIfNeeded();
+  await expect(app.getButton('OK')).toBeInViewport({ ratio: 1 });
+});

@@ -6,6 +6,8 @@ import { COLORS, type Colors } from '../theme/colors';
 import { useServices } from './useServices';
 
 const SHORT_SCREEN_HEIGHT = 700;
+const SPLIT_SCREEN_HEIGHT = 540;
+const LARGE_SCREEN_SIZE = { width: 600, height: 940 };
 const LARGE_FONT_SCALE = 1.3;
 
 export const DisplayContext = createContext<DisplayPreferences>({
@@ -29,6 +31,17 @@ export function useIsLargeText(): boolean {
 
 export function useIsShortScreen(): boolean {
   return useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT;
+}
+
+/** True in a window shorter than any upright phone. */
+export function useIsSplitScreen(): boolean {
+  return useSafeAreaFrame().height < SPLIT_SCREEN_HEIGHT;
+}
+
+/** True on an upright tablet. */
+export function useIsLargeScreen(): boolean {
+  const { width, height } = useSafeAreaFrame();
+  return width >= LARGE_SCREEN_SIZE.width && height >= LARGE_SCREEN_SIZE.height;
 }
 
 /** "2:14 PM", or "14:14" on a phone set to 24 hours. */

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useIsLargeText, useIsShortScreen } from '../../hooks/useDisplay';
+import { useIsLargeText, useIsShortScreen, useIsSplitScreen } from '../../hooks/useDisplay';
 import { ON_FILL } from '../../theme/colors';
 import { CONTENT_COLUMN, SPACING } from '../../theme/spacing';
 import { AppText } from './AppText';
@@ -14,11 +14,13 @@ export interface HeroProps {
 /** An illustration over centered white text. When space is scarce, only the text is shown. */
 export function Hero({ illustration, title, subtitle }: HeroProps): ReactElement {
   const isShortScreen = useIsShortScreen();
-  const isCramped = useIsLargeText() && isShortScreen;
+  const isSplitScreen = useIsSplitScreen();
+  const isCramped = (useIsLargeText() && isShortScreen) || isSplitScreen;
   return (
     <ScrollView
       tabIndex={0}
       bounces={false}
+      style={styles.fill}
       contentContainerStyle={[styles.content, isShortScreen && styles.shortContent]}
     >
       {illustration && !isCramped && <View style={styles.illustration}>{illustration}</View>}
@@ -38,6 +40,7 @@ export function Hero({ illustration, title, subtitle }: HeroProps): ReactElement
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   content: {
     ...CONTENT_COLUMN,
     flexGrow: 1,
@@ -47,6 +50,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xxl,
     paddingBottom: SPACING.xl,
   },
-  shortContent: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  shortContent: {
+    maxWidth: 360,
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.md,
+  },
   illustration: { marginBottom: SPACING.md },
 });

@@ -8,13 +8,14 @@ import { Icon, type IconName } from './Icon';
 interface IconTileProps {
   icon: IconName;
   tone: Tone;
+  isLarge?: boolean;
 }
 
-export function IconTile({ icon, tone }: IconTileProps): ReactElement {
+export function IconTile({ icon, tone, isLarge }: IconTileProps): ReactElement {
   const { foreground, tint } = useColors().tones[tone];
   return (
-    <View style={[styles.tile, { backgroundColor: tint }]}>
-      <Icon name={icon} color={foreground} size={26} />
+    <View style={[styles.tile, isLarge && styles.large, { backgroundColor: tint }]}>
+      <Icon name={icon} color={foreground} size={isLarge ? 46 : 26} />
     </View>
   );
 }
@@ -27,4 +28,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  large: { width: 80, height: 80, borderRadius: RADII.sheet },
 });

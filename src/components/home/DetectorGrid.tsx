@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { useDisplay } from '../../hooks/useDisplay';
+import { useDisplay, useIsLargeScreen } from '../../hooks/useDisplay';
 import { DETECTOR_IDS, type DetectorId } from '../../models/detector';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/spacing';
 import { DetectorTile, type TileLayout } from './DetectorTile';
@@ -18,7 +18,8 @@ function getTileLayout(scaledWidth: number): TileLayout {
 
 export function DetectorGrid({ onSelect }: { onSelect: (id: DetectorId) => void }): ReactElement {
   const width = Math.min(useSafeAreaFrame().width, MAX_CONTENT_WIDTH);
-  const layout = getTileLayout(width / useDisplay().fontScale);
+  const { fontScale } = useDisplay();
+  const layout = useIsLargeScreen() ? 'large' : getTileLayout(width / fontScale);
   const columnCount = layout === 'row' ? 1 : 3;
   const rows = Array.from({ length: Math.ceil(DETECTOR_IDS.length / columnCount) }, (_, index) =>
     DETECTOR_IDS.slice(index * columnCount, (index + 1) * columnCount),
@@ -38,5 +39,5 @@ export function DetectorGrid({ onSelect }: { onSelect: (id: DetectorId) => void 
 
 const styles = StyleSheet.create({
   grid: { flexGrow: 1, gap: SPACING.sm },
-  row: { flexGrow: 1, maxHeight: 240, flexDirection: 'row', gap: SPACING.sm },
+  row: { flexGrow: 1, flexDirection: 'row', gap: SPACING.sm },
 });

@@ -5,6 +5,7 @@ import { useDetectorStatus } from '../../hooks/useDetectorStatus';
 import { useColors } from '../../hooks/useDisplay';
 import type { DetectorId } from '../../models/detector';
 import { SPACING } from '../../theme/spacing';
+import type { TextVariant } from '../../theme/typography';
 import { AppText } from '../common/AppText';
 import { useCardStyle } from '../common/Card';
 import { DETECTOR_ICONS } from '../common/Icon';
@@ -12,8 +13,15 @@ import { IconTile } from '../common/IconTile';
 import { Pill, STATUS_TONES } from '../common/Pill';
 import { Touchable } from '../common/Touchable';
 
-/** 'narrow' has a smaller name. 'row' is for a grid of one column. */
-export type TileLayout = 'regular' | 'narrow' | 'row';
+/** 'row' is for a grid of one column. */
+export type TileLayout = 'large' | 'regular' | 'narrow' | 'row';
+
+const NAME_VARIANTS: Record<TileLayout, TextVariant> = {
+  large: 'heading',
+  regular: 'smallLabel',
+  narrow: 'badge',
+  row: 'smallLabel',
+};
 
 interface DetectorTileProps {
   detectorId: DetectorId;
@@ -39,13 +47,17 @@ export function DetectorTile({ detectorId, layout, onPress }: DetectorTileProps)
         status === 'armed' && { borderColor: tones.success.foreground },
       ]}
     >
-      <IconTile icon={DETECTOR_ICONS[detectorId]} tone={status === 'off' ? 'primary' : tone} />
+      <IconTile
+        icon={DETECTOR_ICONS[detectorId]}
+        tone={status === 'off' ? 'primary' : tone}
+        isLarge={layout === 'large'}
+      />
       <View
         style={[isRow ? styles.rowText : styles.text, layout === 'regular' && styles.regularText]}
       >
         <View style={styles.name}>
           <AppText
-            variant={layout === 'narrow' ? 'badge' : 'smallLabel'}
+            variant={NAME_VARIANTS[layout]}
             isMuted={status === 'unsupported'}
             isCentered={!isRow}
           >
@@ -60,6 +72,7 @@ export function DetectorTile({ detectorId, layout, onPress }: DetectorTileProps)
 
 const styles = StyleSheet.create({
   tile: { flex: 1, alignItems: 'center', paddingHorizontal: 3 },
+  large: { gap: SPACING.sm, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xxl },
   regular: { paddingVertical: SPACING.md },
   narrow: { paddingVertical: SPACING.sm },
   text: { flexGrow: 1, alignSelf: 'stretch', alignItems: 'center' },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getWatchSummary } from '../../content/watchSummary';
-import { useIsLargeText, useIsShortScreen } from '../../hooks/useDisplay';
+import { useIsLargeScreen, useIsLargeText, useIsShortScreen } from '../../hooks/useDisplay';
 import { useStoreState } from '../../hooks/useServices';
 import type { DetectorState } from '../../models/detector';
 import { FILLS, ON_FILL } from '../../theme/colors';
@@ -19,16 +19,18 @@ const BADGES: Record<DetectorState, { icon: IconName; color: string }> = {
 
 export function WatchStatus(): ReactElement {
   const { state, title, body } = getWatchSummary(useStoreState('detectors'));
-  const badgeSize = useIsShortScreen() ? 44 : 56;
+  const isLargeScreen = useIsLargeScreen();
+  const phoneBadgeSize = useIsShortScreen() ? 44 : 56;
+  const badgeSize = isLargeScreen ? 104 : phoneBadgeSize;
   return (
-    <View style={styles.status}>
+    <View style={[styles.status, isLargeScreen && styles.largeStatus]}>
       {!useIsLargeText() && (
         <Disc size={badgeSize} color={BADGES[state].color}>
           <Icon name={BADGES[state].icon} color={ON_FILL.text} size={badgeSize / 2 + 2} />
         </Disc>
       )}
       <View style={styles.text}>
-        <AppText role="heading" variant="title" color={ON_FILL.text}>
+        <AppText role="heading" variant={isLargeScreen ? 'headline' : 'title'} color={ON_FILL.text}>
           {title}
         </AppText>
         <AppText color={ON_FILL.mutedText}>{body}</AppText>
@@ -47,5 +49,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.xl,
   },
+  largeStatus: { flexGrow: 1, gap: SPACING.xl },
   text: { flex: 1 },
 });

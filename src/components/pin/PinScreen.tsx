@@ -1,9 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useColors, useIsLargeText, useIsShortScreen } from '../../hooks/useDisplay';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import {
+  useColors,
+  useIsLargeText,
+  useIsShortScreen,
+  useIsSplitScreen,
+} from '../../hooks/useDisplay';
 import { FILLS, ON_FILL } from '../../theme/colors';
-import { CONTENT_COLUMN, SPACING } from '../../theme/spacing';
+import { CONTENT_COLUMN, MIN_TOUCH_SIZE, SPACING } from '../../theme/spacing';
 import { Disc } from '../common/Disc';
 import { FocusedStatusBar } from '../common/FocusedStatusBar';
 import { Gradient } from '../common/Gradient';
@@ -22,7 +28,7 @@ interface PinScreenProps extends PinPadProps {
   onBack?: () => void;
 }
 
-/** A head that shrinks, over a keypad that is always fully visible. */
+/** A head that shrinks, over a keypad that scrolls only if it is taller than the window. */
 export function PinScreen({
   title,
   subtitle,
@@ -32,7 +38,9 @@ export function PinScreen({
 }: PinScreenProps): ReactElement {
   const { top } = useSafeAreaInsets();
   const isShortScreen = useIsShortScreen();
+  const isBackBesideTitle = useIsSplitScreen() && onBack !== undefined;
   const isLargeText = useIsLargeText();
+  useAnnouncement(title);
   const lockSize = isShortScreen ? 48 : 84;
   const illustration = alarmIcon ? (
     <PulsingIcon icon={alarmIcon} color={FILLS.danger} size={isShortScreen ? 112 : 156} />
@@ -43,28 +51,35 @@ export function PinScreen({
   );
 
   return (
-    <View style={[styles.screen, { backgroundColor: useColors().head, paddingTop: top }]}>
+    <View style={[styles.fill, { backgroundColor: useColors().head, paddingTop: top }]}>
       <FocusedStatusBar isOnDark />
       {alarmIcon && <Gradient name="danger" />}
-      <View style={styles.header}>
-        {onBack && (
-          <IconButton icon="arrow-back" label="Back" color={ON_FILL.text} onPress={onBack} />
-        )}
+      <View style={[styles.fill, isBackBesideTitle && styles.splitHead]}>
+        <View style={isBackBesideTitle ? styles.splitHeader : styles.header}>
+          {onBack && (
+            <IconButton icon="arrow-back" label="Back" color={ON_FILL.text} onPress={onBack} />
+          )}
+        </View>
+        <Hero illustration={!isLargeText && illustration} title={title} subtitle={subtitle} />
       </View>
-      <Hero illustration={!isLargeText && illustration} title={title} subtitle={subtitle} />
-      <Sheet>
-        <PinPad {...padProps} />
+      <Sheet style={styles.sheet}>
+        <ScrollView bounces={false}>
+          <PinPad {...padProps} />
+        </ScrollView>
       </Sheet>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  fill: { flex: 1 },
   header: {
     ...CONTENT_COLUMN,
     flexDirection: 'row',
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xs,
   },
+  splitHead: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row' },
+  splitHeader: { paddingLeft: SPACING.lg, paddingRight: SPACING.md },
+  sheet: { flexShrink: 1 },
 });

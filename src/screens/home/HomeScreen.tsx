@@ -12,7 +12,7 @@ import { TurnedOffNotice } from '../../components/detector/TurnedOffNotice';
 import { DetectorGrid } from '../../components/home/DetectorGrid';
 import { HistoryLink } from '../../components/home/HistoryLink';
 import { WatchStatus } from '../../components/home/WatchStatus';
-import { useColors } from '../../hooks/useDisplay';
+import { useColors, useIsLargeScreen } from '../../hooks/useDisplay';
 import { DETECTOR_IDS } from '../../models/detector';
 import type { ScreenProps } from '../../navigation/routes';
 import { ON_FILL } from '../../theme/colors';
@@ -20,6 +20,8 @@ import { CONTENT_COLUMN, SPACING } from '../../theme/spacing';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { top } = useSafeAreaInsets();
+  // Spare height goes to the tiles on a phone, and to the head on a tablet.
+  const isLargeScreen = useIsLargeScreen();
   return (
     <View style={[styles.screen, { backgroundColor: useColors().head, paddingTop: top }]}>
       <FocusedStatusBar isOnDark />
@@ -37,8 +39,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       </View>
       <ScrollView bounces={false} contentContainerStyle={styles.grow}>
         <WatchStatus />
-        <Sheet style={styles.grow}>
-          <View style={styles.content}>
+        <Sheet style={!isLargeScreen && styles.grow}>
+          <View style={[styles.content, isLargeScreen && styles.largeContent]}>
             <StorageNotice />
             <NotificationsNotice />
             {DETECTOR_IDS.map(id => (
@@ -67,4 +69,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   content: { ...CONTENT_COLUMN, flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  largeContent: { paddingVertical: SPACING.xl },
 });

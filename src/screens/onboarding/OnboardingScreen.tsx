@@ -37,9 +37,9 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   const isLastCard = cardIndex === CARDS.length - 1;
   const openPinScreen = (): void => navigation.navigate('CreatePin');
 
-  function showNextCard(): void {
-    setCardIndex(cardIndex + 1);
-    pager.current?.scrollTo({ x: (cardIndex + 1) * width, animated: false });
+  function showCard(index: number): void {
+    setCardIndex(index);
+    pager.current?.scrollTo({ x: index * width, animated: false });
   }
 
   const footer = (
@@ -57,7 +57,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
       <Button
         variant="onFill"
         label={isLastCard ? 'Get started' : 'Next'}
-        onPress={isLastCard ? openPinScreen : showNextCard}
+        onPress={isLastCard ? openPinScreen : () => showCard(cardIndex + 1)}
       />
     </>
   );
@@ -78,6 +78,8 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
         onScroll={event => setCardIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
+        // A rotation changes the card width but not the scroll offset.
+        onContentSizeChange={() => showCard(cardIndex)}
         contentContainerStyle={styles.fullHeight}
       >
         {CARDS.map(({ icon, ...text }) => (
