@@ -1,13 +1,13 @@
 import 'react-native-gesture-handler/jestSetup';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../src/App';
 import * as appTextModule from '../../src/components/common/AppText';
 import { DETECTOR_TEXT } from '../../src/content/detectorText';
 import { createLiftSignal } from '../signals/motionSignals';
 import { recordPhotoEvent, startRingingApp } from '../support/scenarios';
-import { PIN, startTestApp } from '../support/testApp';
+import { PIN, startTestApp, WRONG_PIN } from '../support/testApp';
 
 // These tests use React Native's own components, for what the browser tests cannot show.
 jest.setTimeout(60_000);
@@ -31,6 +31,13 @@ async function tapButton(name) {
   await act(async () => {
     fireEvent.press(screen.getByRole('button', { name }));
   });
+}
+
+async function enterPin(app, pin) {
+  for (const key of [...pin, 'OK']) {
+    await tapButton(key);
+  }
+  await act(() => app.advanceTime(100));
 }
 
 /** Returns a function that presses Android's Back and resolves with whether the app handled it. */
@@ -61,10 +68,7 @@ test('the motion alarm runs from Home to its details', async () => {
   await act(() => app.advanceTime(5000));
   app.phone.playMotion(createLiftSignal());
   await act(() => app.advanceTime(2000));
-  for (const key of [...PIN, 'OK']) {
-    await tapButton(key);
-  }
-  await act(() => app.advanceTime(100));
+  await enterPin(app, PIN);
   await tapButton(/History/);
   await tapButton(/Stopped with PIN/);
   expect(screen.getByText('The phone was lifted or tilted.')).toBeOnTheScreen();
@@ -132,6 +136,54 @@ test('a screen reader can delete an event without swiping', async () => {
     }),
   );
   expect(app.getEvents()).toEqual([]);
+});
+
+describe('a screen reader announces', () => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
+  beforeEach(() => {
+    announce.mockClear();
+  });
+
+  test('an alarm', async () => {
+    await renderApp(await startRingingApp());
+    expect(announce).toHaveBeenCalledWith(screen.getByRole('heading').props.children);
+  });
+
+  test('a wrong PIN', async () => {
+    const app = await renderApp(await startRingingApp());
+    await enterPin(app, WRONG_PIN);
+    expect(announce).toHaveBeenLastCalledWith('Wrong PIN. Try again');
+  });
+
+  test('the lockout', async () => {
+    const app = await renderApp(await startRingingApp());
+    for (let attempt = 0; attempt < 5; attempt++) {
+      await enterPin(app, WRONG_PIN);
+    }
+    expect(announce).toHaveBeenLastCalledWith('Too many tries. The keypad is locked');
+  });
+
+  test('a refused Activate', async () => {
+    const app = await renderApp(await startTestApp());
+    await tapButton('Charger, Off');
+    await tapButton('Activate');
+    await act(() => app.advanceTime(100));
+    expect(announce).toHaveBeenLastCalledWith('Plug in the charger first');
+  });
+
+  test('the end of the arming delay', async () => {
+    const app = await renderApp(await startTestApp());
+    await tapButton('Motion, Off');
+    await tapButton('Activate');
+    await act(() => app.advanceTime(5000));
+    expect(announce).toHaveBeenLastCalledWith(expect.stringMatching(/^Armed since/));
+  });
+
+  test('a dialog', async () => {
+    await openHistoryWithEvent();
+    await tapButton('Clear all');
+    expect(announce).toHaveBeenLastCalledWith('Clear all alerts?');
+  });
 });
 
 test('Android’s Back cancels a dialog and stays on its screen', async () => {
