@@ -4,7 +4,7 @@ const BUTTON_NAMES: Record<string, string> = { Enter: 'OK', Backspace: 'Delete d
 const SLIDER_STEPS: Record<string, number> = { ArrowLeft: -5, ArrowRight: 5, Home: -100, End: 100 };
 const SLIDER_THUMB_WIDTH = 20;
 
-/** Turns key presses into taps on the PIN keypad and the volume slider. */
+/** Turns key presses into taps on the PIN keypad, switches, options and the volume slider. */
 export function connectKeyboard(): void {
   let lastKey = '';
   window.addEventListener(
@@ -17,13 +17,34 @@ export function connectKeyboard(): void {
       if (isFocusActivation || isTextInput || event.ctrlKey || event.metaKey || event.altKey) {
         return;
       }
-      if (tapKeypadButton(event.key) || tapFocusedSlider(event.key)) {
+      if (
+        tapKeypadButton(event.key) ||
+        tapFocusedToggle(event.key) ||
+        tapFocusedSlider(event.key)
+      ) {
         event.preventDefault();
         event.stopPropagation();
       }
     },
     { capture: true },
   );
+  window.addEventListener('focusin', redirectFocusToDialog);
+}
+
+/** The controls under an open dialog are aria-hidden, which does not take them out of the tab order. */
+function redirectFocusToDialog(): void {
+  if (document.activeElement?.closest('.phone-screen [aria-hidden="true"]')) {
+    queryVisibleElements('[role="dialog"] [tabindex="0"]').at(0)?.focus();
+  }
+}
+
+function tapFocusedToggle(key: string): boolean {
+  const toggle = queryVisibleElements('[aria-checked]:focus').at(0);
+  if (!toggle || key !== ' ') {
+    return false;
+  }
+  toggle.click();
+  return true;
 }
 
 function tapKeypadButton(key: string): boolean {

@@ -17,6 +17,20 @@ test('the keyboard types on the keypad', async ({ freshApp: app, page }) => {
   await expect(app.getButton('Motion, Off')).toBeVisible();
 });
 
+test('Space toggles the focused switch', async ({ app }) => {
+  await app.tapButton('Settings');
+  const flashSwitch = app.screen.getByRole('switch', { name: 'Flash' });
+  await flashSwitch.press('Space');
+  await expect(flashSwitch).toBeChecked();
+});
+
+test('Tab skips the controls under a dialog', async ({ app, page }) => {
+  await app.tapButton('Settings');
+  await app.getButton(/^Give up device admin/).press('Enter');
+  await page.keyboard.press('Tab');
+  await expect(app.screen.getByRole('dialog').locator(':focus')).toBeVisible();
+});
+
 test('the app’s data and the simulated phone survive a reload', async ({ app, page }) => {
   await app.setPanelSwitch('Charger plugged in', true);
   await app.armDetector('Charger');

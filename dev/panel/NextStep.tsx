@@ -7,11 +7,11 @@ import { useSession, useSimulator } from '../useSimulator';
 export function NextStep(): ReactElement {
   const { stores } = useSession().services;
   const { pose } = useStore(useSimulator().scene);
-  const { onboarded } = useStore(stores.settings);
+  const { pinHash } = useStore(stores.settings);
   const detectors = useStore(stores.detectors);
 
   function getHint(): string {
-    if (!onboarded) {
+    if (pinHash === '') {
       return 'Start on the phone: pick any PIN. Your keyboard types on its keypad.';
     }
     if (getDetectorIdsInState(detectors, 'triggered').length > 0) {
