@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import sensors, { SensorTypes, setUpdateIntervalForType } from 'react-native-sensors';
 import { ACCELEROMETER_INTERVAL_MS, type AccelerometerSample } from '../device/sensors';
 import type { Source } from '../device/source';
-import { ignoreError } from './promises';
+import { ignoreError } from '../utils/promises';
 
 const STANDARD_GRAVITY_MPS2 = 9.80665;
 

@@ -1,5 +1,5 @@
 import { clock } from './clock';
-import { createTaskQueue, ignoreError } from './promises';
+import { createTaskQueue, ignoreError } from '../utils/promises';
 import NativeAudioSession from './specs/NativeAudioSession';
 
 // The reported output route can lag a change of the session.

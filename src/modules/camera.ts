@@ -4,7 +4,7 @@ import type { Camera, TorchSession } from '../device/camera';
 import { waitForDelay } from '../utils/timers';
 import { openCameraSession, type CameraSession } from './cameraSession';
 import { clock } from './clock';
-import { createTaskQueue, ignoreError } from './promises';
+import { createTaskQueue, ignoreError } from '../utils/promises';
 
 // The first frames are dark until auto-exposure converges.
 const EXPOSURE_SETTLE_MS = 500;

@@ -6,7 +6,7 @@ import {
   type PhotoOutputOptions,
   type TargetCameraPosition,
 } from 'react-native-vision-camera';
-import { createDeferred, ignoreError, type EnqueueTask } from './promises';
+import { createDeferred, ignoreError, type EnqueueTask } from '../utils/promises';
 
 const PHOTO_OUTPUT_OPTIONS: PhotoOutputOptions = {
   targetResolution: CommonResolutions.FHD_4_3,

@@ -3,7 +3,7 @@ import { MICROPHONE_SAMPLE_RATE_HZ } from '../device/sensors';
 import type { Source } from '../device/source';
 import type { AudioSession } from './audioSession';
 import { decodePcmChunk } from './pcmChunk';
-import { createTaskQueue } from './promises';
+import { createTaskQueue } from '../utils/promises';
 
 /** The library is patched to write no file and to leave the iOS audio session to the app. */
 export function createMicrophone(audioSession: AudioSession): Source<Int16Array> {

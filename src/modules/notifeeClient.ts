@@ -9,7 +9,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import type { AppNotification, NotificationText } from '../device/notifier';
-import { createDeferred, type Deferred } from './promises';
+import { createDeferred, type Deferred } from '../utils/promises';
 
 // notifee ignores a service notification whose id differs from the running service's.
 const SERVICE_NOTIFICATION_ID = 'foreground-service';

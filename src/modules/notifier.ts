@@ -3,7 +3,7 @@ import type { ForegroundServiceRequest, Notifier } from '../device/notifier';
 import type { ObservableValue } from '../device/system';
 import { createForegroundService } from './foregroundService';
 import { cancelNotification, showNotification } from './notifeeClient';
-import { createTaskQueue } from './promises';
+import { createTaskQueue } from '../utils/promises';
 
 export function createNotifier(isForeground: ObservableValue<boolean>): Notifier {
   // Showing takes several native calls, so without the queue a cancel could overtake it.

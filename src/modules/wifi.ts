@@ -3,7 +3,7 @@ import type { WifiReading } from '../device/sensors';
 import type { Source } from '../device/source';
 import { startInterval } from '../utils/timers';
 import { clock } from './clock';
-import { ignoreError } from './promises';
+import { ignoreError } from '../utils/promises';
 
 // Android emits no event when only the SSID changes.
 const POLL_INTERVAL_MS = 1000;

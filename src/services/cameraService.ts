@@ -1,4 +1,5 @@
 import type { Device } from '../device/device';
+import { createTaskQueue } from '../utils/promises';
 import { applyTimeout, startInterval } from '../utils/timers';
 
 const CAPTURE_TIMEOUT_MS = 8000;
@@ -13,10 +14,10 @@ export interface CameraService {
 }
 
 export function createCameraService({ camera, clock }: Device): CameraService {
+  const enqueueTask = createTaskQueue();
   let isBlinkingRequested = false;
   let stopBlinking: (() => void) | null = null;
   let pendingPhotoCount = 0;
-  let lastCapture: Promise<unknown> = Promise.resolve();
 
   function startBlinking(): () => void {
     const session = camera.openTorchSession();
@@ -55,9 +56,7 @@ export function createCameraService({ camera, clock }: Device): CameraService {
     takePhoto() {
       pendingPhotoCount += 1;
       updateTorch();
-      const capture = lastCapture.then(capturePhoto, capturePhoto);
-      lastCapture = capture;
-      return capture;
+      return enqueueTask(capturePhoto);
     },
     setTorchBlinking(isBlinking) {
       isBlinkingRequested = isBlinking;

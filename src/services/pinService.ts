@@ -1,5 +1,6 @@
 import { compareSync, genSaltSync, hashSync } from 'bcryptjs';
 import { isValidPin, MAX_PIN_LENGTH, MIN_PIN_LENGTH, type PinResult } from '../models/pin';
+import { createTaskQueue } from '../utils/promises';
 import { waitForDelay } from '../utils/timers';
 import type { ServiceContext } from './serviceContext';
 
@@ -27,7 +28,7 @@ export function createPinService({
   stores,
   engine,
 }: ServiceContext): PinService {
-  let lastVerification: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   function isPinMissing(): boolean {
     const isRead = !stores.storageStatus.getState().unreadRecords.includes('settings');
@@ -81,10 +82,7 @@ export function createPinService({
 
   /** Serialised, so that concurrent calls cannot exceed MAX_WRONG_COUNT. */
   function verifyPin(pin: string, onCorrect?: () => void): Promise<PinResult> {
-    const runComparison = (): Promise<PinResult> => comparePin(pin, onCorrect);
-    const verification = lastVerification.then(runComparison, runComparison);
-    lastVerification = verification;
-    return verification;
+    return enqueueTask(() => comparePin(pin, onCorrect));
   }
 
   return {

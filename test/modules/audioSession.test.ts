@@ -1,4 +1,4 @@
-import { createDeferred } from '../../src/modules/promises';
+import { createDeferred } from '../../src/utils/promises';
 import { createPhone, flushPromises, recordValues } from './phoneHarness';
 
 const ALARM_REQUEST = { soundId: 'siren', volumePercent: 100, isLooping: true } as const;

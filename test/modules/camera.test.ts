@@ -1,4 +1,4 @@
-import { createDeferred } from '../../src/modules/promises';
+import { createDeferred } from '../../src/utils/promises';
 import { TEMPORARY_PHOTO_PATH } from './native/cameraFactory';
 import { installNativeModules } from './native/installNativeModules';
 import { advanceTime, createPhone, flushPromises, loadDevice } from './phoneHarness';

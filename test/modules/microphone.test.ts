@@ -1,5 +1,5 @@
 import { fromByteArray } from 'base64-js';
-import { createDeferred } from '../../src/modules/promises';
+import { createDeferred } from '../../src/utils/promises';
 import { PLATFORMS } from './native/installNativeModules';
 import { emitDeviceEvent } from './native/nativeEvents';
 import { createPhone, flushPromises, recordValues } from './phoneHarness';

@@ -4,7 +4,7 @@ export interface Deferred<Value> {
   reject(error: unknown): void;
 }
 
-export type EnqueueTask = (task: () => Promise<void>) => Promise<void>;
+export type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** An error handler for failures that need no action. The call site gives the reason. */
 export function ignoreError(): void {}
@@ -21,7 +21,7 @@ export function createDeferred<Value = void>(): Deferred<Value> {
 
 /** Runs tasks one at a time, in call order. A failed task rejects only its own promise. */
 export function createTaskQueue(): EnqueueTask {
-  let lastTask = Promise.resolve();
+  let lastTask: Promise<unknown> = Promise.resolve();
   return task => {
     const result = lastTask.then(task);
     lastTask = result.catch(ignoreError);
