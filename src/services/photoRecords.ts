@@ -23,7 +23,10 @@ export function createPhotoRecord(event: AlarmEvent): IntruderPhoto {
   };
 }
 
-/** A file is saved or deleted before its records are written, so after a kill the files decide. */
+/**
+ * A file is saved before its records are written, so after a kill it decides whether the capture
+ * succeeded. A linked photo whose file is missing keeps its record, and shows as a placeholder.
+ */
 export function findPhotoRepairs(
   events: readonly AlarmEvent[],
   photos: readonly IntruderPhoto[],
@@ -36,9 +39,8 @@ export function findPhotoRepairs(
   for (const event of events.filter(item => item.photoId !== null || isAwaitingPhoto(item))) {
     const record = recordsByEventId.get(event.id);
     const photo = record ?? createPhotoRecord(event);
-    if (!fileNames.has(photo.filePath)) {
-      const note = event.photoId === null ? 'capture_interrupted' : 'photo_deleted';
-      resultsByEventId.set(event.id, { photoId: null, note });
+    if (event.photoId === null && !fileNames.has(photo.filePath)) {
+      resultsByEventId.set(event.id, { photoId: null, note: 'capture_interrupted' });
       continue;
     }
     if (!record) {
