@@ -1,13 +1,16 @@
 import type { UnlockAttempt } from '../device/sensors';
 import type { DetectorDefinition } from './detectorDefinition';
 
+/** An older attempt was queued while the app was dead. A photo now would show someone else. */
+const MAX_PHOTO_DELAY_MS = 10_000;
+
 export const wrongPasswordDetector: DetectorDefinition = {
   sensorId: 'unlockAttempts',
   capability: 'reportsUnlockAttempts',
   permission: 'admin',
   findBlocker: async ({ hasScreenLock }) =>
     (await hasScreenLock()) ? null : 'screen_lock_missing',
-  startWatch({ sensors, failCounter, getDetector, triggerAlarm }) {
+  startWatch({ clock, sensors, failCounter, getDetector, triggerAlarm }) {
     function resetCounter(): void {
       failCounter.setState({ count: 0, lastFailAt: null });
     }
@@ -20,7 +23,8 @@ export const wrongPasswordDetector: DetectorDefinition = {
         const count = failCounter.getState().count + 1;
         failCounter.setState({ count, lastFailAt: epochMs });
         if (count >= threshold) {
-          triggerAlarm({ failedAttempts: count });
+          const isStale = clock.getEpochMs() - epochMs > MAX_PHOTO_DELAY_MS;
+          triggerAlarm({ failedAttempts: count, note: isStale ? 'capture_interrupted' : null });
         }
       }
     }

@@ -46,7 +46,9 @@ export const alarmEventSchema = v.object({
 export type AlarmEvent = v.InferOutput<typeof alarmEventSchema>;
 
 /** The fields that a detector supplies when it fires. */
-export type TriggerDetails = Partial<Pick<AlarmEvent, 'cause' | 'trace' | 'failedAttempts'>>;
+export type TriggerDetails = Partial<
+  Pick<AlarmEvent, 'cause' | 'trace' | 'failedAttempts' | 'note'>
+>;
 
 export function createOpenEvent(
   fields: Pick<AlarmEvent, 'id' | 'detectorId' | 'triggeredAt' | 'armedAt'> & TriggerDetails,

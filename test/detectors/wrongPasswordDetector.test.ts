@@ -69,3 +69,14 @@ describe('the fail counter', () => {
     expect(app.getEvents()).toMatchObject([{ failedAttempts: 2 }]);
   });
 });
+
+test('failures from while the app was dead ring, but do not photograph whoever opens it', async () => {
+  const app = await startAppWithFailedUnlocks(1);
+  app.process.kill();
+  app.phone.attemptUnlock(false);
+  await app.skipTime(MINUTE_MS);
+  await app.restartApp();
+  await app.advanceTime(2000);
+  expect(app.getEvents()).toMatchObject([{ outcome: null, note: 'capture_interrupted' }]);
+  expect(app.getFileNames()).toEqual([]);
+});
