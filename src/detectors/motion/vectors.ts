@@ -1,4 +1,5 @@
 import type { Vector } from '../../models/motion';
+import { getMedian } from '../../utils/median';
 
 export function getMagnitude({ x, y, z }: Vector): number {
   return Math.hypot(x, y, z);
@@ -31,10 +32,4 @@ function aggregateAxes(
 
 function getAverage(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
-
-function getMedian(values: number[]): number {
-  const sorted = [...values].sort((first, second) => first - second);
-  const middleIndex = (sorted.length - 1) / 2;
-  return (sorted[Math.floor(middleIndex)] + sorted[Math.ceil(middleIndex)]) / 2;
 }

@@ -1,5 +1,5 @@
+import { getMedian } from '../../utils/median';
 import { BIN_COUNT, computeSpectrum, convertHzToBin, sumBandPower } from './spectrum';
-import { getMedian } from './statistics';
 
 /** Octave bands, with one wider band for the bass. Mains hum and DC are below the first edge. */
 const BAND_EDGES_HZ = [100, 350, 700, 1_400, 2_800, 5_600, 8_000];

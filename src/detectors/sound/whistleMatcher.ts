@@ -1,6 +1,6 @@
+import { getMedian } from '../../utils/median';
 import { FRAME_MS, type Frame } from './framer';
 import { computeSpectrum, FFT_SIZE } from './spectrum';
-import { getMedian } from './statistics';
 import { findTone, type Tone } from './tone';
 
 const HOP_MS = 2 * FRAME_MS;
