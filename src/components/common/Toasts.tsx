@@ -20,6 +20,10 @@ export function showToast(tone: ToastTone, message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 export function showSettingsError(): void {
   showToast('danger', 'That didn’t work. Open your phone’s settings and change it there.');
 }

@@ -53,7 +53,7 @@ export function DetectorNotices({
           permissionId="location"
           tone="primary"
           isShownBeforeRequest
-          message="To also ring on a switch to another network, Lapwing needs location access to read its name."
+          message="With location access, Lapwing can read the network’s name and, while it is open, also ring when that changes."
         />
       )}
       {volume === 0 && (

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   useColors,
@@ -18,6 +19,7 @@ import { Icon, type IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { PulsingIcon } from '../common/PulsingIcon';
 import { Sheet } from '../common/Sheet';
+import { hideToast } from '../common/Toasts';
 import { PinPad, type PinPadProps } from './PinPad';
 
 interface PinScreenProps extends PinPadProps {
@@ -40,6 +42,9 @@ export function PinScreen({
   const isShortScreen = useIsShortScreen();
   const isBackBesideTitle = useIsSplitScreen() && onBack !== undefined;
   const isLargeText = useIsLargeText();
+  useAndroidBackButton(onBack);
+  // A toast would cover the keypad's last row.
+  useEffect(hideToast, []);
   useAnnouncement(title);
   const lockSize = isShortScreen ? 48 : 84;
   const illustration = alarmIcon ? (

@@ -5,7 +5,6 @@ import { DETECTOR_TEXT } from '../../content/detectorText';
 import { getEventHeadline } from '../../content/eventText';
 import { formatList } from '../../content/format';
 import { useOpenEvents } from '../../hooks/useAppMode';
-import { useBlockedBackButton } from '../../hooks/useBlockedBackButton';
 import { useTimeFormatter } from '../../hooks/useDisplay';
 import { useServices } from '../../hooks/useServices';
 import { isTheftEvent } from '../../models/alarmEvent';
@@ -14,7 +13,6 @@ export function AlarmScreen(): ReactElement | null {
   const { arming } = useServices();
   const formatTime = useTimeFormatter();
   const [firstEvent, ...laterEvents] = useOpenEvents().filter(isTheftEvent);
-  useBlockedBackButton();
   if (!firstEvent) {
     return null;
   }
