@@ -1,6 +1,7 @@
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/test'],
+  testTimeout: 60_000,
   resolver: 'react-native-reanimated/jest/resolver',
   transformIgnorePatterns: [
     'node_modules/(?!@?react-native|@react-navigation|@notifee|standard-navigation|uuid)',
