@@ -1,15 +1,24 @@
 import { expect, test } from './support/fixtures';
 
+/** Retries, because the slider misreads input until it has measured its own layout. */
+async function setVolume(app, expectedVolume, operateSlider) {
+  const slider = app.screen.getByRole('slider', { name: 'Volume' });
+  await expect(async () => {
+    await operateSlider(slider);
+    await expect(slider).toHaveAttribute('aria-valuenow', `${expectedVolume}`, { timeout: 500 });
+  }).toPass();
+}
+
 test.beforeEach(({ app }) => app.tapButton('Settings'));
 
 test('a preview plays at the set volume', async ({ app }) => {
-  await app.screen.getByRole('slider', { name: 'Volume' }).click();
+  await setVolume(app, 50, slider => slider.click());
   await app.tapButton('Preview Baby laughter');
   await expect(app.speaker).toHaveText('Baby laughter · 50%');
 });
 
 test('volume 0 warns on the Detector screen', async ({ app }) => {
-  await app.screen.getByRole('slider', { name: 'Volume' }).press('Home');
+  await setVolume(app, 0, slider => slider.press('Home'));
   await app.tapButton('Back');
   await app.openDetector('Motion');
   await expect(app.getText('The volume is 0, so the alarm will be silent.')).toBeVisible();
