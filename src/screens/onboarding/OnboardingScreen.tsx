@@ -16,7 +16,7 @@ import { CONTENT_COLUMN, RADII, SPACING } from '../../theme/spacing';
 const CARDS: { icon?: IconName; title: string; subtitle: string }[] = [
   {
     title: 'Put your phone down.\nLapwing keeps watch.',
-    subtitle: 'If anyone moves it, it rings until you enter your PIN.',
+    subtitle: 'If anyone moves it, the alarm rings until you enter your PIN.',
   },
   {
     icon: 'photo-camera',
