@@ -1,5 +1,5 @@
 import { MICROPHONE_SAMPLE_RATE_HZ } from '../../src/device/sensors';
-import { clamp } from '../../src/utils/clamp';
+import { convertToPcm } from '../../test/signals/audioSynthesis';
 
 const CHUNK_SAMPLE_COUNT = 1024;
 
@@ -13,7 +13,7 @@ export async function startBrowserMicrophone(
   const context = new AudioContext({ sampleRate: MICROPHONE_SAMPLE_RATE_HZ });
   const processor = context.createScriptProcessor(CHUNK_SAMPLE_COUNT, 1, 1);
   processor.onaudioprocess = ({ inputBuffer }) =>
-    onSamples(Int16Array.from(inputBuffer.getChannelData(0), value => clamp(value, -1, 1) * 32767));
+    onSamples(convertToPcm(Float64Array.from(inputBuffer.getChannelData(0))));
   context.createMediaStreamSource(stream).connect(processor).connect(context.destination);
   return () => {
     stream.getTracks().forEach(track => track.stop());

@@ -1,3 +1,4 @@
+import { FULL_SCALE } from '../../src/detectors/sound/level';
 import { MICROPHONE_SAMPLE_RATE_HZ } from '../../src/device/sensors';
 import type { PlaybackRequest } from '../../src/device/speaker';
 import { SOUND_IDS, type SoundId } from '../../src/models/settings';
@@ -54,7 +55,7 @@ export async function loadBrowserSpeaker(): Promise<BrowserSpeaker> {
         sampleRate: MICROPHONE_SAMPLE_RATE_HZ,
       });
       buffer.copyToChannel(
-        Float32Array.from(samples, sample => sample / 32768),
+        Float32Array.from(samples, sample => sample / FULL_SCALE),
         0,
       );
       playBuffer(buffer, 1, false);

@@ -2,6 +2,8 @@ import { genSaltSync, hashSync } from 'bcryptjs';
 import { createOpenEvent, type AlarmEvent } from '../../src/models/alarmEvent';
 import type { DetectorId } from '../../src/models/detector';
 import { encodeRecord } from '../../src/services/persistence/recordFormat';
+import { createPhotoRecord } from '../../src/services/photoRecords';
+import { BCRYPT_COST } from '../../src/services/pinService';
 import type { Disk } from '../../test/fakes/phoneState';
 import { drawPortrait } from './drawPortrait';
 
@@ -45,16 +47,8 @@ const SAMPLES: Sample[] = [
 /** The stored data of an owner whose PIN is SAMPLE_PIN. */
 export function createSampleDisk(nowMs: number, eventCount = SAMPLES.length): Disk {
   const events = Array.from({ length: eventCount }, (_, index) => createSampleEvent(index, nowMs));
-  const photos = events
-    .filter(event => event.photoId !== null)
-    .map(({ id, photoId, triggeredAt, failedAttempts }) => ({
-      id: photoId,
-      eventId: id,
-      filePath: `${photoId}.jpg`,
-      takenAt: triggeredAt,
-      failedAttempts,
-    }));
-  const pinSalt = genSaltSync(6);
+  const photos = events.filter(event => event.photoId !== null).map(createPhotoRecord);
+  const pinSalt = genSaltSync(BCRYPT_COST);
   const settings = { pinSalt, pinHash: hashSync(SAMPLE_PIN, pinSalt), onboarded: true };
   return {
     items: {

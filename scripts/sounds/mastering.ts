@@ -1,5 +1,6 @@
+import { convertDbToGain } from '../../test/signals/audioSynthesis';
 import { measureLoudnessLufs, measureTruePeaks } from './metering';
-import { convertDbToGain, getLoopSample, type Signal } from './synthesis/signal';
+import { getLoopSample, type Signal } from './synthesis/signal';
 
 // A higher target flattens the bells' decay and the gaps between the laugh's syllables.
 const TARGET_LOUDNESS_LUFS = -7;

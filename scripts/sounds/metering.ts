@@ -1,5 +1,6 @@
+import { convertDbToGain } from '../../test/signals/audioSynthesis';
 import { applyBiquad, type Biquad } from './synthesis/filter';
-import { convertDbToGain, getLoopSample, measurePower, type Signal } from './synthesis/signal';
+import { getLoopSample, measurePower, type Signal } from './synthesis/signal';
 
 // The two stages of the K-weighting of ITU-R BS.1770.
 const K_HIGH_SHELF: Biquad = {

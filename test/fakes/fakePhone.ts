@@ -3,6 +3,7 @@ import type { SystemPermissionStatus } from '../../src/device/permissions';
 import type { Vector } from '../../src/models/motion';
 import type { PermissionId } from '../../src/models/permission';
 import type { SoundId } from '../../src/models/settings';
+import { concatSamples } from '../signals/audioSynthesis';
 import { createRestSignal, type MotionSignal } from '../signals/motionSignals';
 import { createRoomNoise } from '../signals/soundSignals';
 import { createManualClock, type ManualClock } from './manualClock';
@@ -40,7 +41,7 @@ export function createFakePhone(options: PhoneOptions): FakePhone {
   const clock = createManualClock(options.initialEpochMs);
   const state = createStore(() => DEFAULT_PHONE_STATE);
   let motion = { signal: createRestSignal(), startMs: 0 };
-  let queuedAudio = new Int16Array(0);
+  let queuedAudio: Int16Array = new Int16Array(0);
   let noiseIndex = 0;
 
   return {
@@ -60,10 +61,7 @@ export function createFakePhone(options: PhoneOptions): FakePhone {
     },
     readAcceleration: monotonicMs => motion.signal(Math.max(0, monotonicMs - motion.startMs)),
     playAudio(samples) {
-      const joined = new Int16Array(queuedAudio.length + samples.length);
-      joined.set(queuedAudio);
-      joined.set(samples, queuedAudio.length);
-      queuedAudio = joined;
+      queuedAudio = concatSamples(queuedAudio, samples);
     },
     readAudio(sampleCount) {
       if (noiseIndex + sampleCount > ROOM_NOISE.length) {

@@ -1,10 +1,7 @@
-import {
-  ACCELEROMETER_INTERVAL_MS,
-  MICROPHONE_SAMPLE_RATE_HZ,
-  type Sensors,
-} from '../../src/device/sensors';
+import { ACCELEROMETER_INTERVAL_MS, type Sensors } from '../../src/device/sensors';
 import type { Source } from '../../src/device/source';
 import { startInterval } from '../../src/utils/timers';
+import { convertMsToSampleCount } from '../signals/audioSynthesis';
 import type { FakeProcess } from './fakeProcess';
 import type { PhoneState } from './phoneState';
 
@@ -61,7 +58,7 @@ export function createFakeSensors(process: FakeProcess): Sensors {
       }),
     ),
     microphone: createSensor('microphone', 'stream', () => [
-      phone.readAudio((MICROPHONE_SAMPLE_RATE_HZ * BATCH_INTERVAL_MS) / 1000),
+      phone.readAudio(convertMsToSampleCount(BATCH_INTERVAL_MS)),
     ]),
     proximity: createSensor('proximity', 'state', state => [{ isNear: state.isSensorCovered }]),
     power: createSensor('power', 'state', state => [

@@ -8,8 +8,9 @@ import {
   PCM_FULL_SCALE,
   renderSoundFile,
 } from '../../scripts/sounds/soundFile';
-import { convertDbToGain, type Signal } from '../../scripts/sounds/synthesis/signal';
+import { type Signal } from '../../scripts/sounds/synthesis/signal';
 import { SOUND_IDS } from '../../src/models/settings';
+import { convertDbToGain } from '../signals/audioSynthesis';
 import { measureBandShare, measurePeak, measureSeamClickRatio } from './analysis';
 
 const WAVE_FORMAT_PCM = 1;

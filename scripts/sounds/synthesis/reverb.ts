@@ -1,4 +1,5 @@
-import { convertDbToGain, measurePower, mixIntoLoop, type Signal } from './signal';
+import { convertDbToGain } from '../../../test/signals/audioSynthesis';
+import { measurePower, mixIntoLoop, type Signal } from './signal';
 
 const REFLECTION_COUNT = 300;
 const PRE_DELAY_SEC = 0.008;

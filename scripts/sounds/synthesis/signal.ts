@@ -30,7 +30,3 @@ export function mixIntoLoop(loop: Signal, source: Signal, startSec: number, gain
 export function measurePower(signal: Signal): number {
   return signal.reduce((sum, sample) => sum + sample * sample, 0) / signal.length;
 }
-
-export function convertDbToGain(levelDb: number): number {
-  return 10 ** (levelDb / 20);
-}
