@@ -1,6 +1,7 @@
 import type { CancelTimer } from '../../device/clock';
 import type { Device } from '../../device/device';
 import type { Stores } from '../../stores/stores';
+import { createTaskQueue } from '../../utils/promises';
 import { applyTimeout } from '../../utils/timers';
 import { createStoredRecords } from './recordCatalog';
 import { encodeRecord } from './recordFormat';
@@ -20,7 +21,7 @@ export interface PersistenceService {
 export function createPersistenceService(device: Device, stores: Stores): PersistenceService {
   const { clock, storage } = device;
   const records = createStoredRecords(stores);
-  let writeQueue = Promise.resolve();
+  const enqueueTask = createTaskQueue();
   let cancelWriteRetry: CancelTimer | null = null;
 
   function getRecords(readStatus: StoredRecord['readStatus']): StoredRecord[] {
@@ -70,7 +71,7 @@ export function createPersistenceService(device: Device, stores: Stores): Persis
   }
 
   function scheduleWrite(): void {
-    writeQueue = writeQueue.then(writeChanges);
+    enqueueTask(writeChanges);
   }
 
   records.forEach(record => record.store.subscribe(scheduleWrite));
