@@ -6,6 +6,7 @@ export const motionDetector: DetectorDefinition = {
   capability: 'hasAccelerometer',
   startWatch({ sensors, getDetector, saveBaseline, triggerAlarm }) {
     const rule = createMotionRule({
+      isInVehicle: () => false,
       onBaseline: acceleration => saveBaseline({ acceleration }),
       onTrigger: triggerAlarm,
     });

@@ -1,4 +1,4 @@
-import { createMovementMeter } from '../detectors/motion/movementMeter';
+import { createMovementMeter, type MovementReading } from '../detectors/motion/movementMeter';
 import type { SharedSensor, SharedSensors } from '../detectors/sharedSensors';
 import { measurePeakDbfs } from '../detectors/sound/level';
 import {
@@ -18,7 +18,7 @@ export type LiveReading<Reading> = (listener: (reading: Reading) => void) => Uns
 
 /** What the Detector screens display. */
 export interface LiveReadings {
-  observeMovement: LiveReading<{ deviationMps2: number; isMoving: boolean }>;
+  observeMovement: LiveReading<MovementReading>;
   observeSoundLevelDbfs: LiveReading<number>;
   observeProximity: LiveReading<ProximityReading>;
   observePower: LiveReading<PowerReading>;
@@ -31,7 +31,10 @@ export function createLiveReadings(sensors: SharedSensors, stores: Stores): Live
     observeMovement: listener =>
       sensors.accelerometer.subscribe(
         createMovementMeter(
-          () => stores.detectors.getState().motion.baseline?.acceleration ?? null,
+          {
+            getBaseline: () => stores.detectors.getState().motion.baseline?.acceleration ?? null,
+            isInVehicle: () => false,
+          },
           listener,
         ),
       ),

@@ -70,6 +70,15 @@ export function createSlowCarrySignal(): MotionSignal {
   }));
 }
 
+/** Flat on the table of a train that accelerates and brakes in turn, while it shakes. */
+export function createRideSignal(): MotionSignal {
+  return createOffsetSignal(elapsedMs => ({
+    x: 0.3 * getSine(0.9, elapsedMs) + 0.15 * getSine(2.3, elapsedMs),
+    y: 1.8 * getSine(1 / 12, elapsedMs),
+    z: 0.25 * getSine(1.4, elapsedMs) + 0.15 * getSine(3.7, elapsedMs),
+  }));
+}
+
 /** Moves back and forth along `axis` twice a second. */
 export function createOscillationSignal(axis: keyof Vector, amplitudeMps2: number): MotionSignal {
   return createOffsetSignal(elapsedMs => ({ [axis]: amplitudeMps2 * getSine(2, elapsedMs) }));

@@ -1,12 +1,15 @@
 import type { AccelerometerSample } from '../../device/sensors';
+import type { Vector } from '../../models/motion';
 import { getAverageVector, getDistance } from './vectors';
 
 export const MEAN_WINDOW_MS = 100;
 /** Above Android's slowest standard interval of 200 ms, so a throttled sensor is still judged. */
-const MAX_SAMPLE_INTERVAL_MS = 250;
+export const MAX_SAMPLE_INTERVAL_MS = 250;
 
-/** The mean of one window of samples. `timeMs` is the end of the window. */
-export interface Mean extends AccelerometerSample {
+/** The mean of one window of samples. */
+export interface Mean extends Vector {
+  /** The end of the window. It increases from mean to mean, also when the timestamps jump back. */
+  timeMs: number;
   /** The RMS distance of the window's samples from their mean. */
   spreadMps2: number;
   /** How long samples had been arriving without a gap at `timeMs`. */
@@ -15,49 +18,53 @@ export interface Mean extends AccelerometerSample {
 
 /**
  * Groups samples into consecutive windows by timestamp. `onMean` is called by the first sample
- * after a window. A gap discards the incomplete window and starts a new one.
+ * after a window. A step of more than MAX_SAMPLE_INTERVAL_MS, forwards or backwards, is a gap,
+ * which discards the incomplete window and starts a new one.
  */
 export function createMeanFilter(
   onMean: (mean: Mean) => void,
 ): (sample: AccelerometerSample) => void {
   let samples: AccelerometerSample[] = [];
-  let previousTimeMs = -Infinity;
+  let previousSampleTimeMs = -Infinity;
+  let previousMeanTimeMs = -Infinity;
   let streamStartMs = 0;
   let windowIndex = 0;
+  /** The sum of the backward jumps, which is added to the time of each mean. */
+  let timeOffsetMs = 0;
+
+  function completeWindow(): Mean {
+    const windowStartMs = streamStartMs + windowIndex * MEAN_WINDOW_MS;
+    // The offset changes here and not at the gap, so a single stray timestamp has no effect on it.
+    timeOffsetMs = Math.max(timeOffsetMs, previousMeanTimeMs - windowStartMs);
+    const continuousMs = (windowIndex + 1) * MEAN_WINDOW_MS;
+    const timeMs = windowStartMs + MEAN_WINDOW_MS + timeOffsetMs;
+    previousMeanTimeMs = timeMs;
+    const average = getAverageVector(samples);
+    return { ...average, timeMs, spreadMps2: computeSpread(samples, average), continuousMs };
+  }
 
   return sample => {
-    if (sample.timeMs - previousTimeMs > MAX_SAMPLE_INTERVAL_MS) {
+    if (Math.abs(sample.timeMs - previousSampleTimeMs) > MAX_SAMPLE_INTERVAL_MS) {
       samples = [];
       // An integer origin keeps the differences between window ends exact.
       streamStartMs = Math.floor(sample.timeMs);
       windowIndex = 0;
     }
-    previousTimeMs = sample.timeMs;
+    previousSampleTimeMs = sample.timeMs;
 
     const sampleWindowIndex = Math.floor((sample.timeMs - streamStartMs) / MEAN_WINDOW_MS);
     if (sampleWindowIndex <= windowIndex) {
       samples.push(sample);
       return;
     }
-    const mean = computeMean(samples, streamStartMs, windowIndex);
+    const mean = completeWindow();
     samples = [sample];
     windowIndex = sampleWindowIndex;
     onMean(mean);
   };
 }
 
-function computeMean(
-  samples: AccelerometerSample[],
-  streamStartMs: number,
-  windowIndex: number,
-): Mean {
-  const average = getAverageVector(samples);
+function computeSpread(samples: readonly Vector[], average: Vector): number {
   const sumOfSquares = samples.reduce((sum, sample) => sum + getDistance(sample, average) ** 2, 0);
-  const continuousMs = (windowIndex + 1) * MEAN_WINDOW_MS;
-  return {
-    ...average,
-    timeMs: streamStartMs + continuousMs,
-    spreadMps2: Math.sqrt(sumOfSquares / samples.length),
-    continuousMs,
-  };
+  return Math.sqrt(sumOfSquares / samples.length);
 }

@@ -1,5 +1,5 @@
 import type { AccelerometerSample } from '../../device/sensors';
-import type { MotionCause, Vector } from '../../models/motion';
+import { getMotionThresholdMps2, type MotionCause, type Vector } from '../../models/motion';
 import { BASELINE_WINDOW_MS, computeBaseline, isSteady } from './baseline';
 import { buildDeviationTrace } from './deviationTrace';
 import { createMeanFilter, MEAN_WINDOW_MS, type Mean } from './meanFilter';
@@ -12,9 +12,13 @@ export interface MotionTrigger {
   cause: MotionCause;
   /** The last 3 s of deviation in m/s², as 30 values, oldest first. */
   trace: number[];
+  /** The deviation limit in force at the trigger, in m/s². */
+  traceThreshold: number;
 }
 
-export interface MotionRuleCallbacks {
+export interface MotionRuleOptions {
+  /** Read at each mean, since the setting can change while the rule is armed. */
+  isInVehicle(): boolean;
   /** Called at most twice per arming: for the countdown's last second, and for the final value. */
   onBaseline(baseline: Vector): void;
   onTrigger(trigger: MotionTrigger): void;
@@ -48,7 +52,11 @@ interface ArmedState {
   checkTrigger: TriggerCheck;
 }
 
-export function createMotionRule({ onBaseline, onTrigger }: MotionRuleCallbacks): MotionRule {
+export function createMotionRule({
+  isInVehicle,
+  onBaseline,
+  onTrigger,
+}: MotionRuleOptions): MotionRule {
   let history: MeanHistory = [];
   let state: ArmedState | null = null;
 
@@ -60,10 +68,14 @@ export function createMotionRule({ onBaseline, onTrigger }: MotionRuleCallbacks)
     const { baseline, search, checkTrigger } = state;
 
     if (baseline) {
-      const cause = checkTrigger(history, baseline);
+      const cause = checkTrigger(history, baseline, isInVehicle());
       if (cause) {
         state = null;
-        onTrigger({ cause, trace: buildDeviationTrace(history, baseline) });
+        onTrigger({
+          cause,
+          trace: buildDeviationTrace(history, baseline),
+          traceThreshold: getMotionThresholdMps2(isInVehicle()),
+        });
         return;
       }
     }

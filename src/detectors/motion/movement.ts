@@ -9,11 +9,17 @@ const NOISE_FLOOR_MPS2 = 0.15;
 const SWAY_LIMIT_MPS2 = 0.5;
 /** The spread that hand tremor adds to the samples of one mean. */
 const TREMOR_SPREAD_MPS2 = 0.3;
+/** Above the vertical shaking of a train or bus. */
+const VEHICLE_VERTICAL_LIMIT_MPS2 = 1.5;
 
 export type MovementKind = 'vertical' | 'anyDirection';
 
 /** Returns the kinds of movement that the newest mean of `history` shows. */
-export function classifyMovement(history: MeanHistory, baseline: Vector): MovementKind[] {
+export function classifyMovement(
+  history: MeanHistory,
+  baseline: Vector,
+  isInVehicle: boolean,
+): MovementKind[] {
   if (history.length < 2) {
     return [];
   }
@@ -37,10 +43,13 @@ export function classifyMovement(history: MeanHistory, baseline: Vector): Moveme
 
   const kinds: MovementKind[] = [];
   // Tilt leaves the magnitude unchanged, so this test needs no allowance for sway.
-  if (Math.abs(getMagnitude(mean) - getMagnitude(reference)) > NOISE_FLOOR_MPS2) {
+  if (
+    Math.abs(getMagnitude(mean) - getMagnitude(reference)) >
+    (isInVehicle ? VEHICLE_VERTICAL_LIMIT_MPS2 : NOISE_FLOOR_MPS2)
+  ) {
     kinds.push('vertical');
   }
-  if (distanceMps2 > SWAY_LIMIT_MPS2) {
+  if (!isInVehicle && distanceMps2 > SWAY_LIMIT_MPS2) {
     kinds.push('anyDirection');
   }
   return kinds;

@@ -1,4 +1,4 @@
-import { MOTION_THRESHOLD_MPS2, type MotionCause, type Vector } from '../../models/motion';
+import { getMotionThresholdMps2, type MotionCause, type Vector } from '../../models/motion';
 import { MEAN_WINDOW_MS, type Mean } from './meanFilter';
 import { getLatestMeans, type MeanHistory } from './meanHistory';
 import { classifyMovement, type MovementKind } from './movement';
@@ -16,14 +16,18 @@ const MOVEMENT_LIMITS: Record<MovementKind, { minTotalMs: number; windowMs: numb
 };
 
 /** Judges the newest mean of `history`. Must be called once for every mean. */
-export type TriggerCheck = (history: MeanHistory, baseline: Vector) => MotionCause | null;
+export type TriggerCheck = (
+  history: MeanHistory,
+  baseline: Vector,
+  isInVehicle: boolean,
+) => MotionCause | null;
 
 export function createTriggerCheck(): TriggerCheck {
   let holdStartMs: number | null = null;
   const movingMeans: Record<MovementKind, Mean[]> = { vertical: [], anyDirection: [] };
 
-  function checkLifted(mean: Mean, baseline: Vector): boolean {
-    if (getDistance(mean, baseline) <= MOTION_THRESHOLD_MPS2) {
+  function checkLifted(mean: Mean, baseline: Vector, isInVehicle: boolean): boolean {
+    if (getDistance(mean, baseline) <= getMotionThresholdMps2(isInVehicle)) {
       holdStartMs = null;
       return false;
     }
@@ -42,12 +46,12 @@ export function createTriggerCheck(): TriggerCheck {
     );
   }
 
-  return (history, baseline) => {
+  return (history, baseline, isInVehicle) => {
     const mean = history[history.length - 1];
-    if (checkLifted(mean, baseline)) {
+    if (checkLifted(mean, baseline, isInVehicle)) {
       return 'lifted';
     }
-    for (const kind of classifyMovement(history, baseline)) {
+    for (const kind of classifyMovement(history, baseline, isInVehicle)) {
       if (checkKeptMoving(mean, kind)) {
         return 'kept_moving';
       }

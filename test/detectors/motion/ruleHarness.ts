@@ -24,10 +24,11 @@ export interface RuleHarness {
   skipTime(durationMs: number): void;
 }
 
-export function createHarness(): RuleHarness {
+export function createHarness(isInVehicle = () => false): RuleHarness {
   const baselines: Vector[] = [];
   const triggers: MotionTrigger[] = [];
   const rule = createMotionRule({
+    isInVehicle,
     onBaseline: baseline => baselines.push(baseline),
     onTrigger: trigger => triggers.push(trigger),
   });
@@ -49,8 +50,8 @@ export function createHarness(): RuleHarness {
 }
 
 /** A rule with its final baseline, at rest, `phaseMs` into a window. */
-export function createArmedHarness(phaseMs = 0): RuleHarness {
-  const harness = createHarness();
+export function createArmedHarness(phaseMs = 0, isInVehicle = () => false): RuleHarness {
+  const harness = createHarness(isInVehicle);
   harness.rule.armAfterCountdown();
   harness.playSignal(createRestSignal(), 4000 + phaseMs);
   return harness;
