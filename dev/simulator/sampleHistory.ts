@@ -2,8 +2,8 @@ import { genSaltSync, hashSync } from 'bcryptjs';
 import { createOpenEvent, type AlarmEvent } from '../../src/models/alarmEvent';
 import type { DetectorId } from '../../src/models/detector';
 import { encodeRecord } from '../../src/services/persistence/recordFormat';
-import { createPhotoRecord } from '../../src/services/photoRecords';
-import { BCRYPT_COST } from '../../src/services/pinService';
+import { createPhotoRecord } from '../../src/services/photos/photoRecords';
+import { BCRYPT_COST } from '../../src/services/pin/pinService';
 import type { Disk } from '../../test/fakes/phoneState';
 import { drawPortrait } from './drawPortrait';
 

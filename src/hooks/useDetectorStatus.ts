@@ -1,5 +1,5 @@
 import type { DetectorId, DetectorStatus } from '../models/detector';
-import { getDetectorStatus } from '../services/detectorStatus';
+import { getDetectorStatus } from '../services/status/detectorStatus';
 import { useStoreState } from './useServices';
 
 export function useDetectorStatus(id: DetectorId): DetectorStatus {

@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import type { LiveReading } from '../services/liveReadings';
+import type { LiveReading } from '../services/arming/liveReadings';
 import { useVisibleEffect } from './useVisibleEffect';
 
 /** The latest reading, or null before the first. The sensor is open only while it is on screen. */

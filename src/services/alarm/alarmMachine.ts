@@ -18,7 +18,7 @@ import {
   updateEvents,
   type AlarmState,
 } from './alarmState';
-import { applyHistoryLimit } from './historyLimit';
+import { applyHistoryLimit } from '../history/historyLimit';
 import { restoreState, type RestoreOptions } from './restoreState';
 
 /** The photo of an event, or the reason why it has none. */

@@ -15,7 +15,7 @@ import {
   updateEvent,
   type AlarmState,
 } from './alarmState';
-import { applyHistoryLimit } from './historyLimit';
+import { applyHistoryLimit } from '../history/historyLimit';
 
 export interface RestoreOptions {
   /** True if the settings were read and hold no usable PIN hash. */

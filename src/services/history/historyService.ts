@@ -1,5 +1,5 @@
-import type { IntruderPhoto } from '../models/intruderPhoto';
-import type { ServiceContext } from './serviceContext';
+import type { IntruderPhoto } from '../../models/intruderPhoto';
+import type { ServiceContext } from '../serviceContext';
 
 /** Deleting an event deletes its photo. Deleting a photo keeps its event. */
 export interface HistoryService {

@@ -2,7 +2,7 @@ import type { Device } from '../../device/device';
 import { startInterval } from '../../utils/timers';
 import type { Effect } from '../alarm/alarmEngine';
 import type { ServiceContext } from '../serviceContext';
-import type { SoundService } from '../soundService';
+import type { SoundService } from './soundService';
 
 /** Each pulse is a new request, because the power button cancels a repeating pattern. */
 const VIBRATION_INTERVAL_MS = 2000;

@@ -1,5 +1,5 @@
-import type { SoundId } from '../models/settings';
-import type { ServiceContext } from './serviceContext';
+import type { SoundId } from '../../models/settings';
+import type { ServiceContext } from '../serviceContext';
 
 const FALLBACK_SOUND_ID = 'siren';
 const RETRY_DELAY_MS = 1000;

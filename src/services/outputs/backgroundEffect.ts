@@ -3,7 +3,7 @@ import type { ForegroundServiceRequest, NotificationText } from '../../device/no
 import { DETECTOR_IDS, type Detectors } from '../../models/detector';
 import type { Effect } from '../alarm/alarmEngine';
 import type { ServiceContext } from '../serviceContext';
-import { createOutput } from './output';
+import { createOutput } from '../../utils/retryingSetter';
 
 /** Keeps the process awake while any detector is on, and shows each open event outside the app. */
 export function createBackgroundEffect({ device, stores }: ServiceContext): Effect {

@@ -1,5 +1,5 @@
 import { shallow } from 'zustand/vanilla/shallow';
-import type { CancelTimer, Clock } from '../../device/clock';
+import type { CancelTimer, Clock } from '../device/clock';
 
 const RETRY_DELAY_MS = 2000;
 

@@ -1,11 +1,11 @@
 import { getMissedAlarmText } from '../../content/notificationText';
 import { ALARM_TIMEOUT_MS } from '../../models/alarmEvent';
 import { clamp } from '../../utils/clamp';
-import type { Effect } from '../alarm/alarmEngine';
-import { getOpenEvents, type AlarmState } from '../alarm/alarmState';
-import { showNotice } from '../notices';
+import type { Effect } from './alarmEngine';
+import { getOpenEvents, type AlarmState } from './alarmState';
+import { showNotice } from '../status/notices';
 import type { ServiceContext } from '../serviceContext';
-import { createTaskSet } from './taskSet';
+import { createTaskSet } from '../../utils/taskSet';
 
 /** Gives each open event its own timeout, and reports the events that ended by it. */
 export function createTimeoutEffect({ device, engine }: ServiceContext): Effect {

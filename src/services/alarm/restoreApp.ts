@@ -1,8 +1,8 @@
-import { applyTimeout } from '../utils/timers';
-import type { PermissionService } from './permissionService';
-import type { PersistenceService } from './persistence/persistenceService';
-import type { PinService } from './pinService';
-import type { ServiceContext } from './serviceContext';
+import { applyTimeout } from '../../utils/timers';
+import type { PermissionService } from '../permissionService';
+import type { PersistenceService } from '../persistence/persistenceService';
+import type { PinService } from '../pin/pinService';
+import type { ServiceContext } from '../serviceContext';
 
 const CAPABILITIES_TIMEOUT_MS = 2000;
 

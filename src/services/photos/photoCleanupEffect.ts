@@ -1,6 +1,6 @@
 import type { AlarmEvent } from '../../models/alarmEvent';
 import type { Effect } from '../alarm/alarmEngine';
-import type { PhotoService } from '../photoService';
+import type { PhotoService } from './photoService';
 
 /** Discards a photo once no event names it, whether it was deleted or its event was evicted. */
 export function createPhotoCleanupEffect(photos: PhotoService): Effect {

@@ -1,9 +1,9 @@
-import type { ArmingPhase, DetectorEnvironment } from '../detectors/detectorDefinition';
-import { DETECTOR_DEFINITIONS, isDetectorSupported } from '../detectors/detectorRegistry';
-import { getTurnedOffText } from '../content/notificationText';
-import type { Blocker, DetectorId } from '../models/detector';
-import { showNotice } from './notices';
-import type { ServiceContext } from './serviceContext';
+import type { ArmingPhase, DetectorEnvironment } from '../../detectors/detectorDefinition';
+import { DETECTOR_DEFINITIONS, isDetectorSupported } from '../../detectors/detectorRegistry';
+import { getTurnedOffText } from '../../content/notificationText';
+import type { Blocker, DetectorId } from '../../models/detector';
+import { showNotice } from '../status/notices';
+import type { ServiceContext } from '../serviceContext';
 
 const FAILURE_VIBRATION_MS = 400;
 

@@ -1,5 +1,5 @@
-import type { NotificationText, Notifier } from '../device/notifier';
-import { ignoreError } from '../utils/promises';
+import type { NotificationText, Notifier } from '../../device/notifier';
+import { ignoreError } from '../../utils/promises';
 
 /** Best effort: whatever a notice says is also shown in the app. */
 export function showNotice(notifier: Notifier, id: string, text: NotificationText): void {

@@ -1,8 +1,8 @@
 import { getDetectorIdsInState, type DetectorId } from '../../models/detector';
 import type { Effect } from '../alarm/alarmEngine';
-import type { Preconditions } from '../preconditions';
+import type { Preconditions } from './preconditions';
 import type { ServiceContext } from '../serviceContext';
-import { createTaskSet } from './taskSet';
+import { createTaskSet } from '../../utils/taskSet';
 
 /** Runs the countdown of each arming detector, and turns off those that have lost a permission. */
 export function createArmingEffect(

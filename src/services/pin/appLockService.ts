@@ -1,6 +1,6 @@
-import type { PinResult } from '../models/pin';
+import type { PinResult } from '../../models/pin';
 import type { PinService } from './pinService';
-import type { ServiceContext } from './serviceContext';
+import type { ServiceContext } from '../serviceContext';
 
 /** Guards Settings, History and the attempt threshold while a theft detector is on. */
 export interface AccessService {

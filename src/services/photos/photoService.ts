@@ -1,11 +1,11 @@
-import type { AlarmEvent, PhotoNote } from '../models/alarmEvent';
-import type { IntruderPhoto } from '../models/intruderPhoto';
-import type { RecordName } from '../stores/recordStores';
-import { TimeoutError } from '../utils/timers';
-import type { PhotoResult } from './alarm/alarmMachine';
+import type { AlarmEvent, PhotoNote } from '../../models/alarmEvent';
+import type { IntruderPhoto } from '../../models/intruderPhoto';
+import type { RecordName } from '../../stores/recordStores';
+import { TimeoutError } from '../../utils/timers';
+import type { PhotoResult } from '../alarm/alarmMachine';
 import type { CameraService } from './cameraService';
 import { createPhotoRecord, findPhotoRepairs } from './photoRecords';
-import type { ServiceContext } from './serviceContext';
+import type { ServiceContext } from '../serviceContext';
 
 const RETRY_DELAY_MS = 5000;
 

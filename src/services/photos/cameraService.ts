@@ -1,6 +1,6 @@
-import type { Device } from '../device/device';
-import { createTaskQueue } from '../utils/promises';
-import { applyTimeout, startInterval } from '../utils/timers';
+import type { Device } from '../../device/device';
+import { createTaskQueue } from '../../utils/promises';
+import { applyTimeout, startInterval } from '../../utils/timers';
 
 const CAPTURE_TIMEOUT_MS = 8000;
 /** Two flashes a second, under the photosensitivity limit of three. */

@@ -1,6 +1,6 @@
-import { DETECTOR_DEFINITIONS, isDetectorSupported } from '../detectors/detectorRegistry';
-import type { DetectorId, DetectorState, DetectorStatus } from '../models/detector';
-import type { StoreStates } from '../stores/stores';
+import { DETECTOR_DEFINITIONS, isDetectorSupported } from '../../detectors/detectorRegistry';
+import type { DetectorId, DetectorState, DetectorStatus } from '../../models/detector';
+import type { StoreStates } from '../../stores/stores';
 
 export function getDetectorStatus(
   id: DetectorId,

@@ -1,12 +1,16 @@
-import type { Unsubscribe } from '../device/source';
-import { MAX_ATTEMPT_THRESHOLD, MIN_ATTEMPT_THRESHOLD, type DetectorId } from '../models/detector';
-import type { PinResult } from '../models/pin';
-import { clamp } from '../utils/clamp';
-import { startInterval } from '../utils/timers';
-import type { PermissionService } from './permissionService';
-import type { PinService } from './pinService';
+import type { Unsubscribe } from '../../device/source';
+import {
+  MAX_ATTEMPT_THRESHOLD,
+  MIN_ATTEMPT_THRESHOLD,
+  type DetectorId,
+} from '../../models/detector';
+import type { PinResult } from '../../models/pin';
+import { clamp } from '../../utils/clamp';
+import { startInterval } from '../../utils/timers';
+import type { PermissionService } from '../permissionService';
+import type { PinService } from '../pin/pinService';
 import type { Preconditions } from './preconditions';
-import type { ServiceContext } from './serviceContext';
+import type { ServiceContext } from '../serviceContext';
 
 const BLOCKER_POLL_INTERVAL_MS = 500;
 

@@ -1,7 +1,7 @@
 import type { Effect } from '../alarm/alarmEngine';
-import type { CameraService } from '../cameraService';
-import { isAwaitingPhoto } from '../photoRecords';
-import type { PhotoService } from '../photoService';
+import type { CameraService } from './cameraService';
+import { isAwaitingPhoto } from './photoRecords';
+import type { PhotoService } from './photoService';
 import type { ServiceContext } from '../serviceContext';
 
 /** Takes the photo of a new wrong_password event, then blinks the torch while any event is open. */

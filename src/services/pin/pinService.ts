@@ -1,8 +1,8 @@
 import { compareSync, genSaltSync, hashSync } from 'bcryptjs';
-import { isValidPin, MAX_PIN_LENGTH, MIN_PIN_LENGTH, type PinResult } from '../models/pin';
-import { createTaskQueue } from '../utils/promises';
-import { waitForDelay } from '../utils/timers';
-import type { ServiceContext } from './serviceContext';
+import { isValidPin, MAX_PIN_LENGTH, MIN_PIN_LENGTH, type PinResult } from '../../models/pin';
+import { createTaskQueue } from '../../utils/promises';
+import { waitForDelay } from '../../utils/timers';
+import type { ServiceContext } from '../serviceContext';
 
 /** Hashing blocks the JavaScript thread, and no cost protects 4-6 digits once the hash is copied. */
 export const BCRYPT_COST = 6;

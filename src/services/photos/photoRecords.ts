@@ -1,6 +1,6 @@
-import type { AlarmEvent } from '../models/alarmEvent';
-import type { IntruderPhoto } from '../models/intruderPhoto';
-import type { PhotoResult } from './alarm/alarmMachine';
+import type { AlarmEvent } from '../../models/alarmEvent';
+import type { IntruderPhoto } from '../../models/intruderPhoto';
+import type { PhotoResult } from '../alarm/alarmMachine';
 
 interface PhotoRepairs {
   missingRecords: IntruderPhoto[];

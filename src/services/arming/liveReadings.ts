@@ -1,15 +1,15 @@
-import { createMovementMeter, type MovementReading } from '../detectors/motion/movementMeter';
-import type { SharedSensor, SharedSensors } from '../detectors/sharedSensors';
-import { measurePeakDbfs } from '../detectors/sound/level';
+import { createMovementMeter, type MovementReading } from '../../detectors/motion/movementMeter';
+import type { SharedSensor, SharedSensors } from '../../detectors/sharedSensors';
+import { measurePeakDbfs } from '../../detectors/sound/level';
 import {
   MICROPHONE_SAMPLE_RATE_HZ,
   type HeadsetReading,
   type PowerReading,
   type ProximityReading,
   type WifiReading,
-} from '../device/sensors';
-import type { Unsubscribe } from '../device/source';
-import type { Stores } from '../stores/stores';
+} from '../../device/sensors';
+import type { Unsubscribe } from '../../device/source';
+import type { Stores } from '../../stores/stores';
 
 const LEVEL_WINDOW_SAMPLE_COUNT = MICROPHONE_SAMPLE_RATE_HZ / 10;
 
