@@ -1,4 +1,4 @@
-import type { Blocker, DetectorId, DetectorStatus } from '../models/detector';
+import type { PreconditionFailure, DetectorId, DetectorStatus } from '../models/detector';
 
 interface DetectorText {
   name: string;
@@ -125,7 +125,10 @@ export const STATUS_LABELS: Record<DetectorStatus, string> = {
 };
 
 /** `instruction` answers a refused Activate. `explanation` says why a detector was turned off. */
-export const BLOCKER_TEXT: Record<Blocker, { instruction: string; explanation: string }> = {
+export const PRECONDITION_TEXT: Record<
+  PreconditionFailure,
+  { instruction: string; explanation: string }
+> = {
   unsupported: {
     instruction: STATUS_LABELS.unsupported,
     explanation: 'This phone does not have the sensor.',

@@ -1,7 +1,7 @@
 import type { NotificationText } from '../device/notifier';
 import { isTheftEvent, type AlarmEvent } from '../models/alarmEvent';
-import type { Blocker, Detector, DetectorId, Detectors } from '../models/detector';
-import { BLOCKER_TEXT, DETECTOR_TEXT } from './detectorText';
+import type { PreconditionFailure, Detector, DetectorId, Detectors } from '../models/detector';
+import { PRECONDITION_TEXT, DETECTOR_TEXT } from './detectorText';
 import { getEventHeadline } from './eventText';
 import { formatTime } from './format';
 import { getWatchSummary } from './watchSummary';
@@ -31,6 +31,9 @@ export function getMissedAlarmText(
   };
 }
 
-export function getTurnedOffText(id: DetectorId, blocker: Blocker): NotificationText {
-  return { title: `${DETECTOR_TEXT[id].name} turned off`, body: BLOCKER_TEXT[blocker].explanation };
+export function getTurnedOffText(id: DetectorId, blocker: PreconditionFailure): NotificationText {
+  return {
+    title: `${DETECTOR_TEXT[id].name} turned off`,
+    body: PRECONDITION_TEXT[blocker].explanation,
+  };
 }

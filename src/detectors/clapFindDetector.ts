@@ -5,7 +5,7 @@ export const clapFindDetector: DetectorDefinition = {
   sensorId: 'microphone',
   capability: 'hasMicrophone',
   permission: 'microphone',
-  startWatch({ sensors, getDetector, getSettings, isSpeakerAudible, triggerAlarm }) {
+  startMonitor({ sensors, getDetector, getSettings, isSpeakerAudible, triggerAlarm }) {
     let matcher: SoundMatcher | null = null;
     let matcherSettings = getSettings();
 

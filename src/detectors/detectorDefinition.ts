@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Clock } from '../device/clock';
 import type { Capabilities } from '../device/system';
 import type { TriggerDetails } from '../models/alarmEvent';
-import type { Baseline, Blocker, Detector } from '../models/detector';
+import type { Baseline, PreconditionFailure, Detector } from '../models/detector';
 import type { FailCounter } from '../models/failCounter';
 import type { Settings } from '../models/settings';
 import type { SensorId, SharedSensors } from './sharedSensors';
@@ -17,7 +17,7 @@ export interface DetectorEnvironment {
   isSpeakerAudible(): boolean;
 }
 
-export interface WatchContext extends DetectorEnvironment {
+export interface MonitorContext extends DetectorEnvironment {
   getDetector(): Detector;
   /** Ignored unless the detector is armed. */
   saveBaseline(baseline: Baseline): void;
@@ -31,7 +31,7 @@ export type ArmingPhase = 'activation' | 'countdownEnd';
 export type ArmReason = 'countdownEnd' | 'alarmEnd' | 'restore';
 
 /** Runs from Activate until the detector is Off. */
-export interface Watch {
+export interface DetectorMonitor {
   /** Called each time the detector enters the armed state. */
   handleArmed?(reason: ArmReason): void;
   stop(): void;
@@ -42,6 +42,9 @@ export interface DetectorDefinition {
   sensorId: SensorId;
   capability?: keyof Capabilities;
   permission?: 'microphone' | 'admin';
-  findBlocker?(environment: DetectorEnvironment, phase: ArmingPhase): Promise<Blocker | null>;
-  startWatch(context: WatchContext): Watch;
+  checkPreconditions?(
+    environment: DetectorEnvironment,
+    phase: ArmingPhase,
+  ): Promise<PreconditionFailure | null>;
+  startMonitor(context: MonitorContext): DetectorMonitor;
 }

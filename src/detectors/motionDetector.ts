@@ -4,7 +4,7 @@ import { createMotionRule } from './motion/motionRule';
 export const motionDetector: DetectorDefinition = {
   sensorId: 'accelerometer',
   capability: 'hasAccelerometer',
-  startWatch({ sensors, getDetector, saveBaseline, triggerAlarm }) {
+  startMonitor({ sensors, getDetector, saveBaseline, triggerAlarm }) {
     const rule = createMotionRule({
       isInVehicle: () => false,
       onBaseline: acceleration => saveBaseline({ acceleration }),

@@ -1,14 +1,19 @@
 import type { CancelTimer } from '../device/clock';
 import type { Cause } from '../models/alarmEvent';
-import type { Baseline, Blocker } from '../models/detector';
-import type { ArmingPhase, DetectorDefinition, Watch, WatchContext } from './detectorDefinition';
+import type { Baseline, PreconditionFailure } from '../models/detector';
+import type {
+  ArmingPhase,
+  DetectorDefinition,
+  DetectorMonitor,
+  MonitorContext,
+} from './detectorDefinition';
 import { readSensor, type Readings, type SensorId } from './sharedSensors';
 
 interface StateRule<Id extends SensorId> extends Pick<DetectorDefinition, 'capability'> {
   sensorId: Id;
   /** How long a change must last before it fires. */
   confirmMs: number;
-  checkPrecondition?(reading: Readings[Id], phase: ArmingPhase): Blocker | null;
+  checkPrecondition?(reading: Readings[Id], phase: ArmingPhase): PreconditionFailure | null;
   createBaseline?(reading: Readings[Id]): Baseline;
   shouldFire(reading: Readings[Id], baseline: Baseline): boolean;
   getCause?(reading: Readings[Id]): Cause | null;
@@ -19,18 +24,21 @@ export function defineStateDetector<Id extends SensorId>(rule: StateRule<Id>): D
   return {
     sensorId: rule.sensorId,
     capability: rule.capability,
-    async findBlocker({ sensors, clock }, phase) {
+    async checkPreconditions({ sensors, clock }, phase) {
       const reading = await readSensor<Readings[Id]>(sensors[rule.sensorId], clock);
       if (reading === null) {
         return 'sensor_unresponsive';
       }
       return rule.checkPrecondition?.(reading, phase) ?? null;
     },
-    startWatch: context => startStateWatch(rule, context),
+    startMonitor: context => startStateMonitor(rule, context),
   };
 }
 
-function startStateWatch<Id extends SensorId>(rule: StateRule<Id>, context: WatchContext): Watch {
+function startStateMonitor<Id extends SensorId>(
+  rule: StateRule<Id>,
+  context: MonitorContext,
+): DetectorMonitor {
   const sensor = context.sensors[rule.sensorId];
   let cancelTimer: CancelTimer | null = null;
 

@@ -8,9 +8,9 @@ export const wrongPasswordDetector: DetectorDefinition = {
   sensorId: 'unlockAttempts',
   capability: 'reportsUnlockAttempts',
   permission: 'admin',
-  findBlocker: async ({ hasScreenLock }) =>
+  checkPreconditions: async ({ hasScreenLock }) =>
     (await hasScreenLock()) ? null : 'screen_lock_missing',
-  startWatch({ clock, sensors, failCounter, getDetector, triggerAlarm }) {
+  startMonitor({ clock, sensors, failCounter, getDetector, triggerAlarm }) {
     function resetCounter(): void {
       failCounter.setState({ count: 0, lastFailAt: null });
     }

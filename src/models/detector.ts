@@ -55,7 +55,7 @@ export const detectorsSchema = v.object(
 export type Detectors = Record<DetectorId, Detector>;
 
 /** Why a detector cannot arm, or cannot stay armed. */
-export type Blocker =
+export type PreconditionFailure =
   | 'unsupported'
   | 'pin_unavailable'
   | 'sensor_unresponsive'

@@ -34,7 +34,7 @@ function renderBehindPin({ children }: { children: ReactElement }): ReactElement
 
 /** Only the current mode's screens exist, so there is nothing to go back to from an alarm. */
 export function AppNavigator(): ReactElement {
-  const { access } = useServices();
+  const { appLock } = useServices();
   const mode = useAppMode();
   const lastParentRoute = useRef<keyof Routes>(null);
 
@@ -42,7 +42,7 @@ export function AppNavigator(): ReactElement {
     const parentRoute = PARENT_ROUTES[routeName] ?? routeName;
     if (parentRoute !== lastParentRoute.current) {
       lastParentRoute.current = parentRoute;
-      access.lockAccess();
+      appLock.lockApp();
     }
   }
 

@@ -4,17 +4,17 @@ import type { Clock } from '../device/clock';
 import type { Device } from '../device/device';
 import type { System } from '../device/system';
 import { createStores, type Stores } from '../stores/stores';
-import { createAccessService, type AccessService } from './pin/appLockService';
+import { createAppLockService, type AppLockService } from './pin/appLockService';
 import { createAlarmEngine } from './alarm/alarmEngine';
 import { createArmingService, type ArmingService } from './arming/armingService';
 import { createCameraService } from './photos/cameraService';
-import { createArmingEffect } from './arming/countdownEffect';
+import { createCountdownEffect } from './arming/countdownEffect';
 import { createBackgroundEffect } from './outputs/backgroundEffect';
 import { createCameraEffect } from './photos/cameraEffect';
 import { createPhotoCleanupEffect } from './photos/photoCleanupEffect';
 import { createRingingEffect } from './outputs/ringingEffect';
 import { createTimeoutEffect } from './alarm/timeoutEffect';
-import { createWatchEffect } from './arming/monitorEffect';
+import { createMonitorEffect } from './arming/monitorEffect';
 import { createHistoryService, type HistoryService } from './history/historyService';
 import { createLiveReadings, type LiveReadings } from './arming/liveReadings';
 import { createPermissionService, type PermissionService } from './permissionService';
@@ -32,7 +32,7 @@ export interface Services extends Pick<System, 'isForeground' | 'displayPreferen
   ready: Promise<void>;
   clock: Clock;
   stores: Stores;
-  access: AccessService;
+  appLock: AppLockService;
   arming: ArmingService;
   history: HistoryService;
   liveReadings: LiveReadings;
@@ -72,8 +72,8 @@ export function startServices(device: Device): Services {
     createRingingEffect(context, sound),
     createCameraEffect(context, camera, photos),
     createBackgroundEffect(context),
-    createWatchEffect(context, environment),
-    createArmingEffect(context, preconditions),
+    createMonitorEffect(context, environment),
+    createCountdownEffect(context, preconditions),
     createTimeoutEffect(context),
     createPhotoCleanupEffect(photos),
   );
@@ -84,7 +84,7 @@ export function startServices(device: Device): Services {
     stores,
     isForeground: system.isForeground,
     displayPreferences: system.displayPreferences,
-    access: createAccessService(context, pin),
+    appLock: createAppLockService(context, pin),
     arming: createArmingService(context, preconditions, permissions, pin),
     history: createHistoryService(context),
     liveReadings: createLiveReadings(sensors, stores),

@@ -1,13 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Sensors } from '../device/sensors';
 import type { Capabilities } from '../device/system';
-import type { Blocker, DetectorId } from '../models/detector';
+import type { PreconditionFailure, DetectorId } from '../models/detector';
 import type { PermissionId, PermissionStatus } from '../models/permission';
 import type { SoundId } from '../models/settings';
 import type { RecordName } from './recordStores';
 
 export interface ArmingFailure {
-  blocker: Blocker;
+  blocker: PreconditionFailure;
   /** False if Activate was refused; true if the detector was on and had to be turned off. */
   wasTurnedOff: boolean;
 }
@@ -34,7 +34,7 @@ export interface RuntimeStores {
   countdowns: StoreApi<Partial<Record<DetectorId, Countdown>>>;
   stalledSensors: StoreApi<Partial<Record<keyof Sensors, boolean>>>;
   pinLockout: StoreApi<{ countdown?: Countdown }>;
-  access: StoreApi<{ isUnlocked: boolean }>;
+  appLock: StoreApi<{ isUnlocked: boolean }>;
   preview: StoreApi<{ soundId?: SoundId }>;
   storageStatus: StoreApi<StorageStatus>;
 }
@@ -48,7 +48,7 @@ export function createRuntimeStores(): RuntimeStores {
     countdowns: createStore(() => ({})),
     stalledSensors: createStore(() => ({})),
     pinLockout: createStore(() => ({})),
-    access: createStore(() => ({ isUnlocked: false })),
+    appLock: createStore(() => ({ isUnlocked: false })),
     preview: createStore(() => ({})),
     storageStatus: createStore<StorageStatus>(() => ({
       unreadRecords: [],

@@ -7,7 +7,7 @@ const RETRY_DELAY_MS = 2000;
  * Returns a setter that calls `applyValue` for the first value and for each one that differs from
  * the last. A rejected call is retried until it succeeds or a newer value replaces it.
  */
-export function createOutput<Value>(
+export function createRetryingSetter<Value>(
   clock: Clock,
   applyValue: (value: Value) => Promise<void> | void,
 ): (value: Value) => void {

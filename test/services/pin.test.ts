@@ -83,7 +83,7 @@ describe('the lockout', () => {
   test('counts wrong PINs across all prompts', async () => {
     const app = await startTestApp();
     await enterWrongPins(app, 2);
-    await app.waitFor(app.services.access.unlockAccess(WRONG_PIN));
+    await app.waitFor(app.services.appLock.unlockApp(WRONG_PIN));
     await app.waitFor(app.services.arming.deactivateDetector('motion', WRONG_PIN));
     await app.waitFor(app.services.pin.changePin(WRONG_PIN, '5678'));
     expect(await app.enterPin(PIN)).toBe('locked');
@@ -141,28 +141,28 @@ describe('the lockout', () => {
 });
 
 describe('access to Settings and History', () => {
-  const isUnlocked = app => app.services.stores.access.getState().isUnlocked;
+  const isUnlocked = app => app.services.stores.appLock.getState().isUnlocked;
 
   test.each([
     [PIN, true],
     [WRONG_PIN, false],
   ])('after PIN %s has isUnlocked=%s', async (pin, expected) => {
     const app = await startTestApp();
-    await app.waitFor(app.services.access.unlockAccess(pin));
+    await app.waitFor(app.services.appLock.unlockApp(pin));
     expect(isUnlocked(app)).toBe(expected);
   });
 
   test('locks again on leaving the app', async () => {
     const app = await startTestApp();
-    await app.waitFor(app.services.access.unlockAccess(PIN));
+    await app.waitFor(app.services.appLock.unlockApp(PIN));
     app.setPhone({ isForeground: false });
     expect(isUnlocked(app)).toBe(false);
   });
 
   test('stays locked if the owner leaves while the PIN is being verified', async () => {
     const app = await startTestApp();
-    const verification = app.services.access.unlockAccess(PIN);
-    app.services.access.lockAccess();
+    const verification = app.services.appLock.unlockApp(PIN);
+    app.services.appLock.lockApp();
     await app.waitFor(verification);
     expect(isUnlocked(app)).toBe(false);
   });

@@ -1,9 +1,9 @@
 import { useCallback, type ReactElement } from 'react';
-import { BLOCKER_TEXT } from '../../content/detectorText';
+import { PRECONDITION_TEXT } from '../../content/detectorText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices, useStoreState } from '../../hooks/useServices';
 import { useVisibleEffect } from '../../hooks/useVisibleEffect';
-import type { Blocker, DetectorId, DetectorStatus } from '../../models/detector';
+import type { PreconditionFailure, DetectorId, DetectorStatus } from '../../models/detector';
 import { Notice } from '../common/Notice';
 import { NotificationsNotice, PermissionNotice } from '../common/PermissionNotice';
 import { StorageNotice } from '../common/StorageNotice';
@@ -37,7 +37,7 @@ export function DetectorNotices({
       {detectorId === 'clap_find' && (
         <PermissionNotice
           permissionId="microphone"
-          message={BLOCKER_TEXT.microphone_missing.instruction}
+          message={PRECONDITION_TEXT.microphone_missing.instruction}
           isShownBeforeRequest
         />
       )}
@@ -80,10 +80,10 @@ function BlockerNotice({
   blocker,
 }: {
   detectorId: DetectorId;
-  blocker: Blocker;
+  blocker: PreconditionFailure;
 }): ReactElement | null {
   const { arming } = useServices();
-  const message = BLOCKER_TEXT[blocker].instruction;
+  const message = PRECONDITION_TEXT[blocker].instruction;
   useAnnouncement(message);
   useVisibleEffect(
     useCallback(() => arming.dismissFailureWhenResolved(detectorId), [arming, detectorId]),

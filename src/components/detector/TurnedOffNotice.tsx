@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { BLOCKER_TEXT, DETECTOR_TEXT } from '../../content/detectorText';
+import { PRECONDITION_TEXT, DETECTOR_TEXT } from '../../content/detectorText';
 import { useServices, useStoreState } from '../../hooks/useServices';
 import type { DetectorId } from '../../models/detector';
 import { Notice } from '../common/Notice';
@@ -13,7 +13,7 @@ export function TurnedOffNotice({ detectorId }: { detectorId: DetectorId }): Rea
   }
   return (
     <Notice
-      message={`${DETECTOR_TEXT[detectorId].name} turned off. ${BLOCKER_TEXT[failure.blocker].explanation}`}
+      message={`${DETECTOR_TEXT[detectorId].name} turned off. ${PRECONDITION_TEXT[failure.blocker].explanation}`}
       action={{ label: 'Dismiss', onPress: () => arming.dismissFailure(detectorId) }}
     />
   );

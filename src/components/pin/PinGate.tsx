@@ -5,7 +5,7 @@ import { PinPrompt } from './PinPrompt';
 
 /** Shows a PIN prompt in place of `children` while access is locked. */
 export function PinGate({ children }: { children: ReactElement }): ReactElement {
-  const { access } = useServices();
+  const { appLock } = useServices();
   if (!useIsAccessLocked()) {
     return children;
   }
@@ -13,7 +13,7 @@ export function PinGate({ children }: { children: ReactElement }): ReactElement 
     <PinPrompt
       title="Is it you?"
       subtitle="This stays locked while Lapwing keeps watch."
-      verifyPin={access.unlockAccess}
+      verifyPin={appLock.unlockApp}
     />
   );
 }

@@ -7,7 +7,7 @@ import type { ScreenProps } from '../../navigation/routes';
 
 export function ChangeThresholdScreen({ route }: ScreenProps<'ChangeThreshold'>): ReactElement {
   const { threshold } = route.params;
-  const { access, arming } = useServices();
+  const { appLock, arming } = useServices();
   const goBack = useGoBack();
 
   function applyThreshold(): void {
@@ -19,7 +19,7 @@ export function ChangeThresholdScreen({ route }: ScreenProps<'ChangeThreshold'>)
     <PinPrompt
       title="Is it you?"
       subtitle={`The alarm will ring after ${formatCount(threshold, 'wrong code')}.`}
-      verifyPin={access.unlockAccess}
+      verifyPin={appLock.unlockApp}
       onCorrect={applyThreshold}
     />
   );

@@ -4,7 +4,7 @@ import type { Stores } from '../../stores/stores';
 import { getNextState, type AlarmInput } from './alarmMachine';
 import { getOpenEvents, type AlarmState } from './alarmState';
 
-export interface Step {
+export interface StateTransition {
   input: AlarmInput;
   previousState: AlarmState;
   state: AlarmState;
@@ -12,7 +12,7 @@ export interface Step {
 }
 
 /** Brings one part of the phone into line with the state. It runs after every step. */
-export type Effect = (step: Step) => void;
+export type Effect = (step: StateTransition) => void;
 
 export interface AlarmEngine {
   /** An input that an effect dispatches is applied after the current step's last effect. */

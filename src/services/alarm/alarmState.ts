@@ -66,7 +66,7 @@ export function triggerDetector(state: AlarmState, event: AlarmEvent): AlarmStat
 }
 
 /** Moves the detector of a closed event to the state that follows its outcome. */
-export function releaseDetector(state: AlarmState, event: AlarmEvent, nowMs: number): AlarmState {
+export function applyEventOutcome(state: AlarmState, event: AlarmEvent, nowMs: number): AlarmState {
   const shouldRearm =
     event.detectorId === 'clap_find' || (isTheftEvent(event) && event.outcome === 'auto_timeout');
   return shouldRearm
@@ -83,7 +83,7 @@ export function closeEvent(
   // Clamped because the wall clock can be changed while the alarm rings.
   const stoppedAt = clamp(nowMs, event.triggeredAt, event.triggeredAt + ALARM_TIMEOUT_MS);
   const closedState = updateEvent(state, event.id, { outcome, stoppedAt });
-  return releaseDetector(closedState, { ...event, outcome }, nowMs);
+  return applyEventOutcome(closedState, { ...event, outcome }, nowMs);
 }
 
 export function getOpenEvents(state: AlarmState): AlarmEvent[] {

@@ -9,7 +9,7 @@ import {
   armDetector,
   closeEvent,
   getOpenEvents,
-  releaseDetector,
+  applyEventOutcome,
   triggerDetector,
   turnDetectorOff,
   updateEvent,
@@ -68,7 +68,7 @@ function reconcileDetector(state: AlarmState, detectorId: DetectorId, nowMs: num
       : candidate.detectorId === detectorId && candidate.armedAt === armedAt,
   );
   if (event) {
-    return isOpenEvent(event) ? state : releaseDetector(state, event, nowMs);
+    return isOpenEvent(event) ? state : applyEventOutcome(state, event, nowMs);
   }
   if (openEvent) {
     const rebuiltEvent = createOpenEvent({ ...openEvent, detectorId, armedAt });

@@ -46,7 +46,7 @@ export function createArmingService(
         return;
       }
       activatingIds.add(id);
-      const blocker = await preconditions.findBlocker(id, 'activation');
+      const blocker = await preconditions.checkPreconditions(id, 'activation');
       if (blocker) {
         stores.armingFailures.setState({ [id]: { blocker, wasTurnedOff: false } });
       } else {
@@ -76,7 +76,7 @@ export function createArmingService(
     dismissFailure,
     dismissFailureWhenResolved: id =>
       startInterval(device.clock, BLOCKER_POLL_INTERVAL_MS, async () => {
-        const blocker = await preconditions.findBlocker(id, 'activation');
+        const blocker = await preconditions.checkPreconditions(id, 'activation');
         if (blocker === null && !stores.armingFailures.getState()[id]?.wasTurnedOff) {
           dismissFailure(id);
         }

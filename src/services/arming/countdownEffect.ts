@@ -5,7 +5,7 @@ import type { ServiceContext } from '../serviceContext';
 import { createTaskSet } from '../../utils/taskSet';
 
 /** Runs the countdown of each arming detector, and turns off those that have lost a permission. */
-export function createArmingEffect(
+export function createCountdownEffect(
   { device: { clock }, stores, engine }: ServiceContext,
   preconditions: Preconditions,
 ): Effect {
@@ -15,7 +15,7 @@ export function createArmingEffect(
     let isCancelled = false;
 
     async function finishCountdown(): Promise<void> {
-      const blocker = await preconditions.findBlocker(id, 'countdownEnd');
+      const blocker = await preconditions.checkPreconditions(id, 'countdownEnd');
       if (isCancelled) {
         return;
       }

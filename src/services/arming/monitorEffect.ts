@@ -1,5 +1,9 @@
 import { v4 as createUuid } from 'uuid';
-import type { ArmReason, DetectorEnvironment, Watch } from '../../detectors/detectorDefinition';
+import type {
+  ArmReason,
+  DetectorEnvironment,
+  DetectorMonitor,
+} from '../../detectors/detectorDefinition';
 import { DETECTOR_DEFINITIONS } from '../../detectors/detectorRegistry';
 import { DETECTOR_IDS, type DetectorId, type DetectorState } from '../../models/detector';
 import type { Effect } from '../alarm/alarmEngine';
@@ -13,15 +17,15 @@ const ARM_REASONS: Record<Exclude<DetectorState, 'armed'>, ArmReason> = {
 };
 
 /** Keeps a watch running for each detector that is not Off. */
-export function createWatchEffect(
+export function createMonitorEffect(
   { stores, engine }: ServiceContext,
   environment: DetectorEnvironment,
 ): Effect {
-  const watches = new Map<DetectorId, Watch>();
+  const watches = new Map<DetectorId, DetectorMonitor>();
   let watchedDetectors = stores.detectors.getInitialState();
 
-  function startWatch(detectorId: DetectorId): Watch {
-    return DETECTOR_DEFINITIONS[detectorId].startWatch({
+  function startMonitor(detectorId: DetectorId): DetectorMonitor {
+    return DETECTOR_DEFINITIONS[detectorId].startMonitor({
       ...environment,
       getDetector: () => stores.detectors.getState()[detectorId],
       saveBaseline: baseline => engine.dispatch({ type: 'setBaseline', detectorId, baseline }),
@@ -36,7 +40,7 @@ export function createWatchEffect(
       watches.delete(id);
       return;
     }
-    const watch = watches.get(id) ?? startWatch(id);
+    const watch = watches.get(id) ?? startMonitor(id);
     watches.set(id, watch);
     if (toState === 'armed' && fromState !== 'armed') {
       watch.handleArmed?.(ARM_REASONS[fromState]);

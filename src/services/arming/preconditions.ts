@@ -1,17 +1,17 @@
 import type { ArmingPhase, DetectorEnvironment } from '../../detectors/detectorDefinition';
 import { DETECTOR_DEFINITIONS, isDetectorSupported } from '../../detectors/detectorRegistry';
 import { getTurnedOffText } from '../../content/notificationText';
-import type { Blocker, DetectorId } from '../../models/detector';
+import type { PreconditionFailure, DetectorId } from '../../models/detector';
 import { showNotice } from '../status/notices';
 import type { ServiceContext } from '../serviceContext';
 
 const FAILURE_VIBRATION_MS = 400;
 
 export interface Preconditions {
-  findBlocker(id: DetectorId, phase: ArmingPhase): Promise<Blocker | null>;
-  findPermissionBlocker(id: DetectorId): Blocker | null;
+  checkPreconditions(id: DetectorId, phase: ArmingPhase): Promise<PreconditionFailure | null>;
+  findPermissionBlocker(id: DetectorId): PreconditionFailure | null;
   /** Turns an arming or armed detector off and tells the owner why. */
-  abortDetector(id: DetectorId, blocker: Blocker): void;
+  abortDetector(id: DetectorId, blocker: PreconditionFailure): void;
 }
 
 export function createPreconditions(
@@ -19,7 +19,7 @@ export function createPreconditions(
   environment: DetectorEnvironment,
 ): Preconditions {
   /** A permission that could not be checked does not block: a failed check must not disarm. */
-  function findPermissionBlocker(id: DetectorId): Blocker | null {
+  function findPermissionBlocker(id: DetectorId): PreconditionFailure | null {
     const { permission } = DETECTOR_DEFINITIONS[id];
     const status = permission && stores.permissions.getState()[permission];
     return permission && status && status !== 'granted' ? `${permission}_missing` : null;
@@ -27,7 +27,7 @@ export function createPreconditions(
 
   return {
     findPermissionBlocker,
-    async findBlocker(id, phase) {
+    async checkPreconditions(id, phase) {
       if (!isDetectorSupported(id, stores.capabilities.getState())) {
         return 'unsupported';
       }
@@ -37,7 +37,7 @@ export function createPreconditions(
       try {
         const blocker =
           findPermissionBlocker(id) ??
-          (await DETECTOR_DEFINITIONS[id].findBlocker?.(environment, phase));
+          (await DETECTOR_DEFINITIONS[id].checkPreconditions?.(environment, phase));
         return blocker ?? null;
       } catch {
         return 'sensor_unresponsive';

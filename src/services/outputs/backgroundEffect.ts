@@ -3,20 +3,20 @@ import type { ForegroundServiceRequest, NotificationText } from '../../device/no
 import { DETECTOR_IDS, type Detectors } from '../../models/detector';
 import type { Effect } from '../alarm/alarmEngine';
 import type { ServiceContext } from '../serviceContext';
-import { createOutput } from '../../utils/retryingSetter';
+import { createRetryingSetter } from '../../utils/retryingSetter';
 
 /** Keeps the process awake while any detector is on, and shows each open event outside the app. */
 export function createBackgroundEffect({ device, stores }: ServiceContext): Effect {
   const { clock, notifier, system } = device;
-  const setWakeLock = createOutput(clock, system.setWakeLock);
-  const setShowOverLockScreen = createOutput(clock, system.setShowOverLockScreen);
-  const setService = createOutput(clock, (request: ForegroundServiceRequest | null) =>
+  const setWakeLock = createRetryingSetter(clock, system.setWakeLock);
+  const setShowOverLockScreen = createRetryingSetter(clock, system.setShowOverLockScreen);
+  const setService = createRetryingSetter(clock, (request: ForegroundServiceRequest | null) =>
     request ? notifier.startForegroundService(request) : notifier.stopForegroundService(),
   );
   // The first value of each output also cancels a notification left by a killed process.
   const alarmOutputs = DETECTOR_IDS.map(detectorId => {
     const id = `alarm-${detectorId}`;
-    const setText = createOutput(clock, (text: NotificationText | null) =>
+    const setText = createRetryingSetter(clock, (text: NotificationText | null) =>
       text
         ? notifier.showNotification({ id, kind: 'alarm', ...text })
         : notifier.cancelNotification(id),

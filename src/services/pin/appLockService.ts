@@ -3,35 +3,35 @@ import type { PinService } from './pinService';
 import type { ServiceContext } from '../serviceContext';
 
 /** Guards Settings, History and the attempt threshold while a theft detector is on. */
-export interface AccessService {
-  unlockAccess(pin: string): Promise<PinResult>;
-  lockAccess(): void;
+export interface AppLockService {
+  unlockApp(pin: string): Promise<PinResult>;
+  lockApp(): void;
 }
 
-export function createAccessService(
+export function createAppLockService(
   { device, stores }: ServiceContext,
   pinService: PinService,
-): AccessService {
+): AppLockService {
   let lockCount = 0;
 
-  function lockAccess(): void {
+  function lockApp(): void {
     lockCount += 1;
-    stores.access.setState({ isUnlocked: false });
+    stores.appLock.setState({ isUnlocked: false });
   }
 
   device.system.isForeground.subscribe(isForeground => {
     if (!isForeground) {
-      lockAccess();
+      lockApp();
     }
   });
 
   return {
-    lockAccess,
-    unlockAccess(pin) {
+    lockApp,
+    unlockApp(pin) {
       // The user can leave the screen or the app while the PIN is being verified.
       const initialLockCount = lockCount;
       return pinService.verifyPin(pin, () =>
-        stores.access.setState({ isUnlocked: lockCount === initialLockCount }),
+        stores.appLock.setState({ isUnlocked: lockCount === initialLockCount }),
       );
     },
   };
