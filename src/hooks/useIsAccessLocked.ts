@@ -1,4 +1,4 @@
-import { isAnyTheftDetectorOn } from '../models/detector';
+import { isAnyTheftDetectorOn } from '../models/detectorTraits';
 import { useStoreState } from './useServices';
 
 /** True while Settings, History and the attempt threshold need the PIN. */

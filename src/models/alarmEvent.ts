@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import { DETECTOR_IDS, isTheftDetector } from './detector';
+import { DETECTOR_IDS } from './detector';
+import { isTheftDetector } from './detectorTraits';
 import { MOTION_CAUSES } from './motion';
 import { SOUND_CAUSES } from './sound';
 

@@ -67,15 +67,11 @@ export type PreconditionFailure =
   | 'admin_missing'
   | 'screen_lock_missing';
 
-/** Theft detectors are those whose alarm needs the PIN to stop. */
-export function isTheftDetector(id: DetectorId): boolean {
-  return id !== 'battery_full' && id !== 'clap_find';
-}
-
 export function getDetectorIdsInState(detectors: Detectors, state: DetectorState): DetectorId[] {
   return DETECTOR_IDS.filter(id => detectors[id].state === state);
 }
 
-export function isAnyTheftDetectorOn(detectors: Detectors): boolean {
-  return DETECTOR_IDS.some(id => isTheftDetector(id) && detectors[id].state !== 'off');
+/** The detectors that are not Off. */
+export function getActiveDetectorIds(detectors: Detectors): DetectorId[] {
+  return DETECTOR_IDS.filter(id => detectors[id].state !== 'off');
 }
