@@ -1,5 +1,8 @@
 export interface PhotoSession {
-  /** Captures silently once exposure has settled. Resolves with a temporary path; may hang. */
+  /**
+   * Captures silently once exposure has settled, about 1 s after opening. Resolves with a
+   * temporary path, and rejects if the camera is busy.
+   */
   capturePhoto(): Promise<string>;
   close(): void;
 }
@@ -12,9 +15,12 @@ export interface TorchSession {
 
 /**
  * The caller closes one session before it opens the next. A session can be closed at any time,
- * also while it is opening or capturing.
+ * also while it is opening or capturing. In the background the camera opens only while the
+ * foreground service has the camera type.
  */
 export interface Camera {
+  /** Blocks the JavaScript thread. Sessions are opened only after it has returned. */
+  loadLibrary(): void;
   openPhotoSession(): PhotoSession;
   openTorchSession(): TorchSession;
 }

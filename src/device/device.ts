@@ -6,8 +6,12 @@ import type { Sensors } from './sensors';
 import type { Speaker, Vibrator } from './speaker';
 import type { KeyValueStorage, PhotoDirectory } from './storage';
 import type { System } from './system';
+import type { SystemLog } from './systemLog';
 
-/** Everything the app needs from a phone. Promises may reject; no method throws synchronously. */
+/**
+ * Everything the app needs from a phone. A native call may throw, reject, answer late or hang, and
+ * one that hangs does not block later calls.
+ */
 export interface Device {
   camera: Camera;
   clock: Clock;
@@ -18,5 +22,6 @@ export interface Device {
   speaker: Speaker;
   storage: KeyValueStorage;
   system: System;
+  systemLog: SystemLog;
   vibrator: Vibrator;
 }

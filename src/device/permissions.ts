@@ -1,5 +1,4 @@
 import type { PermissionId } from '../models/permission';
-import type { Source } from './source';
 
 /**
  * 'requestable': not granted, and the system may still show its prompt. Android reports it both
@@ -9,10 +8,9 @@ export type SystemPermissionStatus = 'granted' | 'requestable' | 'blocked' | 'un
 
 export interface Permissions {
   checkPermission(id: PermissionId): Promise<SystemPermissionStatus>;
+  /** Opens the system settings for a permission that has no prompt. */
   requestPermission(id: PermissionId): Promise<SystemPermissionStatus>;
   /** Opens the system screen on which the user can change the permission. */
   openSettings(id: PermissionId): Promise<void>;
   revokeAdmin(): Promise<void>;
-  /** Emits when the system reports a change. Most changes are not reported. */
-  changes: Source<void>;
 }

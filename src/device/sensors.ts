@@ -1,6 +1,7 @@
 import type { Source } from './source';
 
 export const ACCELEROMETER_INTERVAL_MS = 10;
+export const POLL_INTERVAL_MS = 1000;
 export const MICROPHONE_SAMPLE_RATE_HZ = 16_000;
 
 /** Acceleration in m/s², gravity included. */
@@ -19,16 +20,20 @@ export interface ProximityReading {
 export interface PowerReading {
   /** True while a charger is connected, also when charging is paused or complete. */
   isPluggedIn: boolean;
+  /** The system's own "full" state, which can come below 100%. */
   isFull: boolean;
+  /** True if the system reports that it is plugged in and neither charging nor full. */
+  isChargingPaused: boolean;
   levelPercent: number;
 }
 
 export interface HeadsetReading {
-  /** Wired headsets only. */
+  /** Wired headsets only, USB ones included. */
   isPluggedIn: boolean;
 }
 
 export interface WifiReading {
+  /** True while joined to a network, also one without Internet. */
   isConnected: boolean;
   /** Null when disconnected or unreadable. */
   ssid: string | null;
@@ -50,12 +55,18 @@ export interface Sensors {
   /** Mono 16-bit PCM at MICROPHONE_SAMPLE_RATE_HZ, in chunks of any length. */
   microphone: Source<Int16Array>;
 
-  // These four emit the current state first, then every change. They may repeat a value.
+  /** Emits the current state first, then only changes. */
   proximity: Source<ProximityReading>;
+
+  // These three are polled. They emit a new read, never a cached one, on subscription, on each
+  // reported change and every POLL_INTERVAL_MS. A read that fails emits nothing.
   power: Source<PowerReading>;
   headset: Source<HeadsetReading>;
   wifi: Source<WifiReading>;
 
-  /** Emits the attempts queued while there was no subscriber, then each new one. */
-  unlockAttempts: Source<UnlockAttempt>;
+  /**
+   * Emits non-empty batches, oldest attempt first: the attempts queued while there was no
+   * subscriber as one batch, then new ones as they occur.
+   */
+  unlockAttempts: Source<readonly UnlockAttempt[]>;
 }
