@@ -1,14 +1,12 @@
 import type { Device } from '../../src/device/device';
-import {
-  createFakeCamera,
-  createFakeNotifier,
-  createFakeSpeaker,
-  createFakeVibrator,
-} from './fakeOutputs';
+import { createFakeCamera } from './fakeCamera';
+import { createFakeNotifier } from './fakeNotifier';
+import { createFakePermissions } from './fakePermissions';
 import type { FakeProcess } from './fakeProcess';
 import { createFakeSensors } from './fakeSensors';
+import { createFakeSpeaker, createFakeVibrator } from './fakeSpeaker';
 import { createFakePhotoDirectory, createFakeStorage } from './fakeStorage';
-import { createFakePermissions, createFakeSystem } from './fakeSystem';
+import { createFakeSystem, createFakeSystemLog } from './fakeSystem';
 
 export function createFakeDevice(process: FakeProcess): Device {
   return {
@@ -21,6 +19,7 @@ export function createFakeDevice(process: FakeProcess): Device {
     speaker: createFakeSpeaker(process),
     storage: createFakeStorage(process),
     system: createFakeSystem(process),
+    systemLog: createFakeSystemLog(process),
     vibrator: createFakeVibrator(process),
   };
 }

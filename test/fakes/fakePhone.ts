@@ -6,8 +6,13 @@ import type { SoundId } from '../../src/models/settings';
 import { concatSamples } from '../signals/audioSynthesis';
 import { createRestSignal, type MotionSignal } from '../signals/motionSignals';
 import { createRoomNoise } from '../signals/soundSignals';
+import { createAppLifecycle, type AppLifecycle } from './appLifecycle';
+import type { CallFault, DeviceCallName } from './callFaults';
+import { createFakeProcess } from './fakeProcess';
 import { createManualClock, type ManualClock } from './manualClock';
+import { createNotificationCenter, type NotificationCenter } from './notificationCenter';
 import { DEFAULT_PHONE_STATE, type Disk, type PhoneState } from './phoneState';
+import { createScreenControls, type ScreenControls } from './screenControls';
 
 const ROOM_NOISE = createRoomNoise(1000);
 
@@ -22,13 +27,17 @@ export interface PhoneOptions {
 }
 
 /** A simulated phone. Tests and the browser panel act on it; the app sees only a Device. */
-export interface FakePhone {
+export interface FakePhone extends AppLifecycle, ScreenControls {
   options: PhoneOptions;
   clock: ManualClock;
   state: StoreApi<PhoneState>;
   disk: StoreApi<Disk>;
+  notificationCenter: NotificationCenter;
+  /** The lines that the app has written to the system log. */
+  systemLog: string[];
   setPermission(id: PermissionId, status: SystemPermissionStatus): void;
-  attemptUnlock(isSuccessful: boolean): void;
+  /** A null `fault` clears it. */
+  setCallFault(name: DeviceCallName, fault: CallFault | null): void;
   playMotion(signal: MotionSignal): void;
   readAcceleration(monotonicMs: number): Vector;
   /** Queues `samples` for the microphone, which hears a quiet room otherwise. */
@@ -40,21 +49,30 @@ export interface FakePhone {
 export function createFakePhone(options: PhoneOptions): FakePhone {
   const clock = createManualClock(options.initialEpochMs);
   const state = createStore(() => DEFAULT_PHONE_STATE);
+  const notificationCenter = createNotificationCenter(state, clock);
+  const lifecycle = createAppLifecycle(state, clock, notificationCenter, isExempt =>
+    createFakeProcess(phone, isExempt),
+  );
   let motion = { signal: createRestSignal(), startMs: 0 };
   let queuedAudio: Int16Array = new Int16Array(0);
   let noiseIndex = 0;
 
-  return {
+  const phone: FakePhone = {
+    ...lifecycle,
+    ...createScreenControls(state, clock, notificationCenter, lifecycle),
     options,
     clock,
     state,
     disk: createStore<Disk>(() => ({ items: {}, files: {} })),
+    notificationCenter,
+    systemLog: [],
     setPermission(id, status) {
       state.setState(({ permissions }) => ({ permissions: { ...permissions, [id]: status } }));
     },
-    attemptUnlock(isSuccessful) {
-      const attempt = { isSuccessful, epochMs: clock.getEpochMs() };
-      state.setState({ queuedUnlockAttempts: [...state.getState().queuedUnlockAttempts, attempt] });
+    setCallFault(name, fault) {
+      const callFaults = { ...state.getState().callFaults };
+      delete callFaults[name];
+      state.setState({ callFaults: fault ? { ...callFaults, [name]: fault } : callFaults });
     },
     playMotion(signal) {
       motion = { signal, startMs: clock.getMonotonicMs() };
@@ -77,4 +95,5 @@ export function createFakePhone(options: PhoneOptions): FakePhone {
       queuedAudio = new Int16Array(0);
     },
   };
+  return phone;
 }

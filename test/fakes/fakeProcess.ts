@@ -1,8 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Clock } from '../../src/device/clock';
-import type { Unsubscribe } from '../../src/device/source';
+import type { Source, Unsubscribe } from '../../src/device/source';
 import type { FakePhone } from './fakePhone';
 import { IDLE_OUTPUTS, type PhoneState, type ProcessOutputs } from './phoneState';
+import { canKeepRunning, isServiceRestricted } from './platformRules';
+import { createProcessScheduler } from './processScheduler';
+
+/** How long after an exempt launch Android allows a service to start from the background. */
+const LAUNCH_EXEMPTION_MS = 20_000;
 
 type ResourceList = 'playbacks' | 'openSensors' | 'cameraSessions';
 
@@ -11,6 +16,9 @@ export interface FakeProcess {
   phone: FakePhone;
   clock: Clock;
   outputs: StoreApi<ProcessOutputs>;
+  /** Errors that escape a timer or a listener. With no subscriber they are rethrown. */
+  uncaughtErrors: Source<unknown>;
+  /** Changes made during a suspension arrive on resuming, as one change to the latest value. */
   observePhone<Value>(
     selectValue: (state: PhoneState) => Value,
     listener: (value: Value) => void,
@@ -20,27 +28,41 @@ export interface FakeProcess {
     list: List,
     resource: ProcessOutputs[List][number],
   ): () => void;
-  /** Runs `operation` as an asynchronous system call, which never completes after a kill. */
+  /** Runs `operation` as a system call, which does not complete while suspended or after a kill. */
   callSystem<Result>(operation: () => Result | Promise<Result>): Promise<Result>;
+  hasLaunchExemption(): boolean;
+  getTimerCount(): number;
+  /** True while iOS has suspended the process, or Android's CPU sleeps. */
+  isSuspended(): boolean;
   isAlive(): boolean;
+  /** Ends the process, with no automatic restart. */
   kill(): void;
 }
 
-export function createFakeProcess(phone: FakePhone): FakeProcess {
+export function createFakeProcess(phone: FakePhone, isExemptLaunch = false): FakeProcess {
   const outputs = createStore(() => IDLE_OUTPUTS);
-  const cleanups = new Set<() => void>();
+  const errorListeners = new Set<(error: unknown) => void>();
+  const scheduler = createProcessScheduler(phone.clock, reportUncaughtError);
+  const launchMs = phone.clock.getMonotonicMs();
+  const subscriptions = new Set([
+    phone.state.subscribe(applyPlatformRules),
+    outputs.subscribe(applyPlatformRules),
+  ]);
   let isAlive = true;
+  applyPlatformRules();
 
-  function registerCleanup(cleanup: () => void): () => void {
-    if (isAlive) {
-      cleanups.add(cleanup);
-    } else {
-      cleanup();
+  function reportUncaughtError(error: unknown): void {
+    if (errorListeners.size === 0) {
+      throw error;
     }
-    return () => {
-      cleanups.delete(cleanup);
-      cleanup();
-    };
+    errorListeners.forEach(listener => listener(error));
+  }
+
+  function applyPlatformRules(): void {
+    if (outputs.getState().foregroundService && isServiceRestricted(phone.state.getState())) {
+      outputs.setState({ foregroundService: null });
+    }
+    scheduler.setRunnable(canKeepRunning(phone.state.getState(), outputs.getState()));
   }
 
   return {
@@ -49,24 +71,32 @@ export function createFakeProcess(phone: FakePhone): FakeProcess {
     clock: {
       getEpochMs: phone.clock.getEpochMs,
       getMonotonicMs: phone.clock.getMonotonicMs,
-      startTimer(delayMs, callback) {
-        const cancelTimer = registerCleanup(
-          phone.clock.startTimer(delayMs, () => {
-            cancelTimer();
-            callback();
-          }),
-        );
-        return cancelTimer;
+      startTimer: scheduler.startTimer,
+    },
+    uncaughtErrors: {
+      subscribe(listener) {
+        errorListeners.add(listener);
+        return () => errorListeners.delete(listener);
       },
     },
-    observePhone: (selectValue, listener) =>
-      registerCleanup(
-        phone.state.subscribe((state, previousState) => {
-          if (selectValue(state) !== selectValue(previousState)) {
-            listener(selectValue(state));
-          }
-        }),
-      ),
+    observePhone(selectValue, listener) {
+      let lastValue = selectValue(phone.state.getState());
+      const unsubscribe = phone.state.subscribe(() => scheduler.dispatchCallback(emitChange));
+      subscriptions.add(unsubscribe);
+
+      function emitChange(): void {
+        const value = selectValue(phone.state.getState());
+        if (subscriptions.has(unsubscribe) && value !== lastValue) {
+          lastValue = value;
+          listener(value);
+        }
+      }
+
+      return () => {
+        subscriptions.delete(unsubscribe);
+        unsubscribe();
+      };
+    },
     acquireResource(list, resource) {
       let isHeld = true;
       outputs.setState({ [list]: [...outputs.getState()[list], resource] });
@@ -80,19 +110,28 @@ export function createFakeProcess(phone: FakePhone): FakeProcess {
       };
     },
     async callSystem(operation) {
-      if (isAlive) {
-        const result = await operation();
-        if (isAlive) {
-          return result;
-        }
+      if (!isAlive) {
+        return new Promise(() => {});
       }
-      return new Promise(() => {});
+      try {
+        return await operation();
+      } finally {
+        await new Promise<void>(scheduler.dispatchCallback);
+      }
     },
+    hasLaunchExemption: () =>
+      isExemptLaunch && phone.clock.getMonotonicMs() - launchMs <= LAUNCH_EXEMPTION_MS,
+    getTimerCount: scheduler.getTimerCount,
+    isSuspended: scheduler.isSuspended,
     isAlive: () => isAlive,
     kill() {
-      isAlive = false;
-      cleanups.forEach(cleanup => cleanup());
-      outputs.setState(IDLE_OUTPUTS);
+      if (isAlive) {
+        isAlive = false;
+        scheduler.stop();
+        subscriptions.forEach(unsubscribe => unsubscribe());
+        outputs.setState(IDLE_OUTPUTS);
+        phone.state.setState({ previousExitAt: phone.clock.getEpochMs() });
+      }
     },
   };
 }

@@ -1,83 +1,97 @@
-import { ACCELEROMETER_INTERVAL_MS, type Sensors } from '../../src/device/sensors';
-import type { Source } from '../../src/device/source';
+import {
+  POLL_INTERVAL_MS,
+  type PowerReading,
+  type Sensors,
+  type WifiReading,
+} from '../../src/device/sensors';
+import type { Source, Unsubscribe } from '../../src/device/source';
 import { startInterval } from '../../src/utils/timers';
-import { convertMsToSampleCount } from '../signals/audioSynthesis';
 import type { FakeProcess } from './fakeProcess';
+import { createFakeAccelerometer, createFakeMicrophone } from './fakeStreamSensors';
 import type { PhoneState } from './phoneState';
+import { canReadProximity } from './platformRules';
+import { createSensorSource } from './sensorSource';
 
-const BATCH_INTERVAL_MS = 100;
+function readPower(state: PhoneState): PowerReading {
+  const { platform, isChargerPluggedIn: isPluggedIn, isBatteryReportedFull: isFull } = state;
+  return {
+    isPluggedIn,
+    isFull,
+    isChargingPaused: platform === 'android' && isPluggedIn && !isFull && state.isChargingPaused,
+    levelPercent: state.batteryPercent,
+  };
+}
+
+/** The SSID needs the location permission, which applies only while the app is in use. */
+function readWifi({ isWifiConnected, ssid, permissions, isForeground }: PhoneState): WifiReading {
+  const hasAccess = permissions.location === 'granted' && isForeground;
+  return {
+    isConnected: isWifiConnected,
+    ssid: isWifiConnected && hasAccess && ssid !== '' ? ssid : null,
+  };
+}
 
 export function createFakeSensors(process: FakeProcess): Sensors {
-  const { phone, clock } = process;
+  const { phone, clock, outputs } = process;
 
-  /** A 'stream' emits every BATCH_INTERVAL_MS. A 'state' emits on opening and on each change. */
-  function createSensor<Reading>(
+  /** Calls `listener` once after opening, then on each change of the selected value. */
+  function observeFromOpening(
+    selectValue: (state: PhoneState) => unknown,
+    listener: () => void,
+  ): Unsubscribe[] {
+    return [clock.startTimer(0, listener), process.observePhone(selectValue, listener)];
+  }
+
+  function createPolledSensor<Reading>(
     id: keyof Sensors,
-    mode: 'stream' | 'state',
-    readSensor: (state: PhoneState) => readonly Reading[],
+    readSensor: (state: PhoneState) => Reading,
   ): Source<Reading> {
-    return {
-      subscribe(listener) {
-        let isOpen = true;
-
-        function emitReadings(): void {
-          const state = phone.state.getState();
-          for (const reading of state.stalledSensors.includes(id) ? [] : readSensor(state)) {
-            if (isOpen) {
-              listener(reading);
-            }
-          }
-        }
-
-        const cleanups =
-          mode === 'stream'
-            ? [startInterval(clock, BATCH_INTERVAL_MS, emitReadings)]
-            : [
-                clock.startTimer(0, emitReadings),
-                process.observePhone(state => state, emitReadings),
-              ];
-        const releaseSensor = process.acquireResource('openSensors', id);
-        if (id === 'microphone') {
-          phone.discardAudio();
-        }
-        return () => {
-          isOpen = false;
-          cleanups.forEach(cleanup => cleanup());
-          releaseSensor();
-        };
-      },
-    };
+    return createSensorSource(process, id, ({ emitReading }) => {
+      const pollSensor = (): void => emitReading(readSensor(phone.state.getState()));
+      return [
+        ...observeFromOpening(state => JSON.stringify(readSensor(state)), pollSensor),
+        startInterval(clock, POLL_INTERVAL_MS, pollSensor),
+      ];
+    });
   }
 
   return {
-    accelerometer: createSensor('accelerometer', 'stream', () =>
-      Array.from({ length: BATCH_INTERVAL_MS / ACCELEROMETER_INTERVAL_MS }, (_, index) => {
-        const batchStartMs = clock.getMonotonicMs() - BATCH_INTERVAL_MS;
-        const timeMs = batchStartMs + (index + 1) * ACCELEROMETER_INTERVAL_MS;
-        return { timeMs, ...phone.readAcceleration(timeMs) };
-      }),
-    ),
-    microphone: createSensor('microphone', 'stream', () => [
-      phone.readAudio(convertMsToSampleCount(BATCH_INTERVAL_MS)),
-    ]),
-    proximity: createSensor('proximity', 'state', state => [{ isNear: state.isSensorCovered }]),
-    power: createSensor('power', 'state', state => [
-      {
-        isPluggedIn: state.isChargerPluggedIn,
-        isFull: state.isBatteryReportedFull,
-        levelPercent: state.batteryPercent,
-      },
-    ]),
-    headset: createSensor('headset', 'state', state => [{ isPluggedIn: state.isHeadsetPluggedIn }]),
-    wifi: createSensor('wifi', 'state', ({ isWifiConnected, ssid, permissions }) => {
-      const isReadable = isWifiConnected && ssid !== '' && permissions.location === 'granted';
-      return [{ isConnected: isWifiConnected, ssid: isReadable ? ssid : null }];
-    }),
-    unlockAttempts: createSensor('unlockAttempts', 'state', ({ queuedUnlockAttempts }) => {
-      if (queuedUnlockAttempts.length > 0) {
-        phone.state.setState({ queuedUnlockAttempts: [] });
+    accelerometer: createFakeAccelerometer(process),
+    microphone: createFakeMicrophone(process),
+    power: createPolledSensor('power', readPower),
+    headset: createPolledSensor('headset', state => ({ isPluggedIn: state.isHeadsetPluggedIn })),
+    wifi: createPolledSensor('wifi', readWifi),
+    proximity: createSensorSource(process, 'proximity', ({ emitReading, isStalled }) => {
+      let wasNear: boolean | null = null;
+      const readProximity = (state: PhoneState): boolean | null =>
+        !isStalled() && canReadProximity(state, outputs.getState()) ? state.isSensorCovered : null;
+
+      function emitChange(): void {
+        const isNear = readProximity(phone.state.getState());
+        if (isNear !== null && isNear !== wasNear) {
+          wasNear = isNear;
+          emitReading({ isNear });
+        }
       }
-      return queuedUnlockAttempts;
+
+      const unsubscribe = outputs.subscribe((current, previous) => {
+        if (current.foregroundService && !previous.foregroundService) {
+          clock.startTimer(0, emitChange);
+        }
+      });
+      return [...observeFromOpening(readProximity, emitChange), unsubscribe];
     }),
+    unlockAttempts: createSensorSource(process, 'unlockAttempts', ({ emitReading, isStalled }) =>
+      observeFromOpening(
+        state => !isStalled() && state.queuedUnlockAttempts,
+        () => {
+          const attempts = phone.state.getState().queuedUnlockAttempts;
+          if (attempts.length > 0 && !isStalled()) {
+            phone.state.setState({ queuedUnlockAttempts: [] });
+            emitReading(attempts);
+          }
+        },
+      ),
+    ),
   };
 }

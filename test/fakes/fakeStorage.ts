@@ -1,18 +1,25 @@
 import type { KeyValueStorage, PhotoDirectory } from '../../src/device/storage';
 import { waitForDelay } from '../../src/utils/timers';
+import { callAsync, type AsyncCallName } from './callFaults';
 import type { FakeProcess } from './fakeProcess';
 
 /** An image source that fails to load without a network request. */
 const MISSING_FILE_URI = 'data:image/jpeg;base64,';
 
 /** `operation` takes effect at once, and its result arrives after storageDelayMs. */
-async function callDisk<Result>(process: FakeProcess, operation: () => Result): Promise<Result> {
+function callDisk<Result>(
+  process: FakeProcess,
+  name: AsyncCallName,
+  operation: () => Result,
+): Promise<Result> {
   const { storageDelayMs } = process.phone.state.getState();
-  const result = await process.callSystem(operation);
-  if (storageDelayMs > 0) {
-    await waitForDelay(process.clock, storageDelayMs);
-  }
-  return result;
+  return callAsync(process, name, async () => {
+    const result = operation();
+    if (storageDelayMs > 0) {
+      await waitForDelay(process.clock, storageDelayMs);
+    }
+    return result;
+  });
 }
 
 export function createFakeStorage(process: FakeProcess): KeyValueStorage {
@@ -26,12 +33,12 @@ export function createFakeStorage(process: FakeProcess): KeyValueStorage {
 
   return {
     getItem: key =>
-      callDisk(process, () => {
+      callDisk(process, 'storage.getItem', () => {
         checkFault('failingReads', key);
         return phone.disk.getState().items[key] ?? null;
       }),
     setItem: (key, value) =>
-      callDisk(process, () => {
+      callDisk(process, 'storage.setItem', () => {
         checkFault('failingWrites', key);
         phone.disk.setState(({ items }) => ({ items: { ...items, [key]: value } }));
       }),
@@ -42,19 +49,29 @@ export function createFakePhotoDirectory(process: FakeProcess): PhotoDirectory {
   const { phone } = process;
   return {
     saveFile: (content, fileName) =>
-      callDisk(process, () => {
+      callDisk(process, 'photoDirectory.saveFile', () => {
         if (phone.state.getState().photoFault === 'diskFull') {
           throw new Error(`ENOSPC: cannot write ${fileName}`);
         }
-        phone.disk.setState(({ files }) => ({ files: { ...files, [fileName]: content } }));
+        phone.disk.setState(({ files, fileTimes }) => ({
+          files: { ...files, [fileName]: content },
+          fileTimes: { ...fileTimes, [fileName]: phone.clock.getEpochMs() },
+        }));
       }),
     deleteFile: fileName =>
-      callDisk(process, () => {
+      callDisk(process, 'photoDirectory.deleteFile', () => {
         const files = { ...phone.disk.getState().files };
         delete files[fileName];
         phone.disk.setState({ files });
       }),
-    listFileNames: () => callDisk(process, () => Object.keys(phone.disk.getState().files)),
+    listFiles: () =>
+      callDisk(process, 'photoDirectory.listFiles', () => {
+        const { files, fileTimes } = phone.disk.getState();
+        return Object.keys(files).map(fileName => ({
+          fileName,
+          modifiedAt: fileTimes?.[fileName] ?? phone.options.initialEpochMs,
+        }));
+      }),
     getFileUri: fileName => phone.disk.getState().files[fileName] ?? MISSING_FILE_URI,
   };
 }

@@ -1,35 +1,64 @@
-import type { AppNotification, ForegroundServiceRequest } from '../../src/device/notifier';
+import type {
+  AppNotification,
+  BackgroundAccess,
+  ForegroundServiceRequest,
+} from '../../src/device/notifier';
 import type { SystemPermissionStatus } from '../../src/device/permissions';
 import type { Sensors, UnlockAttempt } from '../../src/device/sensors';
 import type { PlaybackRequest } from '../../src/device/speaker';
-import type { DisplayPreferences } from '../../src/device/system';
+import type { DisplayPreferences, RestartPolicy } from '../../src/device/system';
 import type { PermissionId } from '../../src/models/permission';
 import type { SoundId } from '../../src/models/settings';
+import type { CallFault, DeviceCallName } from './callFaults';
+import type { AccelerometerFault, MicrophoneFault } from './readingFaults';
 
 /** The phone and its surroundings. It outlives the app's process. */
 export interface PhoneState {
   platform: 'android' | 'ios';
   isForeground: boolean;
+  isLocked: boolean;
+  isScreenOn: boolean;
+  /** True if the app is the top screen under the lock screen, so that an unlock shows it. */
+  isAppUnderLockScreen: boolean;
   display: DisplayPreferences;
   permissions: Record<PermissionId, SystemPermissionStatus>;
   notifications: readonly AppNotification[];
+  scheduledNotifications: readonly AppNotification[];
+  serviceNotificationPressCount: number;
   queuedUnlockAttempts: readonly UnlockAttempt[];
+
+  restartPolicy: RestartPolicy | null;
+  /** Android starts nothing of a force-stopped app until the user opens it. */
+  isForceStopped: boolean;
+  isBeforeFirstUnlock: boolean;
+  bootCount: number;
+  previousExitAt: number | null;
 
   isChargerPluggedIn: boolean;
   batteryPercent: number;
   isBatteryReportedFull: boolean;
+  /** Charging is held at a limit. Only Android reports it. */
+  isChargingPaused: boolean;
   isHeadsetPluggedIn: boolean;
   isWifiConnected: boolean;
   ssid: string;
   isSensorCovered: boolean;
+  isInCall: boolean;
+  /** iOS only. */
+  mediaVolumePercent: number;
+  /** iOS ignores the app's attempts to set the media volume. */
+  isMediaVolumeFixed: boolean;
 
-  hasScreenLock: boolean;
   hasAccelerometer: boolean;
   hasProximitySensor: boolean;
   hasMicrophone: boolean;
   hasWifi: boolean;
+  hasFrontCamera: boolean;
   hasTorch: boolean;
 
+  callFaults: Partial<Record<DeviceCallName, CallFault>>;
+  accelerometerFault: AccelerometerFault;
+  microphoneFault: MicrophoneFault;
   stalledSensors: readonly (keyof Sensors)[];
   failingSounds: readonly SoundId[];
   /** Storage keys that contain one of these strings fail. */
@@ -45,6 +74,8 @@ export interface Disk {
   items: Record<string, string>;
   /** The content of each photo by file name. */
   files: Record<string, string>;
+  /** The modification time of each photo in epoch ms. The default is `initialEpochMs`. */
+  fileTimes?: Record<string, number>;
 }
 
 /** What one process of the app holds or drives. */
@@ -54,14 +85,24 @@ export interface ProcessOutputs {
   cameraSessions: readonly ('photo' | 'torch')[];
   isTorchOn: boolean;
   isVibrating: boolean;
-  foregroundService: ForegroundServiceRequest | null;
+  isRecording: boolean;
+  /** Android only: the latest request, and the service types that are claimed. */
+  foregroundService: (ForegroundServiceRequest & BackgroundAccess) | null;
+  /** iOS only. */
+  isSilentAudioPlaying: boolean;
+  /** Android only. */
   isWakeLockHeld: boolean;
+  /** iOS only: auto-lock is disabled. */
+  isScreenKeptOn: boolean;
   isShownOverLockScreen: boolean;
 }
 
 export const DEFAULT_PHONE_STATE: PhoneState = {
   platform: 'android',
   isForeground: true,
+  isLocked: false,
+  isScreenOn: true,
+  isAppUnderLockScreen: false,
   display: { colorScheme: 'light', fontScale: 1, uses24HourClock: false },
   permissions: {
     notifications: 'granted',
@@ -70,22 +111,42 @@ export const DEFAULT_PHONE_STATE: PhoneState = {
     microphone: 'granted',
     location: 'granted',
     admin: 'granted',
+    screenLock: 'granted',
+    background: 'granted',
+    batteryExemption: 'granted',
+    powerManager: 'unavailable',
+    doNotDisturb: 'granted',
+    guidedAccess: 'granted',
   },
   notifications: [],
+  scheduledNotifications: [],
+  serviceNotificationPressCount: 0,
   queuedUnlockAttempts: [],
+  restartPolicy: null,
+  isForceStopped: false,
+  isBeforeFirstUnlock: false,
+  bootCount: 1,
+  previousExitAt: null,
   isChargerPluggedIn: false,
   batteryPercent: 64,
   isBatteryReportedFull: false,
+  isChargingPaused: false,
   isHeadsetPluggedIn: false,
   isWifiConnected: true,
   ssid: 'Home',
   isSensorCovered: false,
-  hasScreenLock: true,
+  isInCall: false,
+  mediaVolumePercent: 80,
+  isMediaVolumeFixed: false,
   hasAccelerometer: true,
   hasProximitySensor: true,
   hasMicrophone: true,
   hasWifi: true,
+  hasFrontCamera: true,
   hasTorch: true,
+  callFaults: {},
+  accelerometerFault: 'none',
+  microphoneFault: 'none',
   stalledSensors: [],
   failingSounds: [],
   failingReads: [],
@@ -101,7 +162,10 @@ export const IDLE_OUTPUTS: ProcessOutputs = {
   cameraSessions: [],
   isTorchOn: false,
   isVibrating: false,
+  isRecording: false,
   foregroundService: null,
+  isSilentAudioPlaying: false,
   isWakeLockHeld: false,
+  isScreenKeptOn: false,
   isShownOverLockScreen: false,
 };

@@ -1,5 +1,6 @@
 import { hashSync } from 'bcryptjs';
 import { setImmediate as flushPromises } from 'node:timers/promises';
+import type { Device } from '../../src/device/device';
 import type { Unsubscribe } from '../../src/device/source';
 import type { AlarmEvent } from '../../src/models/alarmEvent';
 import type { DetectorId, DetectorState } from '../../src/models/detector';
@@ -11,8 +12,9 @@ import { startServices, type Services } from '../../src/services/startServices';
 import type { RecordName } from '../../src/stores/recordStores';
 import { createFakeDevice } from '../fakes/fakeDevice';
 import { createFakePhone, type FakePhone } from '../fakes/fakePhone';
-import { createFakeProcess, type FakeProcess } from '../fakes/fakeProcess';
+import type { FakeProcess } from '../fakes/fakeProcess';
 import type { PhoneState, ProcessOutputs } from '../fakes/phoneState';
+import { getAudibleVolumePercent } from '../fakes/platformRules';
 
 export const PIN = '1234';
 export const WRONG_PIN = '9999';
@@ -26,6 +28,7 @@ const SETTLE_TIMEOUT_MS = 20_000;
 
 export interface TestAppOptions {
   phone?: Partial<PhoneState>;
+  permissions?: Partial<PhoneState['permissions']>;
   preferences?: Partial<Preferences>;
   isFirstLaunch?: boolean;
 }
@@ -38,29 +41,84 @@ export class TestApp {
     captureImage: async () => 'jpeg-content',
     getSoundDurationMs: () => 3000,
   });
-  process: FakeProcess = createFakeProcess(this.phone);
-  services: Services;
+  // These three belong to the latest process, and are replaced at each launch.
+  process!: FakeProcess;
+  device!: Device;
+  services!: Services;
 
-  constructor({ phone = {}, preferences, isFirstLaunch }: TestAppOptions) {
+  constructor({ phone = {}, permissions, preferences, isFirstLaunch }: TestAppOptions) {
     this.setPhone(phone);
+    this.setPhone({ permissions: { ...this.phone.state.getState().permissions, ...permissions } });
     if (!isFirstLaunch) {
       const settings = { pinHash: PIN_HASH, onboarded: true, ...preferences };
       this.writeStoredText('settings', encodeRecord(settings));
     }
-    this.services = startServices(createFakeDevice(this.process));
+    this.phone.installApp(process => {
+      this.process = process;
+      this.device = createFakeDevice(process);
+      this.services = startServices(this.device);
+    });
+    this.launchProcess();
   }
 
   /** Kills the process if it is running, and starts a new one on the same phone. */
   launchProcess(): void {
-    this.process.kill();
-    this.process = createFakeProcess(this.phone);
-    this.services = startServices(createFakeDevice(this.process));
+    this.phone.launchProcess();
   }
 
   /** Like launchProcess, but waits until the stored state is restored. */
   async restartApp(): Promise<void> {
     this.launchProcess();
     await this.waitFor(this.services.ready);
+  }
+
+  lockScreen(): Promise<void> {
+    return this.runPhoneAction(this.phone.lockScreen);
+  }
+
+  unlockScreen(): Promise<void> {
+    return this.runPhoneAction(this.phone.unlockScreen);
+  }
+
+  openApp(): Promise<void> {
+    return this.runPhoneAction(this.phone.openApp);
+  }
+
+  leaveApp(): Promise<void> {
+    return this.runPhoneAction(this.phone.leaveApp);
+  }
+
+  pressServiceNotification(): Promise<void> {
+    return this.runPhoneAction(this.phone.pressServiceNotification);
+  }
+
+  killApp(): Promise<void> {
+    return this.runPhoneAction(this.phone.killApp);
+  }
+
+  crashApp(): Promise<void> {
+    return this.runPhoneAction(this.phone.crashApp);
+  }
+
+  forceStopApp(): Promise<void> {
+    return this.runPhoneAction(this.phone.forceStopApp);
+  }
+
+  updateApp(): Promise<void> {
+    return this.runPhoneAction(this.phone.updateApp);
+  }
+
+  rebootPhone(): Promise<void> {
+    return this.runPhoneAction(this.phone.rebootPhone);
+  }
+
+  /** Runs `action` and lets promises settle. If it starts a process, waits until that is ready. */
+  private async runPhoneAction(action: () => void): Promise<void> {
+    const previousProcess = this.process;
+    action();
+    await (this.process === previousProcess
+      ? this.advanceTime(0)
+      : this.waitFor(this.services.ready));
   }
 
   /** Kills the process right after `writeCount` more changes to storage or the photo directory. */
@@ -149,6 +207,11 @@ export class TestApp {
 
   getPlayingSounds(): SoundId[] {
     return this.getOutputs().playbacks.map(playback => playback.soundId);
+  }
+
+  /** 0 if nothing plays or the system mutes it. */
+  getAudibleVolumePercent(): number {
+    return getAudibleVolumePercent(this.phone.state.getState(), this.getOutputs());
   }
 
   getNotifications(): PhoneState['notifications'] {
