@@ -1,35 +1,45 @@
 import { startInterval } from '../utils/timers';
 import { clock } from './clock';
 import NativeAlarmVolume from './specs/NativeAlarmVolume';
+import NativeConditions from './specs/NativeConditions';
 
-// The volume keys lower the alarm stream while it plays.
+// The volume keys work on iOS, and on Android while the activity does not have the focus.
 const REAPPLY_INTERVAL_MS = 250;
 
-/** Restores the user's alarm stream level, also one left changed by a killed process. */
-export function restoreAlarmVolume(): void {
-  NativeAlarmVolume?.restoreVolume();
+/** The system volume of the alarm. */
+export interface AlarmVolume {
+  /** Replaces any earlier hold. */
+  holdVolume(volumePercent: number, areKeysBlocked: boolean): void;
+  /** Ends the hold and restores the user's volume. */
+  releaseVolume(): void;
 }
 
-/** Holds Android's alarm stream at `volumePercent` until the returned function is called. */
-export function holdAlarmVolume(volumePercent: number): () => void {
-  const alarmStream = NativeAlarmVolume;
-  if (!alarmStream) {
-    return () => {};
+export function createAlarmVolume(): AlarmVolume {
+  let cancelInterval: (() => void) | null = null;
+
+  function restoreVolume(): void {
+    if (!cancelInterval) {
+      NativeAlarmVolume.restoreVolume();
+    }
   }
-  const applyVolume = (): void => alarmStream.setVolume(volumePercent / 100);
-  applyVolume();
-  const cancelInterval = startInterval(clock, REAPPLY_INTERVAL_MS, applyVolume);
-  return () => {
-    cancelInterval();
-    restoreAlarmVolume();
+
+  // A killed process leaves the volume raised, and iOS can restore it only without a headset.
+  restoreVolume();
+  NativeConditions.onChange(restoreVolume);
+
+  return {
+    holdVolume(volumePercent, areKeysBlocked) {
+      const applyVolume = (): void => NativeAlarmVolume.setVolume(volumePercent / 100);
+      cancelInterval?.();
+      cancelInterval = startInterval(clock, REAPPLY_INTERVAL_MS, applyVolume);
+      NativeAlarmVolume.setVolumeKeysBlocked(areKeysBlocked);
+      applyVolume();
+    },
+    releaseVolume() {
+      cancelInterval?.();
+      cancelInterval = null;
+      NativeAlarmVolume.setVolumeKeysBlocked(false);
+      restoreVolume();
+    },
   };
-}
-
-/** The player's own gain, from 0 to 1. It is the only volume control that iOS offers. */
-export function getPlayerGain(volumePercent: number): number {
-  if (!NativeAlarmVolume) {
-    return volumePercent / 100;
-  }
-  // Android's alarm stream has a minimum level above 0, so only the player can be muted.
-  return volumePercent === 0 ? 0 : 1;
 }

@@ -1,48 +1,90 @@
+import { createTaskQueue } from '../utils/promises';
+import { applyTimeout } from '../utils/timers';
 import { clock } from './clock';
-import { createTaskQueue, ignoreError } from '../utils/promises';
+import { applyNativeTimeout } from './nativeTimeout';
 import NativeAudioSession from './specs/NativeAudioSession';
+import { reportError } from './systemLog';
 
 // The reported output route can lag a change of the session.
 const ROUTE_SETTLE_MS = 1000;
+// After this, playback and recording start without waiting for the session.
+const ACTIVATION_TIMEOUT_MS = 1000;
 
-/** The iOS audio session, shared by speaker and microphone. It has no effect on Android. */
+interface SessionUsage {
+  isKeptActive: boolean;
+  isPlaying: boolean;
+  isRecording: boolean;
+}
+
+/**
+ * The iOS audio session, shared by the speaker, the microphone and the silent audio. Each setter
+ * also reactivates an interrupted session. It has no effect on Android.
+ */
 export interface AudioSession {
-  /** Each setter also reactivates an interrupted session, and never rejects. */
+  /** Never rejects. */
   setPlaying(isPlaying: boolean): Promise<void>;
+  /** Never rejects. */
   setRecording(isRecording: boolean): Promise<void>;
+  /** Leaves the output route alone. Rejects if the session cannot be configured. */
+  setKeptActive(isKeptActive: boolean): Promise<void>;
   isSpeakerForced(): boolean;
+  isInterrupted(): boolean;
 }
 
 export function createAudioSession(): AudioSession {
   const enqueueTask = createTaskQueue();
-  const requestedUsage = { isPlaying: false, isRecording: false };
+  const usage: SessionUsage = { isKeptActive: false, isPlaying: false, isRecording: false };
   let speakerForcedUntilMs = -Infinity;
+  let isInterrupted = false;
 
-  // Applies the latest request, so a stop and a start in one tick never deactivate the session.
+  NativeAudioSession?.onInterruption(event => {
+    isInterrupted = event.isInterrupted;
+  });
+  NativeAudioSession?.startUpdates();
+
+  // Applies the latest usage, so a stop and a start in one tick never deactivate the session.
   async function configureSession(): Promise<void> {
     if (!NativeAudioSession) {
       return;
     }
-    const { isPlaying, isRecording } = requestedUsage;
+    const { isKeptActive, isPlaying, isRecording } = usage;
+    const isActive = isKeptActive || isPlaying || isRecording;
     if (isPlaying) {
       speakerForcedUntilMs = Infinity;
     }
-    // Activation fails during a phone call. Playback and recording are both retried later.
-    await NativeAudioSession.configureSession(isPlaying, isRecording).catch(ignoreError);
-    if (!isPlaying && speakerForcedUntilMs === Infinity) {
-      speakerForcedUntilMs = clock.getMonotonicMs() + ROUTE_SETTLE_MS;
+    try {
+      await applyNativeTimeout(
+        NativeAudioSession.configureSession(isActive, isPlaying, isRecording),
+      );
+      isInterrupted = false;
+    } finally {
+      if (!isPlaying && speakerForcedUntilMs === Infinity) {
+        speakerForcedUntilMs = clock.getMonotonicMs() + ROUTE_SETTLE_MS;
+      }
+    }
+  }
+
+  function updateUsage(changes: Partial<SessionUsage>): Promise<void> {
+    Object.assign(usage, changes);
+    return enqueueTask(configureSession);
+  }
+
+  async function tryUpdateUsage(changes: Partial<SessionUsage>): Promise<void> {
+    try {
+      await applyTimeout(clock, ACTIVATION_TIMEOUT_MS, updateUsage(changes));
+    } catch (error) {
+      // Activation is expected to fail during a call. Playback and recording are retried later.
+      if (!isInterrupted) {
+        reportError(error);
+      }
     }
   }
 
   return {
-    setPlaying(isPlaying) {
-      requestedUsage.isPlaying = isPlaying;
-      return enqueueTask(configureSession);
-    },
-    setRecording(isRecording) {
-      requestedUsage.isRecording = isRecording;
-      return enqueueTask(configureSession);
-    },
+    setPlaying: isPlaying => tryUpdateUsage({ isPlaying }),
+    setRecording: isRecording => tryUpdateUsage({ isRecording }),
+    setKeptActive: isKeptActive => updateUsage({ isKeptActive }),
     isSpeakerForced: () => clock.getMonotonicMs() < speakerForcedUntilMs,
+    isInterrupted: () => isInterrupted,
   };
 }

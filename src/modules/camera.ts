@@ -1,19 +1,22 @@
 import RNFS from 'react-native-fs';
-import type { CameraController } from 'react-native-vision-camera';
+import type { CameraController, TargetCameraPosition } from 'react-native-vision-camera';
 import type { Camera, TorchSession } from '../device/camera';
+import { createTaskQueue } from '../utils/promises';
 import { waitForDelay } from '../utils/timers';
+import { loadCameraLibrary, type CameraLibrary } from './cameraLibrary';
 import { openCameraSession, type CameraSession } from './cameraSession';
 import { clock } from './clock';
-import { createTaskQueue, ignoreError } from '../utils/promises';
+import { applyNativeTimeout } from './nativeTimeout';
+import { reportError } from './systemLog';
 
 // The first frames are dark until auto-exposure converges.
-const EXPOSURE_SETTLE_MS = 500;
+const EXPOSURE_SETTLE_MS = 1000;
 const TEMPORARY_FILE_PREFIX = 'VisionCamera_';
 
 async function deleteTemporaryPhotos(): Promise<void> {
-  const files = await RNFS.readDir(RNFS.TemporaryDirectoryPath);
+  const files = await applyNativeTimeout(RNFS.readDir(RNFS.TemporaryDirectoryPath));
   const photos = files.filter(file => file.name.startsWith(TEMPORARY_FILE_PREFIX));
-  await Promise.all(photos.map(photo => RNFS.unlink(photo.path)));
+  await applyNativeTimeout(Promise.all(photos.map(photo => RNFS.unlink(photo.path))));
 }
 
 async function capturePhoto(session: CameraSession): Promise<string> {
@@ -27,7 +30,10 @@ async function capturePhoto(session: CameraSession): Promise<string> {
     .capturePhotoToFile({ enableShutterSound: false, flashMode: 'off' }, {})
     .catch(async (error: unknown) => {
       // The library creates the file before capturing, and its error does not name the path.
-      await deleteTemporaryPhotos().catch(ignoreError);
+      // After closing, the directory may hold the photo of the next session.
+      if (!session.isClosed()) {
+        await deleteTemporaryPhotos().catch(reportError);
+      }
       throw error;
     });
 
@@ -38,17 +44,26 @@ async function capturePhoto(session: CameraSession): Promise<string> {
   return filePath;
 }
 
-/** Torch failures are ignored: the alarm continues without its flash. */
+/** A torch failure is only reported: the alarm continues without its flash. */
 function createTorchSession(session: CameraSession): TorchSession {
   let openController: CameraController | undefined;
+  let hasFailed = false;
+
+  function reportFirstError(error: unknown): void {
+    if (!hasFailed && !session.isClosed()) {
+      hasFailed = true;
+      reportError(error);
+    }
+  }
+
   session.opened.then(({ controller }) => {
     openController = controller;
-  }, ignoreError);
+  }, reportFirstError);
 
   return {
     setTorch(isOn) {
       if (!session.isClosed()) {
-        openController?.setTorchMode(isOn ? 'on' : 'off').catch(ignoreError);
+        openController?.setTorchMode(isOn ? 'on' : 'off').catch(reportFirstError);
       }
     },
     close: session.close,
@@ -57,14 +72,25 @@ function createTorchSession(session: CameraSession): TorchSession {
 
 export function createCamera(): Camera {
   const enqueueTask = createTaskQueue();
-  // A process killed between capturing and saving leaves its photo in the temporary directory.
-  enqueueTask(deleteTemporaryPhotos);
+  let library: CameraLibrary | undefined;
+  // A process killed between capturing and saving leaves its file in the temporary directory.
+  enqueueTask(deleteTemporaryPhotos).catch(reportError);
+
+  function openSession(position: TargetCameraPosition): CameraSession {
+    if (!library) {
+      throw new Error('loadLibrary must succeed before a camera session is opened');
+    }
+    return openCameraSession(library, enqueueTask, position);
+  }
 
   return {
+    loadLibrary() {
+      library ??= loadCameraLibrary();
+    },
     openPhotoSession() {
-      const session = openCameraSession(enqueueTask, 'front');
+      const session = openSession('front');
       return { capturePhoto: () => capturePhoto(session), close: session.close };
     },
-    openTorchSession: () => createTorchSession(openCameraSession(enqueueTask, 'back')),
+    openTorchSession: () => createTorchSession(openSession('back')),
   };
 }

@@ -1,19 +1,12 @@
-import {
-  CommonResolutions,
-  VisionCamera,
-  type CameraController,
-  type CameraPhotoOutput,
-  type PhotoOutputOptions,
-  type TargetCameraPosition,
+import type {
+  CameraController,
+  CameraPhotoOutput,
+  TargetCameraPosition,
 } from 'react-native-vision-camera';
 import { createDeferred, ignoreError, type EnqueueTask } from '../utils/promises';
-
-const PHOTO_OUTPUT_OPTIONS: PhotoOutputOptions = {
-  targetResolution: CommonResolutions.FHD_4_3,
-  containerFormat: 'jpeg',
-  quality: 0.85,
-  qualityPrioritization: 'balanced',
-};
+import type { CameraLibrary } from './cameraLibrary';
+import { applyNativeTimeout } from './nativeTimeout';
+import { reportError } from './systemLog';
 
 interface OpenCamera {
   controller: CameraController;
@@ -21,7 +14,7 @@ interface OpenCamera {
 }
 
 export interface CameraSession {
-  /** Rejects if the camera fails, or the session is closed, before it has opened. */
+  /** Rejects if the camera fails, is busy or is closed before it has opened. */
   opened: Promise<OpenCamera>;
   isClosed(): boolean;
   close(): void;
@@ -32,6 +25,7 @@ export interface CameraSession {
  * disposing one native session unbinds every other.
  */
 export function openCameraSession(
+  { CommonResolutions, VisionCamera }: CameraLibrary,
   enqueueTask: EnqueueTask,
   position: TargetCameraPosition,
 ): CameraSession {
@@ -43,23 +37,35 @@ export function openCameraSession(
     if (isClosed) {
       return;
     }
-    const session = await VisionCamera.createCameraSession(false);
+    const session = await applyNativeTimeout(VisionCamera.createCameraSession(false));
     try {
       // The torch needs the output too: a camera without one does not open.
-      const photoOutput = VisionCamera.createPhotoOutput(PHOTO_OUTPUT_OPTIONS);
-      const [controller] = await session.configure([
-        { input: position, outputs: [{ output: photoOutput, mirrorMode: 'off' }], constraints: [] },
-      ]);
+      const photoOutput = VisionCamera.createPhotoOutput({
+        targetResolution: CommonResolutions.FHD_4_3,
+        containerFormat: 'jpeg',
+        quality: 0.85,
+        qualityPrioritization: 'balanced',
+      });
+      const outputs = [{ output: photoOutput, mirrorMode: 'off' as const }];
+      const [controller] = await applyNativeTimeout(
+        session.configure([{ input: position, outputs, constraints: [] }]),
+      );
       if (isClosed) {
         return;
       }
       // start() resolves before the camera is open.
       session.addOnStartedListener(() => opened.resolve({ controller, photoOutput }));
       session.addOnErrorListener(opened.reject);
-      await session.start();
+      // The library reports a camera that is in use as an interruption, not as an error.
+      session.addOnInterruptionStartedListener(reason =>
+        opened.reject(new Error(`Camera is unavailable: position=${position}, reason=${reason}`)),
+      );
+      await applyNativeTimeout(session.start());
       await closed.promise;
     } finally {
-      await session.stop().finally(() => session.dispose());
+      await applyNativeTimeout(session.stop())
+        .finally(() => session.dispose())
+        .catch(reportError);
     }
   }
 

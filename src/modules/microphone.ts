@@ -1,9 +1,11 @@
 import AudioRecord from 'react-native-audio-record';
 import { MICROPHONE_SAMPLE_RATE_HZ } from '../device/sensors';
 import type { Source } from '../device/source';
-import type { AudioSession } from './audioSession';
-import { decodePcmChunk } from './pcmChunk';
 import { createTaskQueue } from '../utils/promises';
+import type { AudioSession } from './audioSession';
+import { applyNativeTimeout } from './nativeTimeout';
+import { decodePcmChunk } from './pcmChunk';
+import { reportError } from './systemLog';
 
 /** The library is patched to write no file and to leave the iOS audio session to the app. */
 export function createMicrophone(audioSession: AudioSession): Source<Int16Array> {
@@ -17,7 +19,7 @@ export function createMicrophone(audioSession: AudioSession): Source<Int16Array>
   }
 
   async function stopRecorder(): Promise<void> {
-    await AudioRecord.stop();
+    await applyNativeTimeout(AudioRecord.stop()).catch(reportError);
     // A resubscription keeps the session: iOS does not activate one from the background.
     if (!hasSubscriber) {
       await audioSession.setRecording(false);
@@ -28,11 +30,11 @@ export function createMicrophone(audioSession: AudioSession): Source<Int16Array>
     subscribe(listener) {
       hasSubscriber = true;
       const subscription = AudioRecord.on('data', chunk => listener(decodePcmChunk(chunk)));
-      enqueueTask(startRecorder);
+      enqueueTask(startRecorder).catch(reportError);
       return () => {
         hasSubscriber = false;
         subscription.remove();
-        enqueueTask(stopRecorder);
+        enqueueTask(stopRecorder).catch(reportError);
       };
     },
   };

@@ -1,6 +1,5 @@
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 import {
-  canUseFullScreenIntent,
   check,
   checkNotifications,
   openSettings,
@@ -13,10 +12,9 @@ import {
 } from 'react-native-permissions';
 import type { Permissions, SystemPermissionStatus } from '../device/permissions';
 import type { PermissionId } from '../models/permission';
+import type { PermissionHandler, PermissionHandlers } from './permissionHandler';
+import { createAndroidSettingHandlers, guidedAccessHandler } from './settingPermissions';
 import NativeDeviceAdmin, { type Spec as DeviceAdmin } from './specs/NativeDeviceAdmin';
-
-// Below Android 14 a full-screen intent needs no grant from the user.
-const FULL_SCREEN_PERMISSION_API_LEVEL = 34;
 
 const SYSTEM_STATUSES: Record<PermissionStatus, SystemPermissionStatus> = {
   granted: 'granted',
@@ -26,12 +24,6 @@ const SYSTEM_STATUSES: Record<PermissionStatus, SystemPermissionStatus> = {
   unavailable: 'unavailable',
 };
 
-interface PermissionHandler {
-  checkStatus(): Promise<PermissionStatus>;
-  requestGrant(): Promise<PermissionStatus>;
-  openSettings(): Promise<void>;
-}
-
 const unavailableHandler: PermissionHandler = {
   checkStatus: async () => 'unavailable',
   requestGrant: async () => 'unavailable',
@@ -40,19 +32,16 @@ const unavailableHandler: PermissionHandler = {
 
 const notificationsHandler: PermissionHandler = {
   checkStatus: async () => (await checkNotifications()).status,
-  requestGrant: async () => (await requestNotifications(['alert'])).status,
+  requestGrant: async () => (await requestNotifications(['alert', 'sound'])).status,
   openSettings: () => openSettings('notifications'),
 };
 
-const fullScreenHandler: PermissionHandler = {
-  checkStatus: async () => ((await canUseFullScreenIntent()) ? 'granted' : 'denied'),
-  // Android has no prompt for it. This resolves when the settings screen opens, not when it closes.
-  async requestGrant() {
-    await fullScreenHandler.openSettings();
-    return fullScreenHandler.checkStatus();
-  },
-  openSettings: () => openSettings('fullscreen'),
-};
+/** A grant to version 1.0 lacks the sound option. A second request shows no prompt. */
+async function checkIosNotifications(): Promise<PermissionStatus> {
+  const { status, settings } = await checkNotifications();
+  const lacksSoundOption = status === 'granted' && settings.sound === undefined;
+  return lacksSoundOption ? notificationsHandler.requestGrant() : status;
+}
 
 function createRuntimeHandler(permission: Permission): PermissionHandler {
   return {
@@ -89,39 +78,36 @@ function createAdminHandler(deviceAdmin: DeviceAdmin): PermissionHandler {
   };
 }
 
-function createHandlers(): Record<PermissionId, PermissionHandler> {
-  if (Platform.OS === 'android') {
-    const hasFullScreenPermission = Platform.Version >= FULL_SCREEN_PERMISSION_API_LEVEL;
-    return {
-      notifications: notificationsHandler,
-      fullScreen: hasFullScreenPermission ? fullScreenHandler : unavailableHandler,
-      camera: createRuntimeHandler(PERMISSIONS.ANDROID.CAMERA),
-      microphone: createRuntimeHandler(PERMISSIONS.ANDROID.RECORD_AUDIO),
-      location: createAndroidLocationHandler(),
-      admin: NativeDeviceAdmin ? createAdminHandler(NativeDeviceAdmin) : unavailableHandler,
-    };
-  }
+function createAndroidHandlers(deviceAdmin: DeviceAdmin): PermissionHandlers {
   return {
+    ...createAndroidSettingHandlers(deviceAdmin),
     notifications: notificationsHandler,
-    fullScreen: unavailableHandler,
-    camera: createRuntimeHandler(PERMISSIONS.IOS.CAMERA),
-    microphone: createRuntimeHandler(PERMISSIONS.IOS.MICROPHONE),
-    location: createRuntimeHandler(PERMISSIONS.IOS.LOCATION_WHEN_IN_USE),
-    admin: unavailableHandler,
+    camera: createRuntimeHandler(PERMISSIONS.ANDROID.CAMERA),
+    microphone: createRuntimeHandler(PERMISSIONS.ANDROID.RECORD_AUDIO),
+    location: createAndroidLocationHandler(),
+    admin: createAdminHandler(deviceAdmin),
   };
 }
 
-const handlers = createHandlers();
+function createIosHandlers(): PermissionHandlers {
+  return {
+    notifications: { ...notificationsHandler, checkStatus: checkIosNotifications },
+    camera: createRuntimeHandler(PERMISSIONS.IOS.CAMERA),
+    microphone: createRuntimeHandler(PERMISSIONS.IOS.MICROPHONE),
+    location: createRuntimeHandler(PERMISSIONS.IOS.LOCATION_WHEN_IN_USE),
+    guidedAccess: guidedAccessHandler,
+  };
+}
+
+const handlers = NativeDeviceAdmin ? createAndroidHandlers(NativeDeviceAdmin) : createIosHandlers();
+
+function getHandler(id: PermissionId): PermissionHandler {
+  return handlers[id] ?? unavailableHandler;
+}
 
 export const permissions: Permissions = {
-  checkPermission: async id => SYSTEM_STATUSES[await handlers[id].checkStatus()],
-  requestPermission: async id => SYSTEM_STATUSES[await handlers[id].requestGrant()],
-  openSettings: id => handlers[id].openSettings(),
+  checkPermission: async id => SYSTEM_STATUSES[await getHandler(id).checkStatus()],
+  requestPermission: async id => SYSTEM_STATUSES[await getHandler(id).requestGrant()],
+  openSettings: id => getHandler(id).openSettings(),
   revokeAdmin: async () => NativeDeviceAdmin?.revokeAdmin(),
-  changes: {
-    subscribe(listener) {
-      const subscription = NativeDeviceAdmin?.onAdminChanged(listener);
-      return () => subscription?.remove();
-    },
-  },
 };

@@ -13,6 +13,7 @@ import { power } from './power';
 import { proximity } from './proximity';
 import { createSpeaker } from './speaker';
 import { createSystem } from './system';
+import { systemLog } from './systemLog';
 import { createUnlockAttempts } from './unlockAttempts';
 import { vibrator } from './vibrator';
 import { createWifi } from './wifi';
@@ -20,12 +21,12 @@ import { createWifi } from './wifi';
 /** Call it once per process: the adapters own process-wide native state. */
 export function createPhoneDevice(): Device {
   const audioSession = createAudioSession();
-  const system = createSystem();
+  const system = createSystem(audioSession);
 
   return {
     camera: createCamera(),
     clock,
-    notifier: createNotifier(system.isForeground),
+    notifier: createNotifier(audioSession, system.isForeground),
     permissions,
     photoDirectory,
     sensors: {
@@ -40,6 +41,7 @@ export function createPhoneDevice(): Device {
     speaker: createSpeaker(audioSession),
     storage: AsyncStorage,
     system,
+    systemLog,
     vibrator,
   };
 }

@@ -31,8 +31,9 @@ export const photoDirectory: PhotoDirectory = {
     }
   },
   deleteFile: fileName => deleteFileIfExists(getFilePath(fileName)),
-  async listFileNames() {
-    return (await RNFS.exists(DIRECTORY_PATH)) ? RNFS.readdir(DIRECTORY_PATH) : [];
+  async listFiles() {
+    const files = (await RNFS.exists(DIRECTORY_PATH)) ? await RNFS.readDir(DIRECTORY_PATH) : [];
+    return files.map(({ name, mtime }) => ({ fileName: name, modifiedAt: mtime?.getTime() ?? 0 }));
   },
   getFileUri: fileName => `file://${getFilePath(fileName)}`,
 };

@@ -1,7 +1,10 @@
 import { Platform } from 'react-native';
 import { getPowerState } from 'react-native-device-info';
 import type { PowerReading } from '../device/sensors';
-import { createDeviceInfoSource } from './deviceInfoSource';
+import { addDeviceInfoListener } from './deviceInfoEvents';
+import { createPolledSource } from './polledSource';
+
+const EVENT_NAMES = ['RNDeviceInfo_powerStateDidChange', 'RNDeviceInfo_batteryLevelDidChange'];
 
 async function readPower(): Promise<PowerReading | null> {
   const { batteryLevel, batteryState } = await getPowerState();
@@ -9,14 +12,16 @@ async function readPower(): Promise<PowerReading | null> {
   if (batteryLevel === undefined || (Platform.OS === 'ios' && batteryState === 'unknown')) {
     return null;
   }
-  const isPluggedIn = batteryState !== 'unplugged';
-  const levelPercent = Math.round(batteryLevel * 100);
-  const isFull = isPluggedIn && (batteryState === 'full' || levelPercent === 100);
-  return { isPluggedIn, isFull, levelPercent };
+  return {
+    isPluggedIn: batteryState !== 'unplugged',
+    isFull: batteryState === 'full',
+    isChargingPaused: batteryState === 'unknown',
+    levelPercent: Math.round(batteryLevel * 100),
+  };
 }
 
 /** Ignores the events' payloads: Android reports a level of 100% on every plug and unplug. */
-export const power = createDeviceInfoSource(
-  ['RNDeviceInfo_powerStateDidChange', 'RNDeviceInfo_batteryLevelDidChange'],
+export const power = createPolledSource(
+  onChange => addDeviceInfoListener(EVENT_NAMES, onChange),
   readPower,
 );

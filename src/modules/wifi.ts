@@ -1,22 +1,26 @@
-import NetInfo, { NetInfoStateType, type NetInfoState } from '@react-native-community/netinfo';
+import NetInfo, { NetInfoStateType } from '@react-native-community/netinfo';
+import { Platform } from 'react-native';
 import type { WifiReading } from '../device/sensors';
 import type { Source } from '../device/source';
-import { startInterval } from '../utils/timers';
-import { clock } from './clock';
-import { ignoreError } from '../utils/promises';
+import { createPolledSource } from './polledSource';
 
-// Android emits no event when only the SSID changes.
-const POLL_INTERVAL_MS = 1000;
+// The unspecified address and the link-local range.
+const UNASSIGNED_ADDRESS_PATTERN = /^(0\.0\.0\.0|169\.254\.)/;
 
-function convertToReading(state: NetInfoState): WifiReading {
-  return state.type === NetInfoStateType.wifi
-    ? { isConnected: true, ssid: state.details.ssid || null }
+/** Names the interface: other reads are cached, or wait for an earlier one that may hang. */
+async function readWifi(): Promise<WifiReading | null> {
+  const state = await NetInfo.fetch(NetInfoStateType.wifi);
+  if (state.type !== NetInfoStateType.wifi) {
+    return null;
+  }
+  const { ipAddress, ssid } = state.details;
+  // Without Internet the default network turns cellular, and the interface keeps its address.
+  const hasAddress = !!ipAddress && !UNASSIGNED_ADDRESS_PATTERN.test(ipAddress);
+  // An IPv6-only network has no `ipAddress`. Android's `isConnected` is true for any interface.
+  const isDefaultNetwork = Platform.OS === 'ios' ? state.isConnected : state.isInternetReachable;
+  return hasAddress || isDefaultNetwork
+    ? { isConnected: true, ssid: ssid || null }
     : { isConnected: false, ssid: null };
-}
-
-/** NetInfo delivers the result to its listeners. The next poll retries a failed read. */
-function refreshState(): void {
-  NetInfo.refresh().catch(ignoreError);
 }
 
 export function createWifi(): Source<WifiReading> {
@@ -26,26 +30,5 @@ export function createWifi(): Source<WifiReading> {
     // Applies to iOS, where the SSID is null until the location permission is granted.
     shouldFetchWiFiSSID: true,
   });
-
-  return {
-    subscribe(listener) {
-      // addEventListener synchronously replays a cached state, whose SSID can be stale.
-      let isSubscribed = false;
-      const removeListener = NetInfo.addEventListener(state => {
-        if (isSubscribed && state.type !== NetInfoStateType.unknown) {
-          listener(convertToReading(state));
-        }
-      });
-      isSubscribed = true;
-
-      const cancelPolling = startInterval(clock, POLL_INTERVAL_MS, refreshState);
-      refreshState();
-
-      return () => {
-        isSubscribed = false;
-        cancelPolling();
-        removeListener();
-      };
-    },
-  };
+  return createPolledSource(NetInfo.addEventListener, readWifi);
 }

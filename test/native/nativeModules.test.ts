@@ -13,8 +13,8 @@ interface ModuleSpec {
 }
 
 const KOTLIN_DIRECTORY = 'android/app/src/main/java/app/lapwing';
-const ANDROID_ONLY_MODULES = ['LapwingAlarmVolume', 'LapwingDeviceAdmin'];
-const IOS_ONLY_MODULES = ['LapwingAudioSession'];
+const ANDROID_ONLY_MODULES = ['LapwingDeviceAdmin', 'LapwingWatchdog'];
+const IOS_ONLY_MODULES = ['LapwingAudioSession', 'LapwingSilentAudio'];
 
 function parseSpec(fileName: string): ModuleSpec {
   const { modules } = new TypeScriptParser().parseFile(`${codegenConfig.jsSrcsDir}/${fileName}`);
@@ -77,7 +77,7 @@ describe('Kotlin modules', () => {
 
 describe('Objective-C++ modules', () => {
   test.each(iosSpecs)('$moduleName implements every method of its spec', spec => {
-    const methodNames = readObjectiveCClass(spec.moduleName).match(/(?<=^- \(void\))\w+/gm);
+    const methodNames = readObjectiveCClass(spec.moduleName).match(/(?<=^- \([\w *]+\))\w+/gm);
 
     expect(methodNames).toEqual(expect.arrayContaining(spec.methodNames));
   });

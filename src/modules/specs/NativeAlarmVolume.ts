@@ -1,11 +1,13 @@
 import { TurboModuleRegistry, type TurboModule } from 'react-native';
 
+/** The system volume of the alarm: Android's alarm stream, or the speaker's media volume on iOS. */
 export interface Spec extends TurboModule {
-  /** Sets the alarm stream to `level` (0 to 1). The first call stores the user's level on disk. */
+  /** Sets the volume to `level` (0 to 1). The first call stores the user's level on disk. */
   setVolume(level: number): void;
   /** Restores the stored level, if any, also one stored by a process that was killed. */
   restoreVolume(): void;
+  /** Consumes the volume keys while the activity has the focus. No effect on iOS. */
+  setVolumeKeysBlocked(isBlocked: boolean): void;
 }
 
-/** Android only: null on iOS, which has no API for the system volume. */
-export default TurboModuleRegistry.get<Spec>('LapwingAlarmVolume');
+export default TurboModuleRegistry.getEnforcing<Spec>('LapwingAlarmVolume');

@@ -1,11 +1,17 @@
-import { TurboModuleRegistry, type TurboModule } from 'react-native';
+import { TurboModuleRegistry, type CodegenTypes, type TurboModule } from 'react-native';
+
+export type InterruptionEvent = { isInterrupted: boolean };
 
 export interface Spec extends TurboModule {
   /**
-   * Activates a session that ignores the silent switch, or deactivates it when both arguments
-   * are false. While `isPlaying`, output is routed to the built-in speaker.
+   * Activates or deactivates a session that ignores the silent switch. While `isPlaying`, output
+   * is routed to the built-in speaker. `isPlaying` and `isRecording` each imply `isActive`.
    */
-  configureSession(isPlaying: boolean, isRecording: boolean): Promise<void>;
+  configureSession(isActive: boolean, isPlaying: boolean, isRecording: boolean): Promise<void>;
+  /** Enables `onInterruption`. Call it once. */
+  startUpdates(): void;
+  /** iOS does not report the end of every interruption. */
+  readonly onInterruption: CodegenTypes.EventEmitter<InterruptionEvent>;
 }
 
 /** iOS only: null on Android. */

@@ -1,6 +1,6 @@
 <resources>
     <style name="Theme.Lapwing" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <item name="android:windowBackground">@color/window_background</item>
+        <item name="android:windowBackground">@color/brand</item>
         <item name="colorAccent">@color/brand</item>
         <item name="colorPrimary">@color/brand</item>
     </style>
