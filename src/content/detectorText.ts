@@ -1,4 +1,6 @@
-import type { PreconditionFailure, DetectorId, DetectorStatus } from '../models/detector';
+import type { DetectorId, PreconditionFailure } from '../models/detector';
+import type { DetectorStatus } from '../models/detectorStatus';
+import { FAULT_TEXT } from './faultText';
 
 interface DetectorText {
   name: string;
@@ -114,15 +116,18 @@ export const DETECTOR_TEXT: Record<DetectorId, DetectorText> = {
   },
 };
 
-export const STATUS_LABELS: Record<DetectorStatus, string> = {
+const STATE_LABELS: Record<DetectorStatus['state'], string> = {
   off: 'Off',
   arming: 'Arming',
   armed: 'Armed',
   triggered: 'Triggered',
   unsupported: 'Not supported on this device',
   microphone_needed: 'Microphone needed',
-  unresponsive: 'Not responding',
 };
+
+export function getStatusLabel({ state, fault }: DetectorStatus): string {
+  return fault ? FAULT_TEXT[fault.kind].label : STATE_LABELS[state];
+}
 
 /** `instruction` answers a refused Activate. `explanation` says why a detector was turned off. */
 export const PRECONDITION_TEXT: Record<
@@ -130,7 +135,7 @@ export const PRECONDITION_TEXT: Record<
   { instruction: string; explanation: string }
 > = {
   unsupported: {
-    instruction: STATUS_LABELS.unsupported,
+    instruction: STATE_LABELS.unsupported,
     explanation: 'This phone does not have the sensor.',
   },
   pin_unavailable: {
@@ -168,5 +173,21 @@ export const PRECONDITION_TEXT: Record<
   screen_lock_missing: {
     instruction: 'Set a screen lock in your phone’s settings first',
     explanation: 'The phone has no screen lock.',
+  },
+  guided_access_missing: {
+    instruction: 'Start Guided Access first',
+    explanation: 'Guided Access was off when the countdown ended.',
+  },
+  app_backgrounded: {
+    instruction: 'Keep Lapwing on screen',
+    explanation: 'Lapwing left the screen during the countdown.',
+  },
+  already_full: {
+    instruction: 'Already full',
+    explanation: 'The battery was already full.',
+  },
+  unplugged_before_full: {
+    instruction: 'Plug in the charger first',
+    explanation: 'The charger was unplugged before the battery was full.',
   },
 };

@@ -1,39 +1,77 @@
+import moment from 'moment';
 import type { NotificationText } from '../device/notifier';
 import { isTheftEvent, type AlarmEvent } from '../models/alarmEvent';
-import type { PreconditionFailure, Detector, DetectorId, Detectors } from '../models/detector';
-import { PRECONDITION_TEXT, DETECTOR_TEXT } from './detectorText';
+import type { Detector, DetectorId, PreconditionFailure } from '../models/detector';
+import type { DetectorStatuses } from '../models/detectorStatus';
+import { LOW_BATTERY_PERCENT } from '../models/power';
+import { DETECTOR_TEXT, PRECONDITION_TEXT } from './detectorText';
 import { getEventHeadline } from './eventText';
 import { formatTime } from './format';
-import { getWatchSummary } from './watchSummary';
+import { getFaultSummary, getWatchSummary } from './watchSummary';
 
-export function getServiceText(detectors: Detectors): NotificationText {
-  const { title, body } = getWatchSummary(detectors);
+export const APP_STOPPED_TEXT: NotificationText = {
+  title: 'Lapwing has stopped watching',
+  body: 'Open Lapwing to keep watch again.',
+};
+
+export const STATE_UNKNOWN_TEXT: NotificationText = {
+  title: 'Lapwing can’t tell what was armed',
+  body: 'Its saved data can’t be read. Open Lapwing to check.',
+};
+
+export const LOW_BATTERY_TEXT: NotificationText = {
+  title: `Battery under ${LOW_BATTERY_PERCENT}%`,
+  body: 'Lapwing can’t keep watch once the phone switches off.',
+};
+
+export function getServiceText(
+  statuses: DetectorStatuses,
+  uses24HourClock: boolean,
+): NotificationText {
+  const { title, body } = getWatchSummary(statuses, time => formatTime(time, uses24HourClock));
   return { title, body };
 }
 
-export function getAlarmText(event: AlarmEvent, detector: Detector): NotificationText {
+export function getFaultText(
+  statuses: DetectorStatuses,
+  uses24HourClock: boolean,
+): NotificationText {
+  const { title, body } = getFaultSummary(statuses, time => formatTime(time, uses24HourClock));
+  return { title, body: `${body}. Tap to open Lapwing.` };
+}
+
+export function getAlarmText(
+  event: AlarmEvent,
+  detector: Detector,
+  openEvents: readonly AlarmEvent[],
+): NotificationText {
   const ssid = detector.baseline?.ssid;
-  const action = isTheftEvent(event) ? 'Tap to enter your PIN.' : 'Tap to stop the sound.';
+  const action = openEvents.some(isTheftEvent)
+    ? 'Tap to enter your PIN.'
+    : 'Tap to open Lapwing, then tap Stop.';
   return { title: getEventHeadline(event), body: ssid ? `Left “${ssid}”. ${action}` : action };
 }
 
-export function getMissedAlarmText(
-  event: AlarmEvent,
-  detector: Detector,
-  uses24HourClock: boolean,
-): NotificationText {
-  const { name } = DETECTOR_TEXT[event.detectorId];
+/** It names the date, since the notification can stay for days. */
+export function getMissedAlarmText(event: AlarmEvent, uses24HourClock: boolean): NotificationText {
   const time = formatTime(event.triggeredAt, uses24HourClock);
-  const status = detector.state === 'off' ? 'is now off' : 'is armed again';
+  const date = moment(event.triggeredAt).format('dddd, D MMMM');
   return {
-    title: `Missed alarm: ${name}`,
-    body: `${getEventHeadline(event)} at ${time}. ${name} ${status}.`,
+    title: `Missed alarm: ${DETECTOR_TEXT[event.detectorId].name}`,
+    body: `${getEventHeadline(event)} at ${time} on ${date}.`,
   };
 }
 
-export function getTurnedOffText(id: DetectorId, blocker: PreconditionFailure): NotificationText {
+export function getTurnedOffText(id: DetectorId, reason: PreconditionFailure): NotificationText {
   return {
     title: `${DETECTOR_TEXT[id].name} turned off`,
-    body: PRECONDITION_TEXT[blocker].explanation,
+    body: PRECONDITION_TEXT[reason].explanation,
+  };
+}
+
+export function getChargeLimitText(levelPercent: number): NotificationText {
+  return {
+    title: `Charging stopped at ${levelPercent}%`,
+    body: 'Your phone is holding the battery at its limit, so Battery Full may not ring.',
   };
 }

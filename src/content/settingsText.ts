@@ -30,6 +30,12 @@ export const PERMISSION_TEXT: Record<PermissionId, { name: string; purpose: stri
   microphone: { name: 'Microphone', purpose: 'Hears your clap or whistle' },
   location: { name: 'Location', purpose: 'Optional. Reads only the Wi-Fi name' },
   admin: { name: 'Device admin', purpose: 'Reports wrong unlock codes' },
+  screenLock: { name: 'Screen lock', purpose: 'Wrong Password needs one' },
+  background: { name: 'Background use', purpose: 'Keeps watch with the screen off' },
+  batteryExemption: { name: 'Unrestricted battery', purpose: 'Keeps Android from pausing Lapwing' },
+  powerManager: { name: 'Maker’s battery manager', purpose: 'Allow Lapwing to start by itself' },
+  doNotDisturb: { name: 'Alarms in Do Not Disturb', purpose: 'Lets the alarm be heard' },
+  guidedAccess: { name: 'Guided Access', purpose: 'Pocket and Proximity need it' },
 };
 
 export const PERMISSION_STATUS_LABELS: Record<Exclude<PermissionStatus, 'unavailable'>, string> = {

@@ -1,31 +1,96 @@
-import { getDetectorIdsInState, type Detectors, type DetectorState } from '../models/detector';
+import { DETECTOR_IDS, type DetectorId, type DetectorState } from '../models/detector';
+import { getFaultKinds, type DetectorStatuses } from '../models/detectorStatus';
+import type { FaultKind } from '../models/fault';
 import { DETECTOR_TEXT } from './detectorText';
+import { getFaultReason } from './faultText';
 import { formatList } from './format';
 
 const MAX_LISTED_NAME_COUNT = 3;
-
-/** In order of precedence. */
-const ACTIVE_STATES = [
-  { state: 'triggered', title: 'Ringing', predicate: 'ringing' },
-  { state: 'armed', title: 'Keeping watch', predicate: 'armed' },
-  { state: 'arming', title: 'Getting ready', predicate: 'arming' },
-] as const;
+/** With these the detectors still fire. */
+const AUDIBILITY_FAULTS: readonly FaultKind[] = [
+  'volume_zero',
+  'system_volume_zero',
+  'do_not_disturb',
+];
 
 export interface WatchSummary {
-  state: DetectorState;
+  /** 'armed' only if every detector that is on could fire now and be heard. */
+  state: DetectorState | 'fault';
   title: string;
   body: string;
 }
 
-/** The overall status, shown on Home and in the foreground service's notification. */
-export function getWatchSummary(detectors: Detectors): WatchSummary {
-  for (const { state, title, predicate } of ACTIVE_STATES) {
-    const names = getDetectorIdsInState(detectors, state).map(id => DETECTOR_TEXT[id].name);
-    if (names.length > 0) {
-      const subject =
-        names.length > MAX_LISTED_NAME_COUNT ? `${names.length} detectors` : formatList(names);
-      return { state, title, body: `${subject} ${names.length > 1 ? 'are' : 'is'} ${predicate}` };
-    }
+/** The overall status, shown on Home and in the notifications. */
+export function getWatchSummary(
+  statuses: DetectorStatuses,
+  formatTime: (epochMs: number) => string,
+): WatchSummary {
+  const [triggeredIds, armingIds, armedIds] = (['triggered', 'arming', 'armed'] as const).map(
+    state => getWorkingIds(statuses, state),
+  );
+  if (triggeredIds.length > 0) {
+    return {
+      state: 'triggered',
+      title: 'Alarm',
+      body: describeDetectors(triggeredIds, 'triggered'),
+    };
+  }
+  if (getFaultKinds(statuses).length > 0) {
+    return getFaultSummary(statuses, formatTime);
+  }
+  if (armingIds.length > 0) {
+    const sentences = [
+      describeDetectors(armingIds, 'arming'),
+      describeDetectors(armedIds, 'armed'),
+    ];
+    return { state: 'arming', title: 'Getting ready', body: joinSentences(sentences) };
+  }
+  if (armedIds.length > 0) {
+    return { state: 'armed', title: 'Keeping watch', body: describeDetectors(armedIds, 'armed') };
   }
   return { state: 'off', title: 'Not watching', body: 'Nothing armed — tap a detector' };
+}
+
+/** Names what is not watching, why, and what still is. `statuses` must hold a fault. */
+export function getFaultSummary(
+  statuses: DetectorStatuses,
+  formatTime: (epochMs: number) => string,
+): WatchSummary {
+  const faultyIds = DETECTOR_IDS.filter(id => statuses[id].fault);
+  const armedIds = getWorkingIds(statuses, 'armed');
+  const reasons = DETECTOR_IDS.flatMap(id => {
+    const { fault } = statuses[id];
+    return fault ? getFaultReason(id, fault, formatTime) : [];
+  });
+  if (armedIds.length === 0) {
+    const isOnlyInaudible = getFaultKinds(statuses).every(kind => AUDIBILITY_FAULTS.includes(kind));
+    const title = isOnlyInaudible ? 'Alarm can’t be heard' : 'Not watching';
+    return { state: 'fault', title, body: joinSentences(reasons) };
+  }
+  const sentences = [
+    describeDetectors(faultyIds, 'not watching'),
+    ...reasons,
+    describeDetectors(armedIds, 'still armed'),
+  ];
+  return { state: 'fault', title: 'Partly watching', body: joinSentences(sentences) };
+}
+
+function getWorkingIds(statuses: DetectorStatuses, state: DetectorState): DetectorId[] {
+  return DETECTOR_IDS.filter(id => statuses[id].state === state && !statuses[id].fault);
+}
+
+/** "Motion and Charger are armed". Empty if `ids` is. */
+function describeDetectors(ids: readonly DetectorId[], predicate: string): string {
+  if (ids.length === 0) {
+    return '';
+  }
+  const names = ids.map(id => DETECTOR_TEXT[id].name);
+  const subject =
+    ids.length > MAX_LISTED_NAME_COUNT ? `${ids.length} detectors` : formatList(names);
+  return `${subject} ${ids.length > 1 ? 'are' : 'is'} ${predicate}`;
+}
+
+/** Leaves out empty and repeated sentences. */
+function joinSentences(sentences: readonly string[]): string {
+  return [...new Set(sentences)].filter(Boolean).join('. ');
 }

@@ -1,9 +1,42 @@
+import type { PowerReading } from '../device/sensors';
+import { POWER_CONFIRM_MS } from './chargerDetector';
+import type { DetectorDefinition } from './detectorDefinition';
 import { defineStateDetector } from './stateDetector';
 
-export const batteryFullDetector = defineStateDetector({
+function isFullyCharged({ isFull, levelPercent }: PowerReading): boolean {
+  return isFull || levelPercent >= 100;
+}
+
+const chargeDetector = defineStateDetector({
   sensorId: 'power',
-  confirmMs: 0,
-  checkPrecondition: ({ isPluggedIn }) => (isPluggedIn ? null : 'charger_unplugged'),
-  shouldFire: ({ isPluggedIn, isFull, levelPercent }) =>
-    isPluggedIn && (isFull || levelPercent >= 100),
+  confirmMs: POWER_CONFIRM_MS,
+  checkPrecondition(reading, phase) {
+    if (!reading.isPluggedIn) {
+      return 'charger_unplugged';
+    }
+    return phase === 'activation' && isFullyCharged(reading) ? 'already_full' : null;
+  },
+  shouldFire: reading => !reading.isPluggedIn || isFullyCharged(reading),
+  handleFire: ({ isPluggedIn }, { triggerAlarm, abortDetector }) =>
+    isPluggedIn ? triggerAlarm({}) : abortDetector('unplugged_before_full'),
 });
+
+export const batteryFullDetector: DetectorDefinition = {
+  ...chargeDetector,
+  startMonitor(context) {
+    const monitor = chargeDetector.startMonitor(context);
+    const unsubscribe = context.sensors.power.subscribe(({ isPluggedIn }) => {
+      if (!isPluggedIn) {
+        context.endAlarm('unplugged');
+      }
+    });
+    return {
+      // It never waits for the charger: found unplugged after a reboot, it turns off.
+      handleArmed: () => context.saveBaseline({}),
+      stop() {
+        unsubscribe();
+        monitor.stop();
+      },
+    };
+  },
+};

@@ -1,8 +1,10 @@
 import { defineStateDetector } from './stateDetector';
 
+export const POWER_CONFIRM_MS = 500;
+
 export const chargerDetector = defineStateDetector({
   sensorId: 'power',
-  confirmMs: 500,
+  confirmMs: POWER_CONFIRM_MS,
   checkPrecondition: ({ isPluggedIn }) => (isPluggedIn ? null : 'charger_unplugged'),
   shouldFire: ({ isPluggedIn }) => !isPluggedIn,
 });

@@ -4,7 +4,6 @@ import { createSoundMatcher, type SoundMatcher } from './sound/soundMatcher';
 export const clapFindDetector: DetectorDefinition = {
   sensorId: 'microphone',
   capability: 'hasMicrophone',
-  permission: 'microphone',
   startMonitor({ sensors, getDetector, getSettings, isSpeakerAudible, triggerAlarm }) {
     let matcher: SoundMatcher | null = null;
     let matcherSettings = getSettings();

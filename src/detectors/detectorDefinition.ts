@@ -1,18 +1,19 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Clock } from '../device/clock';
 import type { Capabilities } from '../device/system';
-import type { TriggerDetails } from '../models/alarmEvent';
-import type { Baseline, PreconditionFailure, Detector } from '../models/detector';
+import type { EndReason, TriggerDetails } from '../models/alarmEvent';
+import type { Baseline, Detector, PreconditionFailure } from '../models/detector';
 import type { FailCounter } from '../models/failCounter';
 import type { Settings } from '../models/settings';
-import type { SensorId, SharedSensors } from './sharedSensors';
+import type { SensorId } from './sensors/sensorProfiles';
+import type { SharedSensors } from './sensors/sharedSensors';
 
 export interface DetectorEnvironment {
   clock: Clock;
   sensors: SharedSensors;
   failCounter: Pick<StoreApi<FailCounter>, 'getState' | 'setState'>;
   getSettings(): Settings;
-  hasScreenLock(): Promise<boolean>;
+  isInVehicle(): boolean;
   /** True while the microphone may be picking up the app's own sound. */
   isSpeakerAudible(): boolean;
 }
@@ -23,6 +24,16 @@ export interface MonitorContext extends DetectorEnvironment {
   saveBaseline(baseline: Baseline): void;
   /** Ignored unless the detector is armed. */
   triggerAlarm(details: TriggerDetails): void;
+  /** Turns the detector off and tells the owner why. */
+  abortDetector(reason: PreconditionFailure): void;
+  /** Closes the detector's open event, if it has one. Has no effect on a theft alarm. */
+  endAlarm(reason: EndReason): void;
+  /** Adds `count` to the detector's open event's `failedAttempts`. */
+  addFailedAttempts(count: number): void;
+  /** Starts the sound of an open alarm now. */
+  skipSoundDelay(): void;
+  /** Stores a closed event for a trigger that was learned too late to ring. */
+  recordLateTrigger(details: TriggerDetails & { triggeredAt: number }): void;
 }
 
 /** When preconditions are checked: on the Activate tap, and again when the countdown ends. */
@@ -41,7 +52,6 @@ export interface DetectorMonitor {
 export interface DetectorDefinition {
   sensorId: SensorId;
   capability?: keyof Capabilities;
-  permission?: 'microphone' | 'admin';
   checkPreconditions?(
     environment: DetectorEnvironment,
     phase: ArmingPhase,

@@ -4,21 +4,21 @@ import { createMotionRule } from './motion/motionRule';
 export const motionDetector: DetectorDefinition = {
   sensorId: 'accelerometer',
   capability: 'hasAccelerometer',
-  startMonitor({ sensors, getDetector, saveBaseline, triggerAlarm }) {
+  startMonitor({ sensors, getDetector, isInVehicle, saveBaseline, triggerAlarm }) {
     const rule = createMotionRule({
-      isInVehicle: () => false,
+      isInVehicle,
       onBaseline: acceleration => saveBaseline({ acceleration }),
       onTrigger: triggerAlarm,
     });
     return {
-      handleArmed(reason) {
-        const storedBaseline = getDetector().baseline?.acceleration;
-        if (reason === 'countdownEnd') {
-          rule.armAfterCountdown();
-        } else if (storedBaseline) {
-          rule.armWithBaseline(storedBaseline);
-        } else {
+      handleArmed() {
+        const { baseline, isRearmed } = getDetector();
+        if (baseline?.acceleration) {
+          rule.armWithBaseline(baseline.acceleration);
+        } else if (isRearmed) {
           rule.armWhenStill();
+        } else {
+          rule.armAfterCountdown();
         }
       },
       stop: sensors.accelerometer.subscribe(rule.pushSample),

@@ -8,5 +8,5 @@ export const proximityDetector = defineStateDetector({
   confirmMs: PROXIMITY_CONFIRM_MS,
   createBaseline: ({ isNear }) => ({ isNear }),
   shouldFire: ({ isNear }, baseline) => isNear !== baseline.isNear,
-  getCause: ({ isNear }) => (isNear ? 'covered' : null),
+  handleFire: ({ isNear }, { triggerAlarm }) => triggerAlarm({ cause: isNear ? 'covered' : null }),
 });

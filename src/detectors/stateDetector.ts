@@ -1,5 +1,4 @@
 import type { CancelTimer } from '../device/clock';
-import type { Cause } from '../models/alarmEvent';
 import type { Baseline, PreconditionFailure } from '../models/detector';
 import type {
   ArmingPhase,
@@ -7,7 +6,8 @@ import type {
   DetectorMonitor,
   MonitorContext,
 } from './detectorDefinition';
-import { readSensor, type Readings, type SensorId } from './sharedSensors';
+import type { Readings, SensorId } from './sensors/sensorProfiles';
+import { readSensor } from './sensors/sharedSensors';
 
 interface StateRule<Id extends SensorId> extends Pick<DetectorDefinition, 'capability'> {
   sensorId: Id;
@@ -15,8 +15,11 @@ interface StateRule<Id extends SensorId> extends Pick<DetectorDefinition, 'capab
   confirmMs: number;
   checkPrecondition?(reading: Readings[Id], phase: ArmingPhase): PreconditionFailure | null;
   createBaseline?(reading: Readings[Id]): Baseline;
+  /** True if `reading`, which does not fire, gives a more complete baseline. */
+  shouldReplaceBaseline?(reading: Readings[Id], baseline: Baseline): boolean;
   shouldFire(reading: Readings[Id], baseline: Baseline): boolean;
-  getCause?(reading: Readings[Id]): Cause | null;
+  /** By default, firing triggers the alarm with no details. */
+  handleFire?(reading: Readings[Id], context: MonitorContext): void;
 }
 
 /** Defines a detector that fires when a sensor's state changes and stays changed. */
@@ -41,57 +44,74 @@ function startStateMonitor<Id extends SensorId>(
 ): DetectorMonitor {
   const sensor = context.sensors[rule.sensorId];
   let cancelTimer: CancelTimer | null = null;
+  /** True once a change has lasted `confirmMs`. The next reading then decides. */
+  let isConfirmationDue = false;
 
-  function cancelConfirmation(): void {
+  function startConfirmation(): void {
+    cancelTimer ??= context.clock.startTimer(rule.confirmMs, () => {
+      isConfirmationDue = true;
+      sensor.requestReading();
+    });
+  }
+
+  function resetConfirmation(): void {
     cancelTimer?.();
     cancelTimer = null;
+    isConfirmationDue = false;
   }
 
   function meetsPrecondition(reading: Readings[Id]): boolean {
     return !rule.checkPrecondition?.(reading, 'countdownEnd');
   }
 
-  /** Null until the precondition holds: after a timeout, the cable must go back in first. */
-  function captureBaseline(): Baseline | null {
-    const reading = sensor.getLatestReading();
-    if (reading === null || !meetsPrecondition(reading)) {
-      return null;
-    }
-    const baseline = rule.createBaseline?.(reading) ?? {};
-    context.saveBaseline(baseline);
-    return baseline;
+  function saveBaseline(reading: Readings[Id]): void {
+    context.saveBaseline(rule.createBaseline?.(reading) ?? {});
   }
 
-  /** Without a `baseline`, the change to confirm is the return of the precondition. */
-  function evaluateReading(baseline: Baseline | null): void {
-    const reading = sensor.getLatestReading();
-    if (reading === null || context.getDetector().state !== 'armed') {
-      return;
-    }
-    const hasChanged = baseline ? rule.shouldFire(reading, baseline) : meetsPrecondition(reading);
-    if (hasChanged) {
-      cancelTimer ??= context.clock.startTimer(rule.confirmMs, handleConfirmedChange);
-    } else {
-      cancelConfirmation();
-    }
-  }
-
-  function handleConfirmedChange(): void {
-    cancelTimer = null;
-    const reading = sensor.getLatestReading();
-    const { baseline } = context.getDetector();
+  function handleConfirmedChange(reading: Readings[Id], baseline: Baseline | null): void {
     if (baseline === null) {
-      evaluateReading(captureBaseline());
-    } else if (reading !== null && rule.shouldFire(reading, baseline)) {
-      context.triggerAlarm({ cause: rule.getCause?.(reading) ?? null });
+      saveBaseline(reading);
+    } else if (rule.handleFire) {
+      rule.handleFire(reading, context);
+    } else {
+      context.triggerAlarm({});
     }
   }
 
-  const unsubscribe = sensor.subscribe(() => evaluateReading(context.getDetector().baseline));
+  /** Without a baseline, the change to confirm is the return of the precondition. */
+  function handleReading(reading: Readings[Id]): void {
+    const { state, baseline } = context.getDetector();
+    const hasChanged = baseline ? rule.shouldFire(reading, baseline) : meetsPrecondition(reading);
+    if (state !== 'armed') {
+      resetConfirmation();
+    } else if (!hasChanged) {
+      resetConfirmation();
+      if (baseline && rule.shouldReplaceBaseline?.(reading, baseline)) {
+        saveBaseline(reading);
+      }
+    } else if (isConfirmationDue) {
+      resetConfirmation();
+      handleConfirmedChange(reading, baseline);
+    } else {
+      startConfirmation();
+    }
+  }
+
+  const unsubscribe = sensor.subscribe(handleReading);
   return {
-    handleArmed: () => evaluateReading(context.getDetector().baseline ?? captureBaseline()),
+    handleArmed() {
+      const reading = sensor.getLatestReading();
+      if (reading === null) {
+        return;
+      }
+      if (context.getDetector().baseline) {
+        handleReading(reading);
+      } else if (meetsPrecondition(reading)) {
+        saveBaseline(reading);
+      }
+    },
     stop() {
-      cancelConfirmation();
+      resetConfirmation();
       unsubscribe();
     },
   };

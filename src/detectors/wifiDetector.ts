@@ -6,10 +6,12 @@ export const wifiDetector = defineStateDetector({
   confirmMs: 1500,
   checkPrecondition: ({ isConnected }) => (isConnected ? null : 'wifi_disconnected'),
   createBaseline: ({ ssid }) => ({ ssid }),
+  shouldReplaceBaseline: ({ ssid }, baseline) => Boolean(ssid) && !baseline.ssid,
   shouldFire({ isConnected, ssid }, baseline) {
     // The SSID can become unreadable in the background, which is not a network change.
     const areBothReadable = Boolean(ssid && baseline.ssid);
     return !isConnected || (areBothReadable && ssid !== baseline.ssid);
   },
-  getCause: ({ isConnected }) => (isConnected ? 'network_changed' : null),
+  handleFire: ({ isConnected }, { triggerAlarm }) =>
+    triggerAlarm({ cause: isConnected ? 'network_changed' : null }),
 });

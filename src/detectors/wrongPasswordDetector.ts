@@ -1,46 +1,97 @@
 import type { UnlockAttempt } from '../device/sensors';
-import type { DetectorDefinition } from './detectorDefinition';
+import type { DetectorDefinition, DetectorMonitor, MonitorContext } from './detectorDefinition';
 
-/** An older attempt was queued while the app was dead. A photo now would show someone else. */
-const MAX_PHOTO_DELAY_MS = 10_000;
+/** An older attempt was queued while the app was down, so someone else may hold the phone now. */
+const MAX_LIVE_AGE_MS = 10_000;
+/** An older attempt is recorded without ringing. */
+const MAX_RINGING_AGE_MS = 10 * 60_000;
 
 export const wrongPasswordDetector: DetectorDefinition = {
   sensorId: 'unlockAttempts',
   capability: 'reportsUnlockAttempts',
-  permission: 'admin',
-  checkPreconditions: async ({ hasScreenLock }) =>
-    (await hasScreenLock()) ? null : 'screen_lock_missing',
-  startMonitor({ clock, sensors, failCounter, getDetector, triggerAlarm }) {
-    function resetCounter(): void {
-      failCounter.setState({ count: 0, lastFailAt: null });
+  startMonitor,
+};
+
+function startMonitor(context: MonitorContext): DetectorMonitor {
+  const { clock, failCounter, getDetector } = context;
+
+  function resetCounter(): void {
+    failCounter.setState({ count: 0, lastFailAt: null });
+  }
+
+  function isOlderThan({ epochMs }: UnlockAttempt, maxAgeMs: number): boolean {
+    return clock.getEpochMs() - epochMs > maxAgeMs;
+  }
+
+  function isAfterArming({ epochMs }: UnlockAttempt): boolean {
+    const armedAt = getDetector().armedAt ?? 0;
+    const wasClockSetBack = clock.getEpochMs() < armedAt;
+    return epochMs >= armedAt || wasClockSetBack;
+  }
+
+  /** `failures` are consecutive. If `isLate`, reaching the threshold leaves a closed event. */
+  function countFailures(failures: readonly UnlockAttempt[], isLate: boolean): void {
+    const lastFailure = failures.at(-1);
+    if (!lastFailure) {
+      return;
+    }
+    const { state, threshold } = getDetector();
+    const previousCount = failCounter.getState().count;
+    const count = previousCount + failures.length;
+    failCounter.setState({ count, lastFailAt: lastFailure.epochMs });
+    if (state === 'armed' && count < threshold) {
+      return;
     }
 
-    function handleAttempt({ isSuccessful, epochMs }: UnlockAttempt): void {
-      const { state, threshold } = getDetector();
-      if (isSuccessful) {
+    const isLive = !isLate && !isOlderThan(lastFailure, MAX_LIVE_AGE_MS);
+    if (state === 'triggered') {
+      context.addFailedAttempts(failures.length);
+    } else {
+      const { epochMs } = failures[Math.max(0, threshold - previousCount - 1)];
+      const reportTrigger = isLate ? context.recordLateTrigger : context.triggerAlarm;
+      reportTrigger({
+        triggeredAt: epochMs,
+        failedAttempts: count,
+        note: isLive ? null : 'capture_interrupted',
+      });
+    }
+    if (isLive) {
+      context.skipSoundDelay();
+    } else if (isLate) {
+      resetCounter();
+    }
+  }
+
+  function handleAttempts(attempts: readonly UnlockAttempt[]): void {
+    if (getDetector().state === 'arming') {
+      return;
+    }
+    const failures: UnlockAttempt[] = [];
+    for (const attempt of attempts.filter(isAfterArming)) {
+      if (attempt.isSuccessful) {
+        countFailures(failures.splice(0), true);
         resetCounter();
-      } else if (state === 'armed') {
-        const count = failCounter.getState().count + 1;
-        failCounter.setState({ count, lastFailAt: epochMs });
-        if (count >= threshold) {
-          const isStale = clock.getEpochMs() - epochMs > MAX_PHOTO_DELAY_MS;
-          triggerAlarm({ failedAttempts: count, note: isStale ? 'capture_interrupted' : null });
-        }
+      } else {
+        failures.push(attempt);
       }
     }
+    const lateFailures = failures.filter(failure => isOlderThan(failure, MAX_RINGING_AGE_MS));
+    const recentFailures = failures.filter(failure => !lateFailures.includes(failure));
+    countFailures(lateFailures, true);
+    countFailures(recentFailures, false);
+  }
 
-    const unsubscribe = sensors.unlockAttempts.subscribe(handleAttempt);
-    return {
-      handleArmed(reason) {
-        // A restored count at the threshold belongs to an alarm that expired while the app was dead.
-        if (reason !== 'restore' || failCounter.getState().count >= getDetector().threshold) {
-          resetCounter();
-        }
-      },
-      stop() {
-        unsubscribe();
+  const unsubscribe = context.sensors.unlockAttempts.subscribe(handleAttempts);
+  return {
+    handleArmed(reason) {
+      // A restored count at the threshold belongs to an alarm that ended just before the kill.
+      if (reason !== 'restore' || failCounter.getState().count >= getDetector().threshold) {
         resetCounter();
-      },
-    };
-  },
-};
+      }
+    },
+    stop() {
+      unsubscribe();
+      resetCounter();
+    },
+  };
+}

@@ -19,7 +19,7 @@ export interface TorchSession {
  * foreground service has the camera type.
  */
 export interface Camera {
-  /** Blocks the JavaScript thread. Sessions are opened only after it has returned. */
+  /** Idempotent. The first call blocks the thread. Sessions are opened only after it has returned. */
   loadLibrary(): void;
   openPhotoSession(): PhotoSession;
   openTorchSession(): TorchSession;

@@ -1,11 +1,7 @@
-import type { DetectorId, DetectorStatus } from '../models/detector';
-import { getDetectorStatus } from '../services/status/detectorStatus';
+import type { DetectorId } from '../models/detector';
+import type { DetectorStatus } from '../models/detectorStatus';
 import { useStoreState } from './useServices';
 
 export function useDetectorStatus(id: DetectorId): DetectorStatus {
-  return getDetectorStatus(id, useStoreState('detectors')[id].state, {
-    capabilities: useStoreState('capabilities'),
-    permissions: useStoreState('permissions'),
-    stalledSensors: useStoreState('stalledSensors'),
-  });
+  return useStoreState('statuses')[id];
 }

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useReducer, useState } from 'react';
-import type { Countdown } from '../stores/runtimeStores';
+import type { Countdown } from '../models/countdown';
 import { startInterval } from '../utils/timers';
 import { useServices } from './useServices';
 import { useVisibleEffect } from './useVisibleEffect';

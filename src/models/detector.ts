@@ -25,6 +25,13 @@ const baselineSchema = v.object({
 });
 export type Baseline = v.InferOutput<typeof baselineSchema>;
 
+const openEventSchema = v.object({
+  id: v.string(),
+  triggeredAt: v.number(),
+  ringDurationMs: v.fallback(v.nullable(v.number()), 0),
+  hadDowntimeDelay: v.fallback(v.boolean(), false),
+});
+
 const detectorSchema = v.object({
   state: v.fallback(v.picklist(['off', 'arming', 'armed', 'triggered']), 'off'),
   armedAt: v.fallback(v.nullable(v.number()), null),
@@ -40,14 +47,15 @@ const detectorSchema = v.object({
   ),
   /** Null while an armed detector waits for a reading that can serve as its baseline. */
   baseline: v.fallback(v.nullable(baselineSchema), null),
+  /** The boot of the phone in which `baseline` was taken. */
+  bootId: v.fallback(v.nullable(v.string()), null),
+  /** True if it was armed by a timeout or a reboot, and not by the owner's countdown. */
+  isRearmed: v.fallback(v.boolean(), false),
   /** Set while triggered, so that the alarm can be restored when the history is unreadable. */
-  openEvent: v.fallback(v.nullable(v.object({ id: v.string(), triggeredAt: v.number() })), null),
+  openEvent: v.fallback(v.nullable(openEventSchema), null),
 });
 export type Detector = v.InferOutput<typeof detectorSchema>;
 export type DetectorState = Detector['state'];
-
-/** What the owner is shown: the state, or a problem that overrides it. */
-export type DetectorStatus = DetectorState | 'unsupported' | 'microphone_needed' | 'unresponsive';
 
 export const detectorsSchema = v.object(
   v.entriesFromList(DETECTOR_IDS, v.fallback(detectorSchema, v.parse(detectorSchema, {}))),
@@ -65,7 +73,11 @@ export type PreconditionFailure =
   | 'wifi_disconnected'
   | 'microphone_missing'
   | 'admin_missing'
-  | 'screen_lock_missing';
+  | 'screen_lock_missing'
+  | 'guided_access_missing'
+  | 'app_backgrounded'
+  | 'already_full'
+  | 'unplugged_before_full';
 
 export function getDetectorIdsInState(detectors: Detectors, state: DetectorState): DetectorId[] {
   return DETECTOR_IDS.filter(id => detectors[id].state === state);

@@ -76,6 +76,11 @@ export function isTheftDetector(id: DetectorId): boolean {
   return DETECTOR_TRAITS[id].needsPin;
 }
 
+/** True if the detector works only while the app is on screen. */
+export function isForegroundOnly(id: DetectorId, platform: 'android' | 'ios'): boolean {
+  return platform === 'ios' && !DETECTOR_TRAITS[id].runsOnLockedIphone;
+}
+
 /** True if a detector that is not Off has traits that satisfy `predicate`. */
 export function hasActiveDetector(
   detectors: Detectors,

@@ -33,6 +33,11 @@ export interface Fault {
   startedAt: number;
 }
 
+/** False for a fault that the owner is causing knowingly: it gets no notification and no gap. */
+export function isReportableFault(kind: FaultKind): boolean {
+  return kind !== 'microphone_busy' && kind !== 'volume_zero';
+}
+
 /** The fault that the lack of each permission causes. */
 export const PERMISSION_FAULTS = {
   microphone: 'microphone_missing',

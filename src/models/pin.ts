@@ -2,6 +2,8 @@ import * as v from 'valibot';
 
 export const MIN_PIN_LENGTH = 4;
 export const MAX_PIN_LENGTH = 6;
+/** Fewer consecutive wrong PINs are taken for the owner's typos. */
+export const MIN_REPORTED_WRONG_PIN_COUNT = 3;
 
 const PIN_PATTERN = new RegExp(`^[0-9]{${MIN_PIN_LENGTH},${MAX_PIN_LENGTH}}$`);
 
@@ -12,8 +14,18 @@ export function isValidPin(pin: string): boolean {
 /** 'unavailable': the stored hash could not be read yet. */
 export type PinResult = 'correct' | 'wrong' | 'locked' | 'unavailable';
 
-/** Consecutive wrong PINs, across every prompt. */
+const countSchema = v.fallback(v.pipe(v.number(), v.integer(), v.minValue(0)), 0);
+const epochMsSchema = v.fallback(v.nullable(v.number()), null);
+
+/** The attempts at every PIN prompt. */
 export const pinAttemptsSchema = v.object({
-  wrongCount: v.fallback(v.pipe(v.number(), v.integer(), v.minValue(0)), 0),
+  /** Counts towards the lockout. */
+  wrongCount: countSchema,
+  lastAttemptAt: epochMsSchema,
+  /** Wrong PINs since the last correct one. Nothing else resets it. */
+  streakCount: countSchema,
+  streakStartedAt: epochMsSchema,
+  /** When the PIN was last set or entered correctly. */
+  lastCorrectAt: epochMsSchema,
 });
 export type PinAttempts = v.InferOutput<typeof pinAttemptsSchema>;

@@ -12,6 +12,7 @@ export const SOUND_IDS = [
 export type SoundId = (typeof SOUND_IDS)[number];
 
 export const ARM_DELAYS_SEC = [5, 10, 15] as const;
+export const TRIGGER_DELAYS_SEC = [0, 3, 5, 10] as const;
 
 export const CLAP_SENSITIVITIES = ['low', 'med', 'high'] as const;
 export type ClapSensitivity = (typeof CLAP_SENSITIVITIES)[number];
@@ -32,6 +33,8 @@ export const settingsSchema = v.object({
   vibrate: v.fallback(v.boolean(), true),
   flash: v.fallback(v.boolean(), false),
   armDelaySec: v.fallback(v.picklist(ARM_DELAYS_SEC), 5),
+  triggerDelaySec: v.fallback(v.picklist(TRIGGER_DELAYS_SEC), 0),
+  photoOnEveryAlarm: v.fallback(v.boolean(), false),
   clapSensitivity: v.fallback(v.picklist(CLAP_SENSITIVITIES), 'med'),
   findMode: v.fallback(v.picklist(FIND_MODES), 'both'),
 });

@@ -1,77 +1,114 @@
 import type { SystemPermissionStatus } from '../device/permissions';
+import { DETECTOR_IDS } from '../models/detector';
+import { DETECTOR_TRAITS } from '../models/detectorTraits';
 import { PERMISSION_IDS, type PermissionId, type PermissionStatus } from '../models/permission';
+import { updateStore } from '../stores/stores';
 import { applyTimeout } from '../utils/timers';
+import { guardCommand } from './pin/appLockService';
 import type { ServiceContext } from './serviceContext';
 
 const CHECK_TIMEOUT_MS = 2000;
 
 export interface PermissionService {
-  refreshPermissions(): Promise<void>;
+  /** Checks `ids`, or every permission. A check that fails leaves the last known status. */
+  refreshPermissions(ids?: readonly PermissionId[]): Promise<void>;
   /** Shows the system prompt. Resolves with whether the permission is granted afterwards. */
   requestPermission(id: PermissionId): Promise<boolean>;
-  /** Shows the system prompt only if the user has never been asked. */
+  /** Shows the system prompt only if the status is 'undetermined' and no prompt for it is open. */
   requestPermissionOnce(id: PermissionId): Promise<void>;
-  /** Shows the prompt if the user has never been asked, and the system settings otherwise. */
+  /** Shows the prompt if the user has not refused it, and the system settings otherwise. */
   resolvePermission(id: PermissionId): Promise<void>;
   openSettings(id: PermissionId): Promise<void>;
+  /** Also turns off the detectors that need it. Has no effect while the app is locked. */
   revokeAdmin(): Promise<void>;
 }
 
 export function createPermissionService(context: ServiceContext): PermissionService {
-  const { stores } = context;
+  const { stores, engine, errorLog } = context;
   const { clock, permissions } = context.device;
+  const openPromptIds = new Set<PermissionId>();
+  /** The sequence number of the check that set each status. A later answer may be older. */
+  const appliedSequenceNumbers = new Map<PermissionId, number>();
+  let lastSequenceNumber = 0;
 
   function getStatus(id: PermissionId): PermissionStatus | undefined {
     return stores.permissions.getState()[id];
   }
 
-  function wasPrompted(id: PermissionId): boolean {
+  function wasRefused(id: PermissionId): boolean {
     return stores.promptedPermissions.getState().ids.includes(id);
   }
 
-  function markPrompted(id: PermissionId): void {
-    if (!wasPrompted(id)) {
-      stores.promptedPermissions.setState(({ ids }) => ({ ids: [...ids, id] }));
+  function setRefused(id: PermissionId, isRefused: boolean): void {
+    if (wasRefused(id) !== isRefused) {
+      const otherIds = stores.promptedPermissions.getState().ids.filter(other => other !== id);
+      stores.promptedPermissions.setState({ ids: isRefused ? [...otherIds, id] : otherIds });
     }
   }
 
-  function setStatus(id: PermissionId, systemStatus: SystemPermissionStatus): void {
+  function setStatus(
+    id: PermissionId,
+    systemStatus: SystemPermissionStatus,
+    sequenceNumber: number,
+  ): void {
+    if (sequenceNumber < (appliedSequenceNumbers.get(id) ?? 0)) {
+      return;
+    }
+    appliedSequenceNumbers.set(id, sequenceNumber);
+    // An "Only this time" grant later reads as 'requestable', which is not a refusal.
+    if (systemStatus === 'granted') {
+      setRefused(id, false);
+    }
     const statuses: Record<SystemPermissionStatus, PermissionStatus> = {
       granted: 'granted',
-      requestable: wasPrompted(id) ? 'denied' : 'undetermined',
+      requestable: wasRefused(id) ? 'denied' : 'undetermined',
       blocked: 'denied',
       unavailable: 'unavailable',
     };
-    if (getStatus(id) !== statuses[systemStatus]) {
-      stores.permissions.setState({ [id]: statuses[systemStatus] });
-    }
+    updateStore(stores.permissions, { [id]: statuses[systemStatus] });
   }
 
-  /** A check that fails leaves the last known status. */
-  async function refreshPermissions(): Promise<void> {
-    await Promise.allSettled(
-      PERMISSION_IDS.map(async id =>
-        setStatus(id, await applyTimeout(clock, CHECK_TIMEOUT_MS, permissions.checkPermission(id))),
+  async function checkPermission(id: PermissionId): Promise<void> {
+    const sequenceNumber = ++lastSequenceNumber;
+    setStatus(id, await permissions.checkPermission(id), sequenceNumber);
+  }
+
+  async function refreshPermissions(ids: readonly PermissionId[] = PERMISSION_IDS): Promise<void> {
+    await Promise.all(
+      ids.map(id =>
+        applyTimeout(clock, CHECK_TIMEOUT_MS, checkPermission(id)).catch(error =>
+          errorLog.logError('permission check', error),
+        ),
       ),
     );
   }
 
   async function requestPermission(id: PermissionId): Promise<boolean> {
+    openPromptIds.add(id);
     try {
       const systemStatus = await permissions.requestPermission(id);
-      markPrompted(id);
-      setStatus(id, systemStatus);
-    } catch {
-      // No prompt was shown, for example because the app has no activity. The status stands.
+      setRefused(id, systemStatus !== 'granted');
+      setStatus(id, systemStatus, ++lastSequenceNumber);
+    } catch (error) {
+      errorLog.logError('permission request', error);
     }
+    openPromptIds.delete(id);
     return getStatus(id) === 'granted';
   }
+
+  const revokeAdmin = guardCommand(stores, async () => {
+    DETECTOR_IDS.filter(id => DETECTOR_TRAITS[id].requiredPermissions.includes('admin')).forEach(
+      detectorId => engine.dispatch({ type: 'deactivate', detectorId }),
+    );
+    await permissions.revokeAdmin();
+    await refreshPermissions();
+  });
 
   return {
     refreshPermissions,
     requestPermission,
     async requestPermissionOnce(id) {
-      if (getStatus(id) === 'undetermined') {
+      if (getStatus(id) === 'undetermined' && !openPromptIds.has(id)) {
         await requestPermission(id);
       }
     },
@@ -80,10 +117,7 @@ export function createPermissionService(context: ServiceContext): PermissionServ
       const canPrompt = getStatus(id) === 'undetermined' || id === 'admin';
       await (canPrompt ? requestPermission(id) : permissions.openSettings(id));
     },
-    openSettings: permissions.openSettings,
-    async revokeAdmin() {
-      await permissions.revokeAdmin();
-      await refreshPermissions();
-    },
+    openSettings: async id => permissions.openSettings(id),
+    revokeAdmin: async () => revokeAdmin(),
   };
 }

@@ -1,22 +1,25 @@
 import type { Preferences } from '../models/settings';
 import type { PermissionService } from './permissionService';
+import { guardCommand } from './pin/appLockService';
 import type { ServiceContext } from './serviceContext';
 
 export interface SettingsService {
+  /** Has no effect while the app is locked. */
   updatePreferences(changes: Partial<Preferences>): void;
+  dismissProtectionAdvice(): void;
 }
 
 export function createSettingsService(
-  { stores, engine }: ServiceContext,
+  { stores }: ServiceContext,
   permissions: PermissionService,
 ): SettingsService {
   return {
-    updatePreferences(changes) {
+    updatePreferences: guardCommand(stores, changes => {
       stores.settings.setState(changes);
-      engine.dispatch({ type: 'refresh' });
-      if (changes.flash) {
+      if (changes.flash || changes.photoOnEveryAlarm) {
         permissions.requestPermissionOnce('camera');
       }
-    },
+    }),
+    dismissProtectionAdvice: () => stores.hints.setState({ isProtectionAdviceDismissed: true }),
   };
 }

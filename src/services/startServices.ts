@@ -1,96 +1,147 @@
-import type { DetectorEnvironment } from '../detectors/detectorDefinition';
-import { createSharedSensors } from '../detectors/sharedSensors';
 import type { Clock } from '../device/clock';
 import type { Device } from '../device/device';
 import type { System } from '../device/system';
-import { createStores, type Stores } from '../stores/stores';
-import { createAppLockService, type AppLockService } from './pin/appLockService';
-import { createAlarmEngine } from './alarm/alarmEngine';
-import { createArmingService, type ArmingService } from './arming/armingService';
-import { createCameraService } from './photos/cameraService';
-import { createCountdownEffect } from './arming/countdownEffect';
-import { createBackgroundEffect } from './outputs/backgroundEffect';
-import { createCameraEffect } from './photos/cameraEffect';
-import { createPhotoCleanupEffect } from './photos/photoCleanupEffect';
-import { createRingingEffect } from './outputs/ringingEffect';
+import type { Stores } from '../stores/stores';
+import { isSoundRequested } from './alarm/activeAlarm';
+import { restoreApp } from './alarm/restoreApp';
+import { createStopService, type StopService } from './alarm/stopService';
 import { createTimeoutEffect } from './alarm/timeoutEffect';
-import { createMonitorEffect } from './arming/monitorEffect';
-import { createHistoryService, type HistoryService } from './history/historyService';
+import { createArmingService, type ArmingService } from './arming/armingService';
+import { createCountdownEffect } from './arming/countdownEffect';
+import { createDetectorEnvironment } from './arming/detectorEnvironment';
+import { createForegroundOnlyEffect } from './arming/foregroundOnlyEffect';
 import { createLiveReadings, type LiveReadings } from './arming/liveReadings';
+import { createMonitorEffects } from './arming/monitorEffect';
+import { createVehicleModeEffect } from './arming/vehicleModeEffect';
+import type { ErrorLog } from './errors/errorLog';
+import { createHistoryService, type HistoryService } from './history/historyService';
+import { createForegroundServiceEffect } from './outputs/foregroundServiceEffect';
+import { createNotificationEffect } from './outputs/notificationEffect';
+import { createSoundService, type SoundService } from './outputs/soundService';
+import { createLockScreenEffect, createWakeLockEffect } from './outputs/systemEffects';
+import { createTorchEffect } from './outputs/torchEffect';
+import { createVibrationEffect } from './outputs/vibrationEffect';
+import { createWatchdogEffect } from './outputs/watchdogEffect';
 import { createPermissionService, type PermissionService } from './permissionService';
 import { createPersistenceService } from './persistence/persistenceService';
-import { createPhotoService } from './photos/photoService';
+import { createCameraService } from './photos/cameraService';
+import { createPhotoCapture } from './photos/photoCapture';
+import { createPhotoDeletion } from './photos/photoDeletion';
+import { createPhotoRepair } from './photos/photoRepair';
+import { createAppLockService, type AppLockService } from './pin/appLockService';
 import { createPinService, type PinService } from './pin/pinService';
-import { createPreconditions } from './arming/preconditions';
-import { restoreApp } from './alarm/restoreApp';
+import { createPinWaiverEffect } from './pin/pinWaiverEffect';
+import { createServiceContext, type ServiceContext } from './serviceContext';
 import { createSettingsService, type SettingsService } from './settingsService';
-import { createSoundService, type SoundService } from './outputs/soundService';
+import { createConditionMonitor, type ConditionMonitor } from './status/conditionMonitor';
+import { createFaultNoticeEffect } from './status/faultNoticeEffect';
+import { createGapEffect } from './status/gapEffect';
+import { createHeartbeatEffect } from './status/heartbeatEffect';
+import { createStatusEffect } from './status/statusEffect';
 
 /** Everything that the screens use. The services keep running when no screen is mounted. */
-export interface Services extends Pick<System, 'isForeground' | 'displayPreferences'> {
+export interface Services extends Pick<System, 'platform' | 'isForeground' | 'displayPreferences'> {
   /** Resolves once the stored state is restored and the detectors are watching. */
   ready: Promise<void>;
   clock: Clock;
   stores: Stores;
   appLock: AppLockService;
   arming: ArmingService;
+  conditions: Pick<ConditionMonitor, 'observeConditions'>;
+  errorLog: Pick<ErrorLog, 'logError'>;
   history: HistoryService;
   liveReadings: LiveReadings;
   permissions: PermissionService;
   pin: PinService;
   settings: SettingsService;
   sound: Pick<SoundService, 'startPreview' | 'stopPreview'>;
+  stop: StopService;
 }
 
 export function startServices(device: Device): Services {
-  const { clock, system } = device;
-  const stores = createStores();
-  const engine = createAlarmEngine(clock, stores);
-  const context = { device, stores, engine };
+  const context = createServiceContext(device);
+  const { stores, engine, errorLog } = context;
+  const { clock, system } = context.device;
 
-  const persistence = createPersistenceService(device, stores);
+  const persistence = createPersistenceService(context);
   const permissions = createPermissionService(context);
-  const pin = createPinService(context);
+  const pin = createPinService(context, persistence);
+  const appLock = createAppLockService(context, pin);
   const sound = createSoundService(context);
-  const camera = createCameraService(device);
-  const photos = createPhotoService(context, camera);
-  const sensors = createSharedSensors(device.sensors, clock, (id, isStalled) =>
-    stores.stalledSensors.setState({ [id]: isStalled }),
-  );
-  const environment: DetectorEnvironment = {
-    clock,
-    sensors,
-    failCounter: stores.failCounter,
-    getSettings: stores.settings.getState,
-    hasScreenLock: system.hasScreenLock,
-    isSpeakerAudible: sound.isSpeakerAudible,
-  };
-  const preconditions = createPreconditions(context, environment);
+  const environment = createDetectorEnvironment(context, sound);
+  const conditions = createConditionMonitor(context, environment.sensors, permissions);
+  const camera = createCameraService(context);
+  const photoDeletion = createPhotoDeletion(context);
+  const photoCapture = createPhotoCapture(context, camera, photoDeletion);
+  const photoRepair = createPhotoRepair(context, photoCapture, photoDeletion);
 
-  // The sound comes first: it waits for nothing.
-  engine.addEffects(
-    createRingingEffect(context, sound),
-    createCameraEffect(context, camera, photos),
-    createBackgroundEffect(context),
-    createMonitorEffect(context, environment),
-    createCountdownEffect(context, preconditions),
-    createTimeoutEffect(context),
-    createPhotoCleanupEffect(photos),
-  );
+  engine.setEffects({
+    // The sound comes first: it waits for nothing.
+    sound: ({ state }) => sound.setAlarmSounding(isSoundRequested(state.activeAlarm)),
+    vibration: createVibrationEffect(context),
+    timeout: createTimeoutEffect(context),
+    pinWaiver: createPinWaiverEffect(context, appLock),
+    // The photo claims the camera before the torch.
+    photoCapture: photoCapture.effect,
+    torch: createTorchEffect(context, camera),
+
+    heartbeat: createHeartbeatEffect(context),
+    vehicleMode: createVehicleModeEffect(context),
+    ...createMonitorEffects(context, environment),
+    countdown: createCountdownEffect(context, environment),
+    foregroundOnly: createForegroundOnlyEffect(context),
+    conditions: conditions.effect,
+
+    // The statuses are worked out before the effects that report them.
+    status: createStatusEffect(context),
+    gap: createGapEffect(context),
+    faultNotice: createFaultNoticeEffect(context),
+    wakeLock: createWakeLockEffect(context),
+    lockScreen: createLockScreenEffect(context),
+    foregroundService: createForegroundServiceEffect(context, conditions.checks),
+    notification: createNotificationEffect(context),
+    watchdog: createWatchdogEffect(context),
+
+    photoDeletion: photoDeletion.effect,
+    photoRepair: photoRepair.effect,
+  });
+  refreshEffectsOnChange(context);
 
   return {
     ready: restoreApp(context, persistence, permissions, pin),
     clock,
     stores,
+    platform: system.platform,
     isForeground: system.isForeground,
     displayPreferences: system.displayPreferences,
-    appLock: createAppLockService(context, pin),
-    arming: createArmingService(context, preconditions, permissions, pin),
-    history: createHistoryService(context),
-    liveReadings: createLiveReadings(sensors, stores),
+    appLock,
+    arming: createArmingService(context, environment, permissions, pin),
+    conditions,
+    errorLog,
+    history: createHistoryService(context, photoRepair),
+    liveReadings: createLiveReadings(environment.sensors, stores),
     permissions,
     pin,
     settings: createSettingsService(context, permissions),
     sound,
+    stop: createStopService(context, pin),
   };
+}
+
+/** Lists what the effects read besides the machine's own state. */
+function refreshEffectsOnChange({ device, stores, engine }: ServiceContext): void {
+  const sources = [
+    device.system.isForeground,
+    device.system.displayPreferences,
+    stores.armingFailures,
+    stores.capabilities,
+    stores.conditions,
+    stores.faultNotice,
+    stores.foregroundService,
+    stores.permissions,
+    stores.settings,
+    stores.unhealthySensors,
+    stores.vehicleMode,
+  ];
+  sources.forEach(source => source.subscribe(engine.requestRefresh));
 }

@@ -1,5 +1,6 @@
-import type { ExtractState } from 'zustand/vanilla';
-import { createRecordStores, type RecordStores } from './recordStores';
+import type { ExtractState, StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import { createRecordStores, type RecordName, type RecordStores } from './recordStores';
 import { createRuntimeStores, type RuntimeStores } from './runtimeStores';
 
 /** Services write these stores; screens only read them. */
@@ -7,5 +8,21 @@ export type Stores = RecordStores & RuntimeStores;
 export type StoreStates = { [Name in keyof Stores]: ExtractState<Stores[Name]> };
 
 export function createStores(): Stores {
-  return { ...createRecordStores(), ...createRuntimeStores() };
+  const recordStores = createRecordStores();
+  return { ...recordStores, ...createRuntimeStores(Object.keys(recordStores) as RecordName[]) };
+}
+
+/** Like `setState`, but notifies no subscriber if every field of `changes` is already set. */
+export function updateStore<State extends object>(
+  store: StoreApi<State>,
+  changes: Partial<State>,
+): void {
+  const state = store.getState();
+  if (!shallow(state, { ...state, ...changes })) {
+    store.setState(changes);
+  }
+}
+
+export function areRecordsRead(stores: Stores, ...names: RecordName[]): boolean {
+  return !stores.storageStatus.getState().unreadRecords.some(name => names.includes(name));
 }

@@ -17,3 +17,9 @@ export function createTaskSet<Key>(startTask: (key: Key) => StopTask): (keys: Ke
     }
   };
 }
+
+/** Returns a function that starts or stops a single task. */
+export function createTaskToggle(startTask: () => StopTask): (isRunning: boolean) => void {
+  const setKeys = createTaskSet<null>(startTask);
+  return isRunning => setKeys(isRunning ? [null] : []);
+}

@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../hooks/useDisplay';
-import type { DetectorStatus } from '../../models/detector';
+import type { DetectorStatus } from '../../models/detectorStatus';
 import type { Tone } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/spacing';
 import { AppText } from './AppText';
 
-export const STATUS_TONES: Record<DetectorStatus, Tone> = {
+export const STATUS_TONES: Record<DetectorStatus['state'], Tone> = {
   off: 'neutral',
   arming: 'warning',
   armed: 'success',
   triggered: 'danger',
   unsupported: 'neutral',
   microphone_needed: 'warning',
-  unresponsive: 'danger',
 };
 
 interface PillProps {

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useColors, useIsShortScreen } from '../../hooks/useDisplay';
 import { useStoreState } from '../../hooks/useServices';
 import { useRemainingSeconds } from '../../hooks/useTime';
-import type { DetectorId, DetectorStatus } from '../../models/detector';
+import type { DetectorId } from '../../models/detector';
+import type { DetectorStatus } from '../../models/detectorStatus';
 import { FILLS, ON_FILL, type Tone } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/spacing';
 import { AppText } from '../common/AppText';
@@ -14,19 +15,19 @@ import { CountdownRing } from './CountdownRing';
 
 type Action = 'activate' | 'deactivate' | 'none';
 
-const APPEARANCES: Record<DetectorStatus, { tone: Tone; icon: IconName; action: Action }> = {
-  off: { tone: 'primary', icon: 'power-settings-new', action: 'activate' },
-  arming: { tone: 'warning', icon: 'hourglass-top', action: 'deactivate' },
-  armed: { tone: 'success', icon: 'verified-user', action: 'deactivate' },
-  triggered: { tone: 'danger', icon: 'notifications-active', action: 'deactivate' },
-  unresponsive: { tone: 'danger', icon: 'sensors-off', action: 'deactivate' },
-  unsupported: { tone: 'neutral', icon: 'block', action: 'none' },
-  microphone_needed: { tone: 'neutral', icon: 'mic-off', action: 'none' },
-};
+const APPEARANCES: Record<DetectorStatus['state'], { tone: Tone; icon: IconName; action: Action }> =
+  {
+    off: { tone: 'primary', icon: 'power-settings-new', action: 'activate' },
+    arming: { tone: 'warning', icon: 'hourglass-top', action: 'deactivate' },
+    armed: { tone: 'success', icon: 'verified-user', action: 'deactivate' },
+    triggered: { tone: 'danger', icon: 'notifications-active', action: 'deactivate' },
+    unsupported: { tone: 'neutral', icon: 'block', action: 'none' },
+    microphone_needed: { tone: 'neutral', icon: 'mic-off', action: 'none' },
+  };
 
 interface ArmButtonProps {
   detectorId: DetectorId;
-  status: DetectorStatus;
+  status: DetectorStatus['state'];
   onActivate: () => void;
   onDeactivate: () => void;
 }

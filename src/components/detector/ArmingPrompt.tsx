@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { DETECTOR_TEXT } from '../../content/detectorText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTimeFormatter } from '../../hooks/useDisplay';
-import { useStoreState } from '../../hooks/useServices';
+import { useServices, useStoreState } from '../../hooks/useServices';
 import type { DetectorId } from '../../models/detector';
+import { isForegroundOnly } from '../../models/detectorTraits';
 import { SPACING } from '../../theme/spacing';
 import { AppText } from '../common/AppText';
 
@@ -12,9 +13,7 @@ import { AppText } from '../common/AppText';
 export function ArmingPrompt({ detectorId }: { detectorId: DetectorId }): ReactElement {
   const formatTime = useTimeFormatter();
   const { armedAt } = useStoreState('detectors')[detectorId];
-  // An open microphone keeps the app running on iOS too.
-  const canLockScreen =
-    useStoreState('capabilities').runsInBackground || detectorId === 'clap_find';
+  const canLockScreen = !isForegroundOnly(detectorId, useServices().platform);
   const title =
     armedAt === null
       ? DETECTOR_TEXT[detectorId].armingPrompt

@@ -3,7 +3,8 @@ import { PRECONDITION_TEXT } from '../../content/detectorText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices, useStoreState } from '../../hooks/useServices';
 import { useVisibleEffect } from '../../hooks/useVisibleEffect';
-import type { PreconditionFailure, DetectorId, DetectorStatus } from '../../models/detector';
+import type { PreconditionFailure, DetectorId } from '../../models/detector';
+import type { DetectorStatus } from '../../models/detectorStatus';
 import { Notice } from '../common/Notice';
 import { NotificationsNotice, PermissionNotice } from '../common/PermissionNotice';
 import { StorageNotice } from '../common/StorageNotice';
@@ -26,9 +27,9 @@ export function DetectorNotices({
     <>
       <TurnedOffNotice detectorId={detectorId} />
       {failure && !failure.wasTurnedOff && (
-        <BlockerNotice detectorId={detectorId} blocker={failure.blocker} />
+        <BlockerNotice detectorId={detectorId} blocker={failure.reason} />
       )}
-      {status === 'unresponsive' && (
+      {status.fault?.kind === 'sensor_unresponsive' && (
         <Notice
           tone="danger"
           message="The sensor has stopped responding. Lapwing keeps trying to reach it."
@@ -44,7 +45,7 @@ export function DetectorNotices({
       {detectorId === 'wrong_password' && (
         <PermissionNotice
           permissionId="camera"
-          isShownBeforeRequest={status !== 'off'}
+          isShownBeforeRequest={status.state !== 'off'}
           message="Without the camera the alarm still rings, but no photo is taken."
         />
       )}

@@ -13,7 +13,7 @@ export function TurnedOffNotice({ detectorId }: { detectorId: DetectorId }): Rea
   }
   return (
     <Notice
-      message={`${DETECTOR_TEXT[detectorId].name} turned off. ${PRECONDITION_TEXT[failure.blocker].explanation}`}
+      message={`${DETECTOR_TEXT[detectorId].name} turned off. ${PRECONDITION_TEXT[failure.reason].explanation}`}
       action={{ label: 'Dismiss', onPress: () => arming.dismissFailure(detectorId) }}
     />
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DETECTOR_TEXT, STATUS_LABELS } from '../../content/detectorText';
+import { DETECTOR_TEXT, getStatusLabel } from '../../content/detectorText';
 import { useDetectorStatus } from '../../hooks/useDetectorStatus';
 import { useColors } from '../../hooks/useDisplay';
 import type { DetectorId } from '../../models/detector';
@@ -33,23 +33,23 @@ export function DetectorTile({ detectorId, layout, onPress }: DetectorTileProps)
   const { tones } = useColors();
   const status = useDetectorStatus(detectorId);
   const { name } = DETECTOR_TEXT[detectorId];
-  const tone = STATUS_TONES[status];
+  const tone = STATUS_TONES[status.state];
   const isRow = layout === 'row';
   return (
     <Touchable
-      aria-label={`${name}, ${STATUS_LABELS[status]}`}
-      disabled={status === 'unsupported'}
+      aria-label={`${name}, ${getStatusLabel(status)}`}
+      disabled={status.state === 'unsupported'}
       onPress={onPress}
       style={[
         useCardStyle(),
         styles.tile,
         styles[layout],
-        status === 'armed' && { borderColor: tones.success.foreground },
+        status.state === 'armed' && { borderColor: tones.success.foreground },
       ]}
     >
       <IconTile
         icon={DETECTOR_ICONS[detectorId]}
-        tone={status === 'off' ? 'primary' : tone}
+        tone={status.state === 'off' ? 'primary' : tone}
         isLarge={layout === 'large'}
       />
       <View
@@ -58,13 +58,13 @@ export function DetectorTile({ detectorId, layout, onPress }: DetectorTileProps)
         <View style={styles.name}>
           <AppText
             variant={NAME_VARIANTS[layout]}
-            isMuted={status === 'unsupported'}
+            isMuted={status.state === 'unsupported'}
             isCentered={!isRow}
           >
             {name}
           </AppText>
         </View>
-        <Pill label={STATUS_LABELS[status]} tone={tone} />
+        <Pill label={getStatusLabel(status)} tone={tone} />
       </View>
     </Touchable>
   );

@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getWatchSummary } from '../../content/watchSummary';
-import { useIsLargeScreen, useIsLargeText, useIsShortScreen } from '../../hooks/useDisplay';
+import {
+  useIsLargeScreen,
+  useIsLargeText,
+  useIsShortScreen,
+  useTimeFormatter,
+} from '../../hooks/useDisplay';
 import { useStoreState } from '../../hooks/useServices';
 import type { DetectorState } from '../../models/detector';
 import { FILLS, ON_FILL } from '../../theme/colors';
@@ -10,15 +15,16 @@ import { AppText } from '../common/AppText';
 import { Disc } from '../common/Disc';
 import { Icon, type IconName } from '../common/Icon';
 
-const BADGES: Record<DetectorState, { icon: IconName; color: string }> = {
+const BADGES: Record<DetectorState | 'fault', { icon: IconName; color: string }> = {
   off: { icon: 'shield', color: ON_FILL.disc },
   arming: { icon: 'hourglass-top', color: FILLS.warning },
   armed: { icon: 'verified-user', color: FILLS.success },
+  fault: { icon: 'gpp-maybe', color: FILLS.warning },
   triggered: { icon: 'notifications-active', color: FILLS.danger },
 };
 
 export function WatchStatus(): ReactElement {
-  const { state, title, body } = getWatchSummary(useStoreState('detectors'));
+  const { state, title, body } = getWatchSummary(useStoreState('statuses'), useTimeFormatter());
   const isLargeScreen = useIsLargeScreen();
   const phoneBadgeSize = useIsShortScreen() ? 44 : 56;
   const badgeSize = isLargeScreen ? 104 : phoneBadgeSize;

@@ -6,7 +6,7 @@ import { PinScreen } from './PinScreen';
 interface NewPinFormProps {
   title: string;
   subtitle?: string;
-  savePin: (pin: string) => Promise<PinResult>;
+  savePin: (pin: string) => Promise<PinResult | 'not_saved'>;
   onBack?: () => void;
 }
 

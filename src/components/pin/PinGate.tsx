@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useIsAccessLocked } from '../../hooks/useIsAccessLocked';
+import { useIsAppLocked } from '../../hooks/useIsAppLocked';
 import { useServices } from '../../hooks/useServices';
 import { PinPrompt } from './PinPrompt';
 
 /** Shows a PIN prompt in place of `children` while access is locked. */
 export function PinGate({ children }: { children: ReactElement }): ReactElement {
   const { appLock } = useServices();
-  if (!useIsAccessLocked()) {
+  if (!useIsAppLocked()) {
     return children;
   }
   return (

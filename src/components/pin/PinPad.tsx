@@ -10,13 +10,14 @@ import { AppText } from '../common/AppText';
 import { Keypad } from './Keypad';
 import { PinDots } from './PinDots';
 
-export type SubmitResult = PinResult | 'mismatch';
+export type SubmitResult = PinResult | 'mismatch' | 'not_saved';
 
 const ERROR_MESSAGES: Record<Exclude<SubmitResult, 'correct'> | 'too_short', string> = {
   too_short: `Enter at least ${MIN_PIN_LENGTH} digits`,
   wrong: 'Wrong PIN. Try again',
   locked: 'Try again',
   unavailable: 'Can’t check the PIN yet. Try again',
+  not_saved: 'Couldn’t save it. Your old PIN still works',
   mismatch: 'PINs didn’t match',
 };
 

@@ -18,6 +18,12 @@ const ICONS: Record<PermissionId, IconName> = {
   microphone: 'mic',
   location: 'location-on',
   admin: 'admin-panel-settings',
+  screenLock: 'lock',
+  background: 'sync',
+  batteryExemption: 'battery-saver',
+  powerManager: 'power-settings-new',
+  doNotDisturb: 'do-not-disturb-on',
+  guidedAccess: 'screen-lock-portrait',
 };
 
 const TONES = { granted: 'success', undetermined: 'neutral', denied: 'warning' } as const;

@@ -10,7 +10,7 @@ import { useServices } from '../../hooks/useServices';
 import { isTheftEvent } from '../../models/alarmEvent';
 
 export function AlarmScreen(): ReactElement | null {
-  const { arming } = useServices();
+  const { stop } = useServices();
   const formatTime = useTimeFormatter();
   const [firstEvent, ...laterEvents] = useOpenEvents().filter(isTheftEvent);
   if (!firstEvent) {
@@ -32,7 +32,7 @@ export function AlarmScreen(): ReactElement | null {
       title={getEventHeadline(firstEvent)}
       subtitle={subtitleLines.join('\n')}
       prompt="Enter your PIN to stop"
-      onSubmit={arming.stopAlarmWithPin}
+      onSubmit={stop.stopAlarmWithPin}
     />
   );
 }

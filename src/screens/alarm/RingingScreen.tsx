@@ -14,7 +14,7 @@ import { FILLS } from '../../theme/colors';
 
 /** A ring that needs no PIN: Clap/Whistle or Battery Full. */
 export function RingingScreen(): ReactElement | null {
-  const { arming } = useServices();
+  const { stop } = useServices();
   const formatTime = useTimeFormatter();
   const event = useOpenEvents().at(0);
   if (!event) {
@@ -31,7 +31,7 @@ export function RingingScreen(): ReactElement | null {
           icon="stop"
           label="Stop"
           isLarge
-          onPress={arming.stopAlarmWithoutPin}
+          onPress={stop.stopAlarmWithoutPin}
         />
       }
     >

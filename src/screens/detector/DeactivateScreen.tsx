@@ -7,13 +7,13 @@ import type { ScreenProps } from '../../navigation/routes';
 
 export function DeactivateScreen({ route }: ScreenProps<'Deactivate'>): ReactElement {
   const { detectorId } = route.params;
-  const { arming } = useServices();
+  const { stop } = useServices();
   useGoBackWhen(useStoreState('detectors')[detectorId].state === 'off');
   return (
     <PinPrompt
       title={`Turn off ${DETECTOR_TEXT[detectorId].name}`}
       subtitle="It stays on until the PIN is right."
-      verifyPin={pin => arming.deactivateDetector(detectorId, pin)}
+      verifyPin={pin => stop.turnOffWithPin([detectorId], pin)}
     />
   );
 }

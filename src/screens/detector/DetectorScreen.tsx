@@ -10,9 +10,9 @@ import { SettingsSummary } from '../../components/detector/SettingsSummary';
 import { StepsCard } from '../../components/detector/StepsCard';
 import { ThresholdStepper } from '../../components/detector/ThresholdStepper';
 import { useActivation } from '../../components/detector/useActivation';
-import { DETECTOR_TEXT, STATUS_LABELS } from '../../content/detectorText';
+import { DETECTOR_TEXT, getStatusLabel } from '../../content/detectorText';
 import { useDetectorStatus } from '../../hooks/useDetectorStatus';
-import { useIsAccessLocked } from '../../hooks/useIsAccessLocked';
+import { useIsAppLocked } from '../../hooks/useIsAppLocked';
 import { useServices, useStoreState } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -22,7 +22,7 @@ export function DetectorScreen({ navigation, route }: ScreenProps<'Detector'>): 
   const { arming, permissions } = useServices();
   const isOff = useStoreState('detectors')[detectorId].state === 'off';
   const status = useDetectorStatus(detectorId);
-  const isAccessLocked = useIsAccessLocked();
+  const isAppLocked = useIsAppLocked();
   const { dialog, startActivation } = useActivation(detectorId);
   const openSettings = (): void => navigation.navigate('Settings');
 
@@ -33,7 +33,7 @@ export function DetectorScreen({ navigation, route }: ScreenProps<'Detector'>): 
   }, [detectorId, permissions]);
 
   function changeThreshold(threshold: number): void {
-    if (isAccessLocked) {
+    if (isAppLocked) {
       navigation.navigate('ChangeThreshold', { threshold });
     } else {
       arming.setAttemptThreshold(threshold);
@@ -43,7 +43,7 @@ export function DetectorScreen({ navigation, route }: ScreenProps<'Detector'>): 
   return (
     <ScrollScreen
       title={name}
-      headerAccessory={<Pill label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />}
+      headerAccessory={<Pill label={getStatusLabel(status)} tone={STATUS_TONES[status.state]} />}
       dialog={dialog}
     >
       <AppText isMuted isCentered>
@@ -51,14 +51,16 @@ export function DetectorScreen({ navigation, route }: ScreenProps<'Detector'>): 
       </AppText>
       <ArmButton
         detectorId={detectorId}
-        status={status}
+        status={status.state}
         onActivate={startActivation}
         onDeactivate={() => navigation.navigate('Deactivate', { detectorId })}
       />
-      {(status === 'arming' || status === 'armed') && <ArmingPrompt detectorId={detectorId} />}
+      {(status.state === 'arming' || status.state === 'armed') && (
+        <ArmingPrompt detectorId={detectorId} />
+      )}
       <DetectorNotices detectorId={detectorId} status={status} onOpenSettings={openSettings} />
       {detectorId === 'wrong_password' && <ThresholdStepper onChange={changeThreshold} />}
-      {status !== 'unresponsive' && <ReadingCard detectorId={detectorId} />}
+      {status.fault?.kind !== 'sensor_unresponsive' && <ReadingCard detectorId={detectorId} />}
       {isOff && <StepsCard steps={steps} />}
       <SettingsSummary detectorId={detectorId} onPress={openSettings} />
       {tip && (

@@ -25,7 +25,7 @@ export function ChangePinScreen(): ReactElement {
     );
   }
 
-  const savePin = async (newPin: string): Promise<PinResult> => {
+  const savePin = async (newPin: string): Promise<PinResult | 'not_saved'> => {
     const result = await pin.changePin(currentPin, newPin);
     if (result === 'correct') {
       showToast('success', 'PIN changed');

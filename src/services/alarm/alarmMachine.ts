@@ -1,50 +1,56 @@
 import {
-  ALARM_TIMEOUT_MS,
   createOpenEvent,
   isOpenEvent,
   isTheftEvent,
   type AlarmEvent,
+  type EndReason,
   type TriggerDetails,
 } from '../../models/alarmEvent';
+import type { SoundDelay } from '../../models/countdown';
 import type { Baseline, DetectorId, DetectorState } from '../../models/detector';
+import { isTheftDetector } from '../../models/detectorTraits';
+import { applyHistoryLimit, insertEvents } from '../history/historyLimit';
+import { countRingTime, getRemainingRingMs, startSoundDelay, syncActiveAlarm } from './activeAlarm';
 import {
-  armDetector,
-  closeEvent,
+  closeEvents,
   getOpenEvents,
-  triggerDetector,
   turnDetectorOff,
+  updateActiveAlarm,
   updateDetector,
   updateEvent,
   updateEvents,
   type AlarmState,
 } from './alarmState';
-import { applyHistoryLimit } from '../history/historyLimit';
 import { restoreState, type RestoreOptions } from './restoreState';
 
-/** The photo of an event, or the reason why it has none. */
-export type PhotoResult = Pick<AlarmEvent, 'photoId' | 'note'>;
+/** The fields of an event that do not affect the alarm. */
+export type EventAnnotation = Partial<Pick<AlarmEvent, 'photoId' | 'note' | 'isSeen'>>;
 
 type DetectorInput = { detectorId: DetectorId } & (
   | { type: 'activate' }
   | { type: 'arm' }
   | { type: 'deactivate' }
-  | { type: 'setBaseline'; baseline: Baseline }
+  | { type: 'setBaseline'; baseline: Baseline; bootId: string | null }
   | { type: 'setThreshold'; threshold: number }
-  | { type: 'trigger'; eventId: string; details: TriggerDetails }
+  | { type: 'trigger'; eventId: string; details: TriggerDetails; soundDelay: SoundDelay | null }
+  | { type: 'addFailedAttempts'; count: number }
+  | { type: 'endDismissibleAlarm'; endReason: EndReason }
 );
 
 type EventInput =
   | { type: 'stopWithPin' }
   | { type: 'stopWithoutPin' }
   | { type: 'countWrongPin' }
-  | { type: 'timeOut'; eventId: string }
-  | { type: 'setPhotos'; resultsByEventId: ReadonlyMap<string, PhotoResult> }
+  | { type: 'skipSoundDelay' }
+  /** Closes the events that have rung for ALARM_TIMEOUT_MS. */
+  | { type: 'tick' }
+  | { type: 'addClosedEvents'; events: readonly AlarmEvent[] }
+  | { type: 'annotateEvents'; annotationsById: ReadonlyMap<string, EventAnnotation> }
   | { type: 'deleteEvents'; eventIds: ReadonlySet<string> }
-  | ({ type: 'restore' } & RestoreOptions)
-  /** Changes no state. It reruns the effects after a setting or a permission has changed. */
-  | { type: 'refresh' };
+  | ({ type: 'restore' } & RestoreOptions);
 
-export type AlarmInput = DetectorInput | EventInput;
+/** 'refresh' changes no state. It reruns the effects after something that they read has changed. */
+export type AlarmInput = DetectorInput | EventInput | { type: 'refresh' };
 
 /** The states in which a detector accepts each input. In any other, the input is ignored. */
 const ACCEPTING_STATES: Record<DetectorInput['type'], readonly DetectorState[]> = {
@@ -54,28 +60,45 @@ const ACCEPTING_STATES: Record<DetectorInput['type'], readonly DetectorState[]> 
   setBaseline: ['armed'],
   setThreshold: ['off', 'arming', 'armed'],
   trigger: ['armed'],
+  addFailedAttempts: ['triggered'],
+  endDismissibleAlarm: ['triggered'],
 };
 
-/** The state machine of all detectors. Pure: `nowMs` is the epoch time of the input. */
-export function getNextState(state: AlarmState, input: AlarmInput, nowMs: number): AlarmState {
-  if (!('detectorId' in input)) {
-    return applyEventInput(state, input, nowMs);
+/** The state machine of all detectors. Pure: `now` is the time of the input on both clocks. */
+export function getNextState(
+  state: AlarmState,
+  input: AlarmInput,
+  now: { epochMs: number; monotonicMs: number },
+): AlarmState {
+  if (input.type === 'refresh' || ('detectorId' in input && !isAccepted(state, input))) {
+    return state;
   }
-  const isAccepted = ACCEPTING_STATES[input.type].includes(state.detectors[input.detectorId].state);
-  return isAccepted ? applyDetectorInput(state, input, nowMs) : state;
+  const countedState = countRingTime(state, now.monotonicMs);
+  const nextState =
+    'detectorId' in input
+      ? applyDetectorInput(countedState, input, now.epochMs)
+      : applyEventInput(countedState, input, now.epochMs);
+  return syncActiveAlarm(nextState, now.monotonicMs);
+}
+
+function isAccepted(state: AlarmState, { type, detectorId }: DetectorInput): boolean {
+  return ACCEPTING_STATES[type].includes(state.detectors[detectorId].state);
 }
 
 function applyDetectorInput(state: AlarmState, input: DetectorInput, nowMs: number): AlarmState {
   const { detectorId } = input;
+  const getOwnOpenEvents = (): AlarmEvent[] =>
+    getOpenEvents(state).filter(event => event.detectorId === detectorId);
+
   switch (input.type) {
     case 'activate':
       return updateDetector(state, detectorId, { state: 'arming' });
     case 'arm':
-      return armDetector(state, detectorId, nowMs);
+      return updateDetector(state, detectorId, { state: 'armed', armedAt: nowMs });
     case 'deactivate':
       return turnDetectorOff(state, detectorId);
     case 'setBaseline':
-      return updateDetector(state, detectorId, { baseline: input.baseline });
+      return updateDetector(state, detectorId, { baseline: input.baseline, bootId: input.bootId });
     case 'setThreshold':
       return updateDetector(state, detectorId, { threshold: input.threshold });
     case 'trigger': {
@@ -87,33 +110,45 @@ function applyDetectorInput(state: AlarmState, input: DetectorInput, nowMs: numb
         ...input.details,
       });
       const events = applyHistoryLimit([event, ...state.events]);
-      return triggerDetector({ ...state, events }, event);
+      return startSoundDelay({ ...state, events }, input.soundDelay);
     }
+    case 'addFailedAttempts':
+      return getOwnOpenEvents().reduce(
+        (next, { id, failedAttempts }) =>
+          updateEvent(next, id, { failedAttempts: (failedAttempts ?? 0) + input.count }),
+        state,
+      );
+    case 'endDismissibleAlarm':
+      return isTheftDetector(detectorId)
+        ? state
+        : closeEvents(state, getOwnOpenEvents(), input.endReason, nowMs);
   }
 }
 
 function applyEventInput(state: AlarmState, input: EventInput, nowMs: number): AlarmState {
+  const openEvents = getOpenEvents(state);
   switch (input.type) {
     case 'stopWithPin':
-      return getOpenEvents(state).reduce(
-        (next, event) => closeEvent(next, event, 'stopped_pin', nowMs),
-        state,
-      );
-    case 'stopWithoutPin': {
-      const openEvents = getOpenEvents(state);
+      return closeEvents(state, openEvents, 'pin', nowMs);
+    case 'stopWithoutPin':
       return openEvents.some(isTheftEvent)
         ? state
-        : openEvents.reduce((next, event) => closeEvent(next, event, 'find_stopped', nowMs), state);
-    }
+        : closeEvents(state, openEvents, 'stop_button', nowMs);
     case 'countWrongPin':
-      return getOpenEvents(state).reduce(
+      return openEvents.reduce(
         (next, event) => updateEvent(next, event.id, { wrongPinCount: event.wrongPinCount + 1 }),
         state,
       );
-    case 'timeOut':
-      return timeOutEvent(state, input.eventId, nowMs);
-    case 'setPhotos':
-      return updateEvents(state, input.resultsByEventId);
+    case 'skipSoundDelay':
+      return updateActiveAlarm(state, { soundDelay: null });
+    case 'tick': {
+      const expiredEvents = openEvents.filter(event => getRemainingRingMs(event) <= 0);
+      return closeEvents(state, expiredEvents, 'timeout', nowMs);
+    }
+    case 'addClosedEvents':
+      return { ...state, events: insertEvents(state.events, input.events) };
+    case 'annotateEvents':
+      return updateEvents(state, input.annotationsById);
     case 'deleteEvents':
       return {
         ...state,
@@ -121,16 +156,5 @@ function applyEventInput(state: AlarmState, input: EventInput, nowMs: number): A
       };
     case 'restore':
       return restoreState(state, input, nowMs);
-    case 'refresh':
-      return state;
   }
-}
-
-function timeOutEvent(state: AlarmState, eventId: string, nowMs: number): AlarmState {
-  const event = getOpenEvents(state).find(({ id }) => id === eventId);
-  if (!event) {
-    return state;
-  }
-  const closedState = closeEvent(state, event, 'auto_timeout', nowMs);
-  return updateEvent(closedState, eventId, { stoppedAt: event.triggeredAt + ALARM_TIMEOUT_MS });
 }

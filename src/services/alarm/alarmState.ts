@@ -1,18 +1,28 @@
 import {
-  ALARM_TIMEOUT_MS,
+  END_REASON_OUTCOMES,
   isOpenEvent,
-  isTheftEvent,
   type AlarmEvent,
-  type Outcome,
+  type EndReason,
 } from '../../models/alarmEvent';
 import type { Detector, DetectorId, Detectors } from '../../models/detector';
-import { clamp } from '../../utils/clamp';
+import { DETECTOR_TRAITS } from '../../models/detectorTraits';
+import type { ActiveAlarm } from '../../stores/runtimeStores';
 
 export interface AlarmState {
   detectors: Detectors;
   /** Newest first. */
   events: readonly AlarmEvent[];
+  activeAlarm: ActiveAlarm;
 }
+
+const OFF_FIELDS = {
+  state: 'off',
+  armedAt: null,
+  baseline: null,
+  bootId: null,
+  isRearmed: false,
+  openEvent: null,
+} as const;
 
 export function updateDetector(
   state: AlarmState,
@@ -37,6 +47,9 @@ export function updateEvents(
   state: AlarmState,
   changesById: ReadonlyMap<string, Partial<AlarmEvent>>,
 ): AlarmState {
+  if (changesById.size === 0) {
+    return state;
+  }
   const events = state.events.map(event => {
     const changes = changesById.get(event.id);
     return changes ? { ...event, ...changes } : event;
@@ -44,48 +57,68 @@ export function updateEvents(
   return { ...state, events };
 }
 
+export function updateActiveAlarm(state: AlarmState, changes: Partial<ActiveAlarm>): AlarmState {
+  return { ...state, activeAlarm: { ...state.activeAlarm, ...changes } };
+}
+
 export function turnDetectorOff(state: AlarmState, id: DetectorId): AlarmState {
-  return updateDetector(state, id, {
-    state: 'off',
-    armedAt: null,
-    baseline: null,
-    openEvent: null,
-  });
+  return updateDetector(state, id, OFF_FIELDS);
 }
 
 /** The baseline is cleared, so the detector needs a new one and then a new change to fire. */
-export function armDetector(state: AlarmState, id: DetectorId, armedAt: number): AlarmState {
-  return updateDetector(state, id, { state: 'armed', armedAt, baseline: null, openEvent: null });
+export function rearmDetector(
+  state: AlarmState,
+  id: DetectorId,
+  armedAt: number | null,
+): AlarmState {
+  return updateDetector(state, id, { ...OFF_FIELDS, state: 'armed', armedAt, isRearmed: true });
 }
 
 export function triggerDetector(state: AlarmState, event: AlarmEvent): AlarmState {
+  const { id, triggeredAt, ringDurationMs, hadDowntimeDelay } = event;
   return updateDetector(state, event.detectorId, {
     state: 'triggered',
-    openEvent: { id: event.id, triggeredAt: event.triggeredAt },
+    openEvent: { id, triggeredAt, ringDurationMs, hadDowntimeDelay },
   });
 }
 
 /** Moves the detector of a closed event to the state that follows its outcome. */
-export function applyEventOutcome(state: AlarmState, event: AlarmEvent, nowMs: number): AlarmState {
-  const shouldRearm =
-    event.detectorId === 'clap_find' || (isTheftEvent(event) && event.outcome === 'auto_timeout');
-  return shouldRearm
-    ? armDetector(state, event.detectorId, nowMs)
+export function applyEventOutcome(state: AlarmState, event: AlarmEvent): AlarmState {
+  const { alwaysRearms, needsPin } = DETECTOR_TRAITS[event.detectorId];
+  return alwaysRearms || (needsPin && event.outcome !== 'stopped_pin')
+    ? rearmDetector(state, event.detectorId, event.stoppedAt)
     : turnDetectorOff(state, event.detectorId);
 }
 
-export function closeEvent(
+function closeEvent(
   state: AlarmState,
   event: AlarmEvent,
-  outcome: Outcome,
-  nowMs: number,
+  endReason: EndReason,
+  endedAt: number,
 ): AlarmState {
-  // Clamped because the wall clock can be changed while the alarm rings.
-  const stoppedAt = clamp(nowMs, event.triggeredAt, event.triggeredAt + ALARM_TIMEOUT_MS);
-  const closedState = updateEvent(state, event.id, { outcome, stoppedAt });
-  return applyEventOutcome(closedState, { ...event, outcome }, nowMs);
+  const changes = {
+    endReason,
+    outcome: END_REASON_OUTCOMES[endReason],
+    // The wall clock can be set back while the event is open.
+    stoppedAt: Math.max(endedAt, event.triggeredAt + (event.ringDurationMs ?? 0)),
+  };
+  return applyEventOutcome(updateEvent(state, event.id, changes), { ...event, ...changes });
+}
+
+export function closeEvents(
+  state: AlarmState,
+  events: readonly AlarmEvent[],
+  endReason: EndReason,
+  endedAt: number,
+): AlarmState {
+  return events.reduce((next, event) => closeEvent(next, event, endReason, endedAt), state);
 }
 
 export function getOpenEvents(state: AlarmState): AlarmEvent[] {
   return state.events.filter(isOpenEvent);
+}
+
+/** False for an open event that has been loaded and not yet resumed. */
+export function isActiveEvent({ activeAlarm }: AlarmState, event: AlarmEvent): boolean {
+  return activeAlarm.openEvents.some(({ id }) => id === event.id);
 }

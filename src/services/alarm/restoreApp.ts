@@ -1,42 +1,48 @@
+import { createDeferred } from '../../utils/promises';
+import { retryUntilDone } from '../../utils/retry';
 import { applyTimeout } from '../../utils/timers';
 import type { PermissionService } from '../permissionService';
 import type { PersistenceService } from '../persistence/persistenceService';
 import type { PinService } from '../pin/pinService';
-import type { ServiceContext } from '../serviceContext';
+import { createRetryOptions, type ServiceContext } from '../serviceContext';
+import { getDownSince } from '../status/heartbeatEffect';
+import { createDowntimeDelay } from './triggerAlarm';
 
+/** The screens open without the capabilities after this long. */
 const CAPABILITIES_TIMEOUT_MS = 2000;
 
-/** Loads the stored state and resumes from it, then keeps the permissions current. */
+/** Loads the stored state and resumes from it, then reads what the phone offers. */
 export async function restoreApp(
-  { device, stores, engine }: ServiceContext,
+  context: ServiceContext,
   persistence: PersistenceService,
   permissions: PermissionService,
   pin: PinService,
 ): Promise<void> {
-  const { clock, system } = device;
+  const { device, launchInfo, stores, engine } = context;
 
   await persistence.loadRecords(() => {
     engine.dispatch({
       type: 'restore',
       isPinMissing: pin.isPinMissing(),
-      ringingEventIds: engine.getRingingEvents().map(event => event.id),
+      bootId: launchInfo.bootId,
+      downSince: getDownSince(context),
+      downtimeDelay: createDowntimeDelay(device.clock.getMonotonicMs()),
     });
-    pin.enforceLockout();
-  });
-
-  stores.permissions.subscribe(() => engine.dispatch({ type: 'refresh' }));
-  device.permissions.changes.subscribe(permissions.refreshPermissions);
-  system.isForeground.subscribe(isForeground => {
-    if (isForeground) {
-      permissions.refreshPermissions();
-    }
+    pin.restoreAttempts();
   });
 
   await Promise.allSettled([
     permissions.refreshPermissions(),
-    applyTimeout(clock, CAPABILITIES_TIMEOUT_MS, system.getCapabilities()).then(capabilities =>
-      stores.capabilities.setState(capabilities),
-    ),
+    applyTimeout(device.clock, CAPABILITIES_TIMEOUT_MS, loadCapabilities(context)),
   ]);
   stores.startup.setState({ isReady: true });
+}
+
+function loadCapabilities(context: ServiceContext): Promise<void> {
+  const loaded = createDeferred();
+  retryUntilDone(createRetryOptions(context, 'capabilities'), async () => {
+    context.stores.capabilities.setState(await context.device.system.getCapabilities());
+    loaded.resolve();
+  });
+  return loaded.promise;
 }

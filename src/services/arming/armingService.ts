@@ -1,83 +1,96 @@
+import type { DetectorEnvironment } from '../../detectors/detectorDefinition';
 import type { Unsubscribe } from '../../device/source';
 import {
   MAX_ATTEMPT_THRESHOLD,
   MIN_ATTEMPT_THRESHOLD,
   type DetectorId,
 } from '../../models/detector';
-import type { PinResult } from '../../models/pin';
+import { isTheftDetector } from '../../models/detectorTraits';
+import { updateStore } from '../../stores/stores';
 import { clamp } from '../../utils/clamp';
 import { startInterval } from '../../utils/timers';
 import type { PermissionService } from '../permissionService';
+import { guardCommand } from '../pin/appLockService';
 import type { PinService } from '../pin/pinService';
-import type { Preconditions } from './preconditions';
 import type { ServiceContext } from '../serviceContext';
+import { checkPreconditions } from './preconditions';
 
-const BLOCKER_POLL_INTERVAL_MS = 500;
+const PRECONDITION_POLL_INTERVAL_MS = 500;
 
-/** The owner's commands to the detectors and to a ringing alarm. */
+/**
+ * 'refused': `armingFailures` holds the reason. 'pin_required': the owner may have forgotten the
+ * PIN, so it must be verified first. 'ignored': the detector is on, or a later call took over.
+ */
+export type ActivationResult = 'started' | 'refused' | 'pin_required' | 'ignored';
+
+/** The owner's commands that turn a detector on or change what it reacts to. */
 export interface ArmingService {
-  /** If a precondition fails, the detector stays Off and `armingFailures` holds the reason. */
-  activateDetector(id: DetectorId): Promise<void>;
-  deactivateDetector(id: DetectorId, pin: string): Promise<PinResult>;
+  activateDetector(id: DetectorId): Promise<ActivationResult>;
+  /** Has no effect while the app is locked. */
   setAttemptThreshold(threshold: number): void;
-  stopAlarmWithPin(pin: string): Promise<PinResult>;
-  /** Stops a find or Battery Full ring. Has no effect while a theft alarm rings. */
-  stopAlarmWithoutPin(): void;
+  /** Has no effect while the app is locked. */
+  setVehicleMode(isOn: boolean): void;
   dismissFailure(id: DetectorId): void;
   /** Dismisses a refused Activate once the preconditions hold. The reason for a turn-off stays. */
   dismissFailureWhenResolved(id: DetectorId): Unsubscribe;
 }
 
 export function createArmingService(
-  { device, stores, engine }: ServiceContext,
-  preconditions: Preconditions,
+  context: ServiceContext,
+  environment: DetectorEnvironment,
   permissions: PermissionService,
   pinService: PinService,
 ): ArmingService {
-  const activatingIds = new Set<DetectorId>();
+  const { device, stores, engine } = context;
+  const latestActivations = new Map<DetectorId, symbol>();
 
   function dismissFailure(id: DetectorId): void {
-    stores.armingFailures.setState({ [id]: undefined });
+    updateStore(stores.armingFailures, { [id]: undefined });
+  }
+
+  async function activateDetector(id: DetectorId): Promise<ActivationResult> {
+    const activation = Symbol(id);
+    const isObsolete = (): boolean =>
+      latestActivations.get(id) !== activation || stores.detectors.getState()[id].state !== 'off';
+    latestActivations.set(id, activation);
+
+    const reason = await checkPreconditions(context, environment, id, 'activation');
+    if (isObsolete()) {
+      return 'ignored';
+    }
+    if (reason) {
+      stores.armingFailures.setState({ [id]: { reason, wasTurnedOff: false } });
+      return 'refused';
+    }
+    dismissFailure(id);
+    if (isTheftDetector(id) && pinService.isConfirmationNeeded()) {
+      return 'pin_required';
+    }
+    await permissions.requestPermissionOnce('notifications');
+    if (isObsolete()) {
+      return 'ignored';
+    }
+    engine.dispatch({ type: 'activate', detectorId: id });
+    return 'started';
   }
 
   return {
-    async activateDetector(id) {
-      if (activatingIds.has(id) || stores.detectors.getState()[id].state !== 'off') {
-        return;
-      }
-      activatingIds.add(id);
-      const blocker = await preconditions.checkPreconditions(id, 'activation');
-      if (blocker) {
-        stores.armingFailures.setState({ [id]: { blocker, wasTurnedOff: false } });
-      } else {
-        dismissFailure(id);
-        await permissions.requestPermissionOnce('notifications');
-        engine.dispatch({ type: 'activate', detectorId: id });
-      }
-      activatingIds.delete(id);
-    },
-    deactivateDetector: (id, pin) =>
-      pinService.verifyPin(pin, () => {
-        // The detector can fire while the PIN is being verified.
-        if (stores.detectors.getState()[id].state === 'triggered') {
-          engine.dispatch({ type: 'stopWithPin' });
-        }
-        engine.dispatch({ type: 'deactivate', detectorId: id });
-      }),
-    setAttemptThreshold: threshold =>
+    activateDetector,
+    setAttemptThreshold: guardCommand(stores, threshold =>
       engine.dispatch({
         type: 'setThreshold',
         detectorId: 'wrong_password',
         threshold: clamp(threshold, MIN_ATTEMPT_THRESHOLD, MAX_ATTEMPT_THRESHOLD),
       }),
-    stopAlarmWithPin: pin =>
-      pinService.verifyPin(pin, () => engine.dispatch({ type: 'stopWithPin' })),
-    stopAlarmWithoutPin: () => engine.dispatch({ type: 'stopWithoutPin' }),
+    ),
+    setVehicleMode: guardCommand(stores, isOn =>
+      stores.vehicleMode.setState({ isOn, expiresAt: null }),
+    ),
     dismissFailure,
     dismissFailureWhenResolved: id =>
-      startInterval(device.clock, BLOCKER_POLL_INTERVAL_MS, async () => {
-        const blocker = await preconditions.checkPreconditions(id, 'activation');
-        if (blocker === null && !stores.armingFailures.getState()[id]?.wasTurnedOff) {
+      startInterval(device.clock, PRECONDITION_POLL_INTERVAL_MS, async () => {
+        const reason = await checkPreconditions(context, environment, id, 'activation');
+        if (reason === null && !stores.armingFailures.getState()[id]?.wasTurnedOff) {
           dismissFailure(id);
         }
       }),

@@ -1,33 +1,48 @@
+import type { DetectorEnvironment } from '../../detectors/detectorDefinition';
+import { createCountdown } from '../../models/countdown';
 import { getDetectorIdsInState, type DetectorId } from '../../models/detector';
-import type { Effect } from '../alarm/alarmEngine';
-import type { Preconditions } from './preconditions';
-import type { ServiceContext } from '../serviceContext';
 import { createTaskSet } from '../../utils/taskSet';
+import type { Effect } from '../alarm/alarmEngine';
+import type { ServiceContext } from '../serviceContext';
+import { abortDetector, checkPreconditions } from './preconditions';
 
-/** Runs the countdown of each arming detector, and turns off those that have lost a permission. */
+const SUCCESS_VIBRATION_MS = 80;
+
+/** Runs the countdown of each arming detector. */
 export function createCountdownEffect(
-  { device: { clock }, stores, engine }: ServiceContext,
-  preconditions: Preconditions,
+  context: ServiceContext,
+  environment: DetectorEnvironment,
 ): Effect {
+  const { stores, engine } = context;
+  const { clock, vibrator } = context.device;
+
+  function armDetector(id: DetectorId): void {
+    engine.dispatch({ type: 'arm', detectorId: id });
+    vibrator.startVibration(SUCCESS_VIBRATION_MS);
+    const { usedDetectorIds } = stores.hints.getState();
+    if (!usedDetectorIds.includes(id)) {
+      stores.hints.setState({ usedDetectorIds: [...usedDetectorIds, id] });
+    }
+  }
+
   const setCountdownIds = createTaskSet((id: DetectorId) => {
     const durationMs = stores.settings.getState().armDelaySec * 1000;
-    const endMonotonicMs = clock.getMonotonicMs() + durationMs;
     let isCancelled = false;
 
     async function finishCountdown(): Promise<void> {
-      const blocker = await preconditions.checkPreconditions(id, 'countdownEnd');
+      const failure = await checkPreconditions(context, environment, id, 'countdownEnd');
       if (isCancelled) {
         return;
       }
-      if (blocker) {
-        preconditions.abortDetector(id, blocker);
+      if (failure) {
+        abortDetector(context, id, failure);
       } else {
-        engine.dispatch({ type: 'arm', detectorId: id });
+        armDetector(id);
       }
     }
 
     const cancelTimer = clock.startTimer(durationMs, finishCountdown);
-    stores.countdowns.setState({ [id]: { endMonotonicMs, durationMs } });
+    stores.countdowns.setState({ [id]: createCountdown(clock.getMonotonicMs(), durationMs) });
     return () => {
       isCancelled = true;
       cancelTimer();
@@ -35,15 +50,5 @@ export function createCountdownEffect(
     };
   });
 
-  return ({ state }) => {
-    const armingIds = getDetectorIdsInState(state.detectors, 'arming');
-    setCountdownIds(armingIds);
-
-    for (const id of [...armingIds, ...getDetectorIdsInState(state.detectors, 'armed')]) {
-      const blocker = preconditions.findPermissionBlocker(id);
-      if (blocker) {
-        preconditions.abortDetector(id, blocker);
-      }
-    }
-  };
+  return ({ state }) => setCountdownIds(getDetectorIdsInState(state.detectors, 'arming'));
 }

@@ -1,5 +1,5 @@
 import { createMovementMeter, type MovementReading } from '../../detectors/motion/movementMeter';
-import type { SharedSensor, SharedSensors } from '../../detectors/sharedSensors';
+import type { SharedSensor, SharedSensors } from '../../detectors/sensors/sharedSensors';
 import { measurePeakDbfs } from '../../detectors/sound/level';
 import {
   MICROPHONE_SAMPLE_RATE_HZ,
@@ -33,7 +33,7 @@ export function createLiveReadings(sensors: SharedSensors, stores: Stores): Live
         createMovementMeter(
           {
             getBaseline: () => stores.detectors.getState().motion.baseline?.acceleration ?? null,
-            isInVehicle: () => false,
+            isInVehicle: () => stores.vehicleMode.getState().isOn,
           },
           listener,
         ),

@@ -3,11 +3,15 @@ import type {
   ArmReason,
   DetectorEnvironment,
   DetectorMonitor,
+  MonitorContext,
 } from '../../detectors/detectorDefinition';
 import { DETECTOR_DEFINITIONS } from '../../detectors/detectorRegistry';
+import { createClosedEvent } from '../../models/alarmEvent';
 import { DETECTOR_IDS, type DetectorId, type DetectorState } from '../../models/detector';
 import type { Effect } from '../alarm/alarmEngine';
+import { triggerAlarm } from '../alarm/triggerAlarm';
 import type { ServiceContext } from '../serviceContext';
+import { abortDetector } from './preconditions';
 
 /** By the state that the detector was in before. Only a restore goes from off to armed. */
 const ARM_REASONS: Record<Exclude<DetectorState, 'armed'>, ArmReason> = {
@@ -16,39 +20,59 @@ const ARM_REASONS: Record<Exclude<DetectorState, 'armed'>, ArmReason> = {
   triggered: 'alarmEnd',
 };
 
-/** Keeps a watch running for each detector that is not Off. */
-export function createMonitorEffect(
-  { stores, engine }: ServiceContext,
+/** One effect per detector, so that an error in one leaves the others running. */
+export function createMonitorEffects(
+  context: ServiceContext,
   environment: DetectorEnvironment,
-): Effect {
-  const watches = new Map<DetectorId, DetectorMonitor>();
-  let watchedDetectors = stores.detectors.getInitialState();
+): Record<string, Effect> {
+  return Object.fromEntries(
+    DETECTOR_IDS.map(id => [
+      `${id} monitor`,
+      createMonitorEffect(id, createMonitorContext(context, environment, id)),
+    ]),
+  );
+}
 
-  function startMonitor(detectorId: DetectorId): DetectorMonitor {
-    return DETECTOR_DEFINITIONS[detectorId].startMonitor({
-      ...environment,
-      getDetector: () => stores.detectors.getState()[detectorId],
-      saveBaseline: baseline => engine.dispatch({ type: 'setBaseline', detectorId, baseline }),
-      triggerAlarm: details =>
-        engine.dispatch({ type: 'trigger', detectorId, eventId: createUuid(), details }),
-    });
-  }
-
-  function updateWatch(id: DetectorId, fromState: DetectorState, toState: DetectorState): void {
-    if (toState === 'off') {
-      watches.get(id)?.stop();
-      watches.delete(id);
-      return;
-    }
-    const watch = watches.get(id) ?? startMonitor(id);
-    watches.set(id, watch);
-    if (toState === 'armed' && fromState !== 'armed') {
-      watch.handleArmed?.(ARM_REASONS[fromState]);
-    }
-  }
+/** Keeps the detector's monitor running while it is not Off. */
+function createMonitorEffect(id: DetectorId, monitorContext: MonitorContext): Effect {
+  let monitor: DetectorMonitor | null = null;
+  let monitoredState: DetectorState = 'off';
 
   return ({ state: { detectors } }) => {
-    DETECTOR_IDS.forEach(id => updateWatch(id, watchedDetectors[id].state, detectors[id].state));
-    watchedDetectors = detectors;
+    const { state } = detectors[id];
+    if (state === 'off') {
+      monitor?.stop();
+      monitor = null;
+    } else {
+      monitor ??= DETECTOR_DEFINITIONS[id].startMonitor(monitorContext);
+      if (state === 'armed' && monitoredState !== 'armed') {
+        monitor.handleArmed?.(ARM_REASONS[monitoredState]);
+      }
+    }
+    monitoredState = state;
+  };
+}
+
+function createMonitorContext(
+  context: ServiceContext,
+  environment: DetectorEnvironment,
+  detectorId: DetectorId,
+): MonitorContext {
+  const { launchInfo, stores } = context;
+  const { dispatch } = context.engine;
+  return {
+    ...environment,
+    getDetector: () => stores.detectors.getState()[detectorId],
+    saveBaseline: baseline =>
+      dispatch({ type: 'setBaseline', detectorId, baseline, bootId: launchInfo.bootId }),
+    triggerAlarm: details => triggerAlarm(context, detectorId, details),
+    abortDetector: reason => abortDetector(context, detectorId, reason),
+    endAlarm: endReason => dispatch({ type: 'endDismissibleAlarm', detectorId, endReason }),
+    addFailedAttempts: count => dispatch({ type: 'addFailedAttempts', detectorId, count }),
+    skipSoundDelay: () => dispatch({ type: 'skipSoundDelay' }),
+    recordLateTrigger(details) {
+      const fields = { ...details, id: createUuid(), detectorId, ringDurationMs: 0 };
+      dispatch({ type: 'addClosedEvents', events: [createClosedEvent(fields, 'reported_late')] });
+    },
   };
 }

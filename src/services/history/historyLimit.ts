@@ -25,3 +25,16 @@ function getRetentionPriority(event: AlarmEvent): 0 | 1 | 2 {
   }
   return isTheftEvent(event) ? 1 : 0;
 }
+
+/** Puts each of `newEvents` before the first older event, then applies the limit. */
+export function insertEvents(
+  events: readonly AlarmEvent[],
+  newEvents: readonly AlarmEvent[],
+): readonly AlarmEvent[] {
+  const mergedEvents = [...events];
+  for (const event of newEvents) {
+    const index = mergedEvents.findIndex(({ triggeredAt }) => triggeredAt <= event.triggeredAt);
+    mergedEvents.splice(index === -1 ? mergedEvents.length : index, 0, event);
+  }
+  return applyHistoryLimit(mergedEvents);
+}

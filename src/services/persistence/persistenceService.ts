@@ -1,80 +1,85 @@
 import type { CancelTimer } from '../../device/clock';
-import type { Device } from '../../device/device';
-import type { Stores } from '../../stores/stores';
+import type { RecordName } from '../../stores/recordStores';
+import { updateStore } from '../../stores/stores';
 import { createTaskQueue } from '../../utils/promises';
 import { applyTimeout } from '../../utils/timers';
+import type { ServiceContext } from '../serviceContext';
 import { createStoredRecords } from './recordCatalog';
 import { encodeRecord } from './recordFormat';
-import type { StoredRecord } from './storedRecord';
+import { loadRecords } from './recordLoader';
+import { STORAGE_RETRY_DELAY_MS, STORAGE_TIMEOUT_MS, type StoredRecord } from './storedRecord';
 
-const STORAGE_TIMEOUT_MS = 5000;
-const RETRY_DELAY_MS = 2000;
-
+/** Writes every change of a record store, in order, and retries until it is stored. */
 export interface PersistenceService {
-  /**
-   * Reads every record into its store and retries those that fail. `onLoad` runs in the same
-   * tick as the store updates: after the first attempt, and after each retry that reads anything.
-   */
+  /** `onLoad` runs after the first attempt, and each time more records have been read. */
   loadRecords(onLoad: () => void): Promise<void>;
+  /** Writes a record, changed or not. Resolves with whether that succeeded. */
+  saveRecord(name: RecordName): Promise<boolean>;
 }
 
-export function createPersistenceService(device: Device, stores: Stores): PersistenceService {
-  const { clock, storage } = device;
+export function createPersistenceService(context: ServiceContext): PersistenceService {
+  const { stores, errorLog } = context;
+  const { clock, storage } = context.device;
   const records = createStoredRecords(stores);
   const enqueueTask = createTaskQueue();
   let cancelWriteRetry: CancelTimer | null = null;
+  let isWriteQueued = false;
 
-  function getRecords(readStatus: StoredRecord['readStatus']): StoredRecord[] {
-    return records.filter(record => record.readStatus === readStatus);
+  async function storeState(record: StoredRecord, state: object): Promise<void> {
+    record.savedState = null;
+    await storage.setItem(record.key, encodeRecord(state));
+    record.savedState = state;
+    // A write that lands after its timeout can replace a newer one.
+    if (state !== record.store.getState()) {
+      scheduleWrite();
+    }
   }
 
-  async function loadRecords(onLoad: () => void, isRetry = false): Promise<void> {
-    const unreadRecords = getRecords('unread');
-    const results = await Promise.allSettled(
-      unreadRecords.map(({ key }) => applyTimeout(clock, STORAGE_TIMEOUT_MS, storage.getItem(key))),
-    );
-    results.forEach((result, index) => {
-      if (result.status === 'fulfilled') {
-        unreadRecords[index].loadText(result.value);
-      }
-    });
-    stores.storageStatus.setState({
-      unreadRecords: getRecords('unread').map(record => record.name),
-      damagedRecords: getRecords('damaged').map(record => record.name),
-    });
-    if (results.some(result => result.status === 'rejected')) {
-      clock.startTimer(RETRY_DELAY_MS, () => loadRecords(onLoad, true));
-    }
-    if (!isRetry || results.some(result => result.status === 'fulfilled')) {
-      onLoad();
+  /** Resolves with whether the write succeeded in time. */
+  async function writeRecord(record: StoredRecord, state: object): Promise<boolean> {
+    try {
+      await applyTimeout(clock, STORAGE_TIMEOUT_MS, storeState(record, state));
+      return true;
+    } catch (error) {
+      errorLog.logError('storage write', error);
+      updateStore(stores.storageStatus, { hasWriteFailure: true });
+      cancelWriteRetry?.();
+      cancelWriteRetry = clock.startTimer(STORAGE_RETRY_DELAY_MS, scheduleWrite);
+      return false;
     }
   }
 
   async function writeChanges(): Promise<void> {
+    isWriteQueued = false;
+    cancelWriteRetry?.();
     // One snapshot for the batch, so that no record is ever newer on disk than the events.
     const changes = records
       .map(record => ({ record, state: record.store.getState() }))
-      .filter(({ record, state }) => record.readStatus !== 'unread' && state !== record.savedState);
+      .filter(({ record, state }) => record.readStatus === 'read' && state !== record.savedState);
     let hasWriteFailure = false;
     for (const { record, state } of changes) {
-      try {
-        const write = storage.setItem(record.key, encodeRecord(state));
-        await applyTimeout(clock, STORAGE_TIMEOUT_MS, write);
-        record.savedState = state;
-      } catch {
+      if (!(await writeRecord(record, state))) {
         hasWriteFailure = true;
       }
     }
-    cancelWriteRetry?.();
-    cancelWriteRetry = hasWriteFailure ? clock.startTimer(RETRY_DELAY_MS, scheduleWrite) : null;
-    stores.storageStatus.setState({ hasWriteFailure });
+    updateStore(stores.storageStatus, { hasWriteFailure });
   }
 
   function scheduleWrite(): void {
-    enqueueTask(writeChanges);
+    if (!isWriteQueued) {
+      isWriteQueued = true;
+      enqueueTask(writeChanges);
+    }
   }
 
   records.forEach(record => record.store.subscribe(scheduleWrite));
 
-  return { loadRecords };
+  return {
+    loadRecords: onLoad => loadRecords(context, records, onLoad),
+    saveRecord: name =>
+      enqueueTask(async () => {
+        const record = records.find(candidate => candidate.name === name);
+        return record?.readStatus === 'read' && writeRecord(record, record.store.getState());
+      }),
+  };
 }

@@ -1,11 +1,15 @@
-import type * as v from 'valibot';
+import * as v from 'valibot';
 import { alarmEventSchema } from '../../models/alarmEvent';
 import { detectorsSchema } from '../../models/detector';
 import { failCounterSchema } from '../../models/failCounter';
+import { heartbeatSchema } from '../../models/heartbeat';
+import { hintsSchema } from '../../models/hints';
+import { incidentSchema } from '../../models/incident';
 import { intruderPhotoSchema } from '../../models/intruderPhoto';
 import { promptedPermissionsSchema } from '../../models/permission';
 import { pinAttemptsSchema } from '../../models/pin';
 import { settingsSchema } from '../../models/settings';
+import { vehicleModeSchema } from '../../models/vehicleMode';
 import type { ListState, RecordStores } from '../../stores/recordStores';
 import { decodeList, decodeObject } from './recordFormat';
 import { mergeCounters, mergeDetectors, mergeEvents, mergeFields, mergeLists } from './recordMerge';
@@ -15,6 +19,11 @@ import { createStoredRecord, type RecordCodec, type StoredRecord } from './store
 export function createStoredRecords(stores: RecordStores): StoredRecord[] {
   return [
     createStoredRecord('events', stores.events, createListCodec(alarmEventSchema, mergeEvents)),
+    createStoredRecord(
+      'photoDeletions',
+      stores.photoDeletions,
+      createListCodec(v.pick(intruderPhotoSchema, ['id'])),
+    ),
     createStoredRecord('photos', stores.photos, createListCodec(intruderPhotoSchema)),
     createStoredRecord('settings', stores.settings, createObjectCodec(settingsSchema)),
     createStoredRecord(
@@ -37,6 +46,14 @@ export function createStoredRecords(stores: RecordStores): StoredRecord[] {
       stores.promptedPermissions,
       createObjectCodec(promptedPermissionsSchema),
     ),
+    createStoredRecord(
+      'incidents',
+      stores.incidents,
+      createListCodec(incidentSchema, (_stored, current) => current),
+    ),
+    createStoredRecord('vehicleMode', stores.vehicleMode, createObjectCodec(vehicleModeSchema)),
+    createStoredRecord('hints', stores.hints, createObjectCodec(hintsSchema)),
+    createStoredRecord('heartbeat', stores.heartbeat, createObjectCodec(heartbeatSchema)),
   ];
 }
 
@@ -44,7 +61,7 @@ function createObjectCodec<State extends object>(
   schema: v.GenericSchema<unknown, State>,
   mergeStates: RecordCodec<State>['mergeStates'] = mergeFields,
 ): RecordCodec<State> {
-  return { decodeText: text => decodeObject(schema, text), mergeStates };
+  return { decodeText: (text, migrate) => decodeObject(schema, text, migrate), mergeStates };
 }
 
 function createListCodec<Item extends { id: string }>(
@@ -52,7 +69,7 @@ function createListCodec<Item extends { id: string }>(
   mergeItems: (stored: Item, current: Item) => Item = stored => stored,
 ): RecordCodec<ListState<Item>> {
   return {
-    decodeText: text => decodeList(itemSchema, text),
+    decodeText: (text, migrate) => decodeList(itemSchema, text, migrate),
     mergeStates: (stored, current) => ({
       items: mergeLists(stored.items, current.items, mergeItems),
     }),

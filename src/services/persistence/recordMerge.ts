@@ -60,8 +60,12 @@ export function mergeEvents(stored: AlarmEvent, rebuilt: AlarmEvent): AlarmEvent
   return {
     ...stored,
     outcome: rebuilt.outcome,
+    endReason: rebuilt.endReason,
     stoppedAt: rebuilt.stoppedAt,
+    ringDurationMs: Math.max(stored.ringDurationMs ?? 0, rebuilt.ringDurationMs ?? 0),
     wasInterrupted: true,
+    interruptedMs: stored.interruptedMs + rebuilt.interruptedMs,
+    hadDowntimeDelay: stored.hadDowntimeDelay || rebuilt.hadDowntimeDelay,
     wrongPinCount: stored.wrongPinCount + rebuilt.wrongPinCount,
   };
 }

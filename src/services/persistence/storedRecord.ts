@@ -1,13 +1,18 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { RecordName } from '../../stores/recordStores';
-import type { DecodedRecord } from './recordFormat';
+import { FORMAT_VERSION, migrateFields } from './migrations';
+import { readFormatVersion, type DecodedRecord, type MigrateFields } from './recordFormat';
+
+export const STORAGE_TIMEOUT_MS = 5000;
+export const STORAGE_RETRY_DELAY_MS = 2000;
 
 /** Binds one store to one storage key. */
 export interface StoredRecord {
   name: RecordName;
   key: string;
-  readStatus: 'unread' | 'intact' | 'damaged';
-  /** The state that storage is known to hold. Null while it holds damaged text. */
+  /** Only a 'read' record is written. A 'newer' one is in the format of a later release. */
+  readStatus: 'unread' | 'read' | 'newer';
+  /** The state that storage is known to hold, undamaged and in the current format. */
   savedState: object | null;
   store: Pick<StoreApi<object>, 'getState' | 'subscribe'>;
   /** Puts the result of a successful read into the store. */
@@ -15,7 +20,7 @@ export interface StoredRecord {
 }
 
 export interface RecordCodec<State> {
-  decodeText(text: string): DecodedRecord<State>;
+  decodeText(text: string, migrate: MigrateFields): DecodedRecord<State>;
   /** Combines the stored state with changes that were made before it could be read. */
   mergeStates(stored: State, current: State, initial: State): State;
 }
@@ -26,22 +31,38 @@ export function createStoredRecord<State extends object>(
   codec: RecordCodec<State>,
 ): StoredRecord {
   const initial = store.getInitialState();
+
+  function loadState(stored: State, needsRewrite: boolean): void {
+    const current = store.getState();
+    record.readStatus = 'read';
+    record.savedState = needsRewrite ? null : stored;
+    store.setState(
+      current === initial ? stored : codec.mergeStates(stored, current, initial),
+      true,
+    );
+  }
+
+  function loadText(text: string | null): void {
+    if (text === null) {
+      loadState(initial, false);
+      return;
+    }
+    const version = readFormatVersion(text);
+    if (version > FORMAT_VERSION) {
+      record.readStatus = 'newer';
+      return;
+    }
+    const decoded = codec.decodeText(text, fields => migrateFields(name, version, fields));
+    loadState(decoded.state, decoded.isDamaged || version < FORMAT_VERSION);
+  }
+
   const record: StoredRecord = {
     name,
     key: `lapwing.${name}`,
     readStatus: 'unread',
     savedState: initial,
     store,
-    loadText(text) {
-      const decoded = text === null ? { state: initial, isDamaged: false } : codec.decodeText(text);
-      const current = store.getState();
-      record.readStatus = decoded.isDamaged ? 'damaged' : 'intact';
-      record.savedState = decoded.isDamaged ? null : decoded.state;
-      store.setState(
-        current === initial ? decoded.state : codec.mergeStates(decoded.state, current, initial),
-        true,
-      );
-    },
+    loadText,
   };
   return record;
 }

@@ -1,11 +1,37 @@
+import { isAnyTheftDetectorOn } from '../../models/detectorTraits';
 import type { PinResult } from '../../models/pin';
-import type { PinService } from './pinService';
+import { updateStore, type Stores, type StoreStates } from '../../stores/stores';
 import type { ServiceContext } from '../serviceContext';
+import type { PinService } from './pinService';
 
-/** Guards Settings, History and the attempt threshold while a theft detector is on. */
+/** Guards Settings, History and what a detector reacts to while a theft detector may be on. */
 export interface AppLockService {
   unlockApp(pin: string): Promise<PinResult>;
   lockApp(): void;
+}
+
+export function isAppLocked({
+  appLock,
+  detectors,
+  storageStatus,
+}: Pick<StoreStates, 'appLock' | 'detectors' | 'storageStatus'>): boolean {
+  const isStateUnknown = storageStatus.unreadRecords.includes('detectors');
+  return (isStateUnknown || isAnyTheftDetectorOn(detectors)) && !appLock.isUnlocked;
+}
+
+/** Returns a version of `command` that does nothing, and returns undefined, while locked. */
+export function guardCommand<Arguments extends unknown[], Result>(
+  stores: Stores,
+  command: (...args: Arguments) => Result,
+): (...args: Arguments) => Result | undefined {
+  return (...args) => {
+    const isLocked = isAppLocked({
+      appLock: stores.appLock.getState(),
+      detectors: stores.detectors.getState(),
+      storageStatus: stores.storageStatus.getState(),
+    });
+    return isLocked ? undefined : command(...args);
+  };
 }
 
 export function createAppLockService(
@@ -16,7 +42,7 @@ export function createAppLockService(
 
   function lockApp(): void {
     lockCount += 1;
-    stores.appLock.setState({ isUnlocked: false });
+    updateStore(stores.appLock, { isUnlocked: false });
   }
 
   device.system.isForeground.subscribe(isForeground => {

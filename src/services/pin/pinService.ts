@@ -1,57 +1,55 @@
 import { compareSync, genSaltSync, hashSync } from 'bcryptjs';
 import { isValidPin, MAX_PIN_LENGTH, MIN_PIN_LENGTH, type PinResult } from '../../models/pin';
+import { areRecordsRead } from '../../stores/stores';
 import { createTaskQueue } from '../../utils/promises';
-import { waitForDelay } from '../../utils/timers';
+import { applyTimeout, waitForDelay } from '../../utils/timers';
+import type { PersistenceService } from '../persistence/persistenceService';
 import type { ServiceContext } from '../serviceContext';
+import { createAttemptTracker, type AttemptTracker } from './attemptTracker';
 
 /** Hashing blocks the JavaScript thread, and no cost protects 4-6 digits once the hash is copied. */
 export const BCRYPT_COST = 6;
-const MAX_WRONG_COUNT = 5;
-const LOCKOUT_MS = 30_000;
 /** Two frames, so that the busy state is drawn before hashing blocks the thread. */
 const RENDER_DELAY_MS = 32;
+const RENDER_TIMEOUT_MS = 250;
 
-export interface PinService {
+export interface PinService extends Pick<
+  AttemptTracker,
+  'isConfirmationNeeded' | 'restoreAttempts'
+> {
   /** True if the settings were read and hold no usable hash. */
   isPinMissing(): boolean;
   /** Has no effect unless the PIN is missing. */
   createPin(pin: string): Promise<void>;
-  changePin(currentPin: string, newPin: string): Promise<PinResult>;
-  /** `onCorrect` runs in the same tick as a successful comparison. */
+  /** 'correct' once `newPin` is stored. After 'not_saved', `currentPin` is still the PIN. */
+  changePin(currentPin: string, newPin: string): Promise<PinResult | 'not_saved'>;
+  /**
+   * A correct PIN closes every open event, whichever prompt it was typed at. `onCorrect` runs in
+   * the same tick.
+   */
   verifyPin(pin: string, onCorrect?: () => void): Promise<PinResult>;
-  /** Starts a lockout if the stored count calls for one. */
-  enforceLockout(): void;
 }
 
-export function createPinService({
-  device: { clock },
-  stores,
-  engine,
-}: ServiceContext): PinService {
+export function createPinService(
+  context: ServiceContext,
+  persistence: PersistenceService,
+): PinService {
+  const { stores, engine, errorLog } = context;
+  const { clock } = context.device;
+  const attempts = createAttemptTracker(context, persistence);
   const enqueueTask = createTaskQueue();
 
   function isPinMissing(): boolean {
-    const isRead = !stores.storageStatus.getState().unreadRecords.includes('settings');
-    return isRead && stores.settings.getState().pinHash === '';
+    return areRecordsRead(stores, 'settings') && stores.settings.getState().pinHash === '';
   }
 
-  function isLockedOut(): boolean {
-    return stores.pinLockout.getState().countdown !== undefined;
+  function waitForRender(): Promise<void> {
+    return applyTimeout(clock, RENDER_TIMEOUT_MS, waitForDelay(clock, RENDER_DELAY_MS)).catch(
+      error => errorLog.logError('timer', error),
+    );
   }
 
-  function enforceLockout(): void {
-    if (isLockedOut() || stores.pinAttempts.getState().wrongCount < MAX_WRONG_COUNT) {
-      return;
-    }
-    const endMonotonicMs = clock.getMonotonicMs() + LOCKOUT_MS;
-    stores.pinLockout.setState({ countdown: { endMonotonicMs, durationMs: LOCKOUT_MS } });
-    clock.startTimer(LOCKOUT_MS, () => {
-      stores.pinAttempts.setState({ wrongCount: 0 });
-      stores.pinLockout.setState({ countdown: undefined });
-    });
-  }
-
-  function savePin(pin: string): void {
+  function setPin(pin: string): void {
     if (!isValidPin(pin)) {
       throw new RangeError(`pin must be ${MIN_PIN_LENGTH} to ${MAX_PIN_LENGTH} decimal digits`);
     }
@@ -60,41 +58,50 @@ export function createPinService({
   }
 
   async function comparePin(pin: string, onCorrect?: () => void): Promise<PinResult> {
-    if (isLockedOut()) {
+    if (attempts.isLockedOut()) {
       return 'locked';
     }
     if (stores.settings.getState().pinHash === '') {
       return 'unavailable';
     }
-    // Counted before hashing, so that killing the app cannot undo a wrong attempt. The write starts
-    // during the delay and completes on a native thread, so it is not awaited.
-    stores.pinAttempts.setState(({ wrongCount }) => ({ wrongCount: wrongCount + 1 }));
-    await waitForDelay(clock, RENDER_DELAY_MS);
+    // The count's write starts during the wait and completes on a native thread.
+    attempts.beginAttempt();
+    await waitForRender();
     if (!compareSync(pin, stores.settings.getState().pinHash)) {
-      engine.dispatch({ type: 'countWrongPin' });
-      enforceLockout();
+      attempts.recordWrongPin();
       return 'wrong';
     }
-    stores.pinAttempts.setState({ wrongCount: 0 });
+    attempts.recordCorrectPin();
+    engine.dispatch({ type: 'stopWithPin' });
     onCorrect?.();
     return 'correct';
   }
 
-  /** Serialised, so that concurrent calls cannot exceed MAX_WRONG_COUNT. */
+  /** Serialised, so that concurrent calls cannot exceed the limit of wrong PINs. */
   function verifyPin(pin: string, onCorrect?: () => void): Promise<PinResult> {
     return enqueueTask(() => comparePin(pin, onCorrect));
   }
 
   return {
     isPinMissing,
-    enforceLockout,
+    isConfirmationNeeded: attempts.isConfirmationNeeded,
+    restoreAttempts: attempts.restoreAttempts,
     verifyPin,
     async createPin(pin) {
-      await waitForDelay(clock, RENDER_DELAY_MS);
+      await waitForRender();
       if (isPinMissing()) {
-        savePin(pin);
+        setPin(pin);
+        attempts.recordCorrectPin();
       }
     },
-    changePin: (currentPin, newPin) => verifyPin(currentPin, () => savePin(newPin)),
+    async changePin(currentPin, newPin) {
+      const { pinHash, pinSalt } = stores.settings.getState();
+      const result = await verifyPin(currentPin, () => setPin(newPin));
+      if (result === 'correct' && !(await persistence.saveRecord('settings'))) {
+        stores.settings.setState({ pinHash, pinSalt });
+        return 'not_saved';
+      }
+      return result;
+    },
   };
 }

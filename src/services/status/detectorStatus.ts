@@ -1,20 +1,102 @@
 import { DETECTOR_DEFINITIONS, isDetectorSupported } from '../../detectors/detectorRegistry';
-import type { DetectorId, DetectorState, DetectorStatus } from '../../models/detector';
+import type { System } from '../../device/system';
+import type { Detector, DetectorId } from '../../models/detector';
+import type { DetectorStatus } from '../../models/detectorStatus';
+import { DETECTOR_TRAITS, isForegroundOnly } from '../../models/detectorTraits';
+import { PERMISSION_FAULTS, type FaultKind } from '../../models/fault';
+import { isPermissionMissing, type RequiredPermissionId } from '../../models/permission';
 import type { StoreStates } from '../../stores/stores';
 
-export function getDetectorStatus(
+/** Everything outside a detector's own record that its status depends on. */
+export type StatusInputs = Pick<
+  StoreStates,
+  | 'capabilities'
+  | 'conditions'
+  | 'foregroundService'
+  | 'permissions'
+  | 'settings'
+  | 'unhealthySensors'
+> & { platform: System['platform']; isForeground: boolean };
+
+export function getStatusState(
   id: DetectorId,
-  state: DetectorState,
-  phone: Pick<StoreStates, 'capabilities' | 'permissions' | 'stalledSensors'>,
-): DetectorStatus {
-  const { sensorId, permission } = DETECTOR_DEFINITIONS[id];
+  { state }: Detector,
+  { capabilities, permissions }: StatusInputs,
+): DetectorStatus['state'] {
   if (state !== 'off') {
-    return phone.stalledSensors[sensorId] ? 'unresponsive' : state;
+    return state;
   }
-  if (!isDetectorSupported(id, phone.capabilities)) {
+  if (!isDetectorSupported(id, capabilities)) {
     return 'unsupported';
   }
-  const isMicrophoneDenied =
-    permission === 'microphone' && phone.permissions.microphone === 'denied';
-  return isMicrophoneDenied ? 'microphone_needed' : 'off';
+  return usesMicrophone(id) && permissions.microphone === 'denied' ? 'microphone_needed' : 'off';
+}
+
+/** The first reason why the detector could not fire or be heard. Causes precede their symptoms. */
+export function findFault(
+  id: DetectorId,
+  detector: Detector,
+  inputs: StatusInputs,
+): FaultKind | null {
+  if (detector.state === 'off' || detector.state === 'triggered') {
+    return null;
+  }
+  const isWaiting = detector.isRearmed && detector.baseline === null;
+  return (
+    findPermissionFault(id, inputs.permissions) ??
+    findBackgroundFault(id, inputs) ??
+    findSensorFault(id, inputs) ??
+    (isWaiting ? DETECTOR_TRAITS[id].waitingFault : null) ??
+    findAudibilityFault(inputs)
+  );
+}
+
+export function findPermissionFault(
+  id: DetectorId,
+  permissions: StoreStates['permissions'],
+): (typeof PERMISSION_FAULTS)[RequiredPermissionId] | null {
+  const missingId = DETECTOR_TRAITS[id].requiredPermissions.find(permissionId =>
+    isPermissionMissing(permissions[permissionId]),
+  );
+  return missingId ? PERMISSION_FAULTS[missingId] : null;
+}
+
+function findBackgroundFault(id: DetectorId, inputs: StatusInputs): FaultKind | null {
+  const { foregroundService: service, permissions, platform, isForeground } = inputs;
+  if (isPermissionMissing(permissions.background)) {
+    return 'background_restricted';
+  }
+  if (service.status === 'refused') {
+    return 'service_refused';
+  }
+  const lacksMicrophone = service.status === 'running' && !service.hasMicrophone;
+  const needsForeground = isForegroundOnly(id, platform) || (usesMicrophone(id) && lacksMicrophone);
+  return needsForeground && !isForeground ? 'foreground_needed' : null;
+}
+
+function findSensorFault(id: DetectorId, inputs: StatusInputs): FaultKind | null {
+  if (!inputs.unhealthySensors[DETECTOR_DEFINITIONS[id].sensorId]) {
+    return null;
+  }
+  return usesMicrophone(id) && inputs.conditions.isMicrophoneBusy
+    ? 'microphone_busy'
+    : 'sensor_unresponsive';
+}
+
+function findAudibilityFault({
+  conditions,
+  permissions,
+  settings,
+}: StatusInputs): FaultKind | null {
+  if (settings.volume === 0) {
+    return 'volume_zero';
+  }
+  if (isPermissionMissing(permissions.doNotDisturb)) {
+    return 'do_not_disturb';
+  }
+  return conditions.mediaVolumePercent === 0 ? 'system_volume_zero' : null;
+}
+
+function usesMicrophone(id: DetectorId): boolean {
+  return DETECTOR_TRAITS[id].requiredPermissions.includes('microphone');
 }

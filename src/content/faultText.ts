@@ -1,0 +1,67 @@
+import type { DetectorId } from '../models/detector';
+import type { Fault, FaultKind } from '../models/fault';
+
+/** `label` fits a tile. `reason` is a sentence without its full stop. */
+export const FAULT_TEXT: Record<FaultKind, { label: string; reason: string }> = {
+  microphone_missing: {
+    label: 'Microphone needed',
+    reason: 'Lapwing may no longer use the microphone',
+  },
+  admin_missing: { label: 'Admin needed', reason: 'Lapwing is no longer a device admin' },
+  screen_lock_missing: { label: 'No screen lock', reason: 'The phone has no screen lock' },
+  guided_access_missing: { label: 'Guided Access off', reason: 'Guided Access has ended' },
+  background_restricted: {
+    label: 'Restricted',
+    reason: 'Your phone doesn’t let Lapwing run in the background',
+  },
+  service_refused: {
+    label: 'May be stopped',
+    reason: 'Your phone refused to keep Lapwing running in the background',
+  },
+  foreground_needed: {
+    label: 'Paused',
+    reason: 'Your phone keeps the sensor off until you open Lapwing',
+  },
+  microphone_busy: {
+    label: 'Microphone in use',
+    reason: 'A call or another app is using the microphone',
+  },
+  sensor_unresponsive: { label: 'Not responding', reason: 'The sensor stopped responding' },
+  do_not_disturb: { label: 'Silenced', reason: 'Do Not Disturb would silence the alarm' },
+  volume_zero: { label: 'Silent', reason: 'The volume is 0, so the alarm will be silent' },
+  system_volume_zero: {
+    label: 'May be silent',
+    reason: 'Your iPhone’s volume is all the way down',
+  },
+  waiting_for_rest: { label: 'Waiting to lie still', reason: 'Waiting for the phone to lie still' },
+  waiting_for_pocket: {
+    label: 'Waiting for a pocket',
+    reason: 'Waiting for the phone to go back in a pocket',
+  },
+  waiting_for_charger: { label: 'Waiting for the charger', reason: 'Waiting for the charger' },
+  waiting_for_headset: { label: 'Waiting for the headset', reason: 'Waiting for the headset' },
+  waiting_for_wifi: { label: 'Waiting for Wi-Fi', reason: 'Waiting for Wi-Fi' },
+};
+
+const SENSOR_NAMES: Record<DetectorId, string> = {
+  motion: 'The motion sensor',
+  pocket: 'The proximity sensor',
+  proximity: 'The proximity sensor',
+  charger: 'Charger readings',
+  battery_full: 'Battery readings',
+  headset: 'Headset readings',
+  wifi: 'Wi-Fi readings',
+  wrong_password: 'Reports of wrong unlock codes',
+  clap_find: 'The microphone',
+};
+
+/** "The motion sensor stopped at 2:40 PM". */
+export function getFaultReason(
+  id: DetectorId,
+  { kind, startedAt }: Fault,
+  formatTime: (epochMs: number) => string,
+): string {
+  return kind === 'sensor_unresponsive'
+    ? `${SENSOR_NAMES[id]} stopped at ${formatTime(startedAt)}`
+    : FAULT_TEXT[kind].reason;
+}

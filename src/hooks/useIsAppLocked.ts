@@ -1,0 +1,11 @@
+import { isAppLocked } from '../services/pin/appLockService';
+import { useStoreState } from './useServices';
+
+/** True while Settings, History and what a detector reacts to need the PIN. */
+export function useIsAppLocked(): boolean {
+  return isAppLocked({
+    appLock: useStoreState('appLock'),
+    detectors: useStoreState('detectors'),
+    storageStatus: useStoreState('storageStatus'),
+  });
+}

@@ -1,0 +1,68 @@
+import { APP_STOPPED_TEXT } from '../../content/notificationText';
+import type { AppNotification } from '../../device/notifier';
+import type { RestartPolicy } from '../../device/system';
+import { getActiveDetectorIds } from '../../models/detector';
+import { areRecordsRead } from '../../stores/stores';
+import { createRetryingSetter } from '../../utils/retry';
+import { createTaskToggle } from '../../utils/taskSet';
+import { startInterval } from '../../utils/timers';
+import type { Effect } from '../alarm/alarmEngine';
+import { createRetryOptions, type ServiceContext } from '../serviceContext';
+
+const RESTART_POLICY: RestartPolicy = {
+  maxCrashCount: 3,
+  windowMs: 60_000,
+  notice: APP_STOPPED_TEXT,
+};
+
+const NOTIFICATION: AppNotification = { id: 'watchdog', kind: 'warning', ...APP_STOPPED_TEXT };
+const NOTIFICATION_DELAY_MS = 30_000;
+const RESCHEDULE_INTERVAL_MS = 10_000;
+
+type SetWatchdog = (isEnabled: boolean) => void;
+
+/** Has the system act if the process stops while a detector is on. */
+export function createWatchdogEffect(context: ServiceContext): Effect {
+  const setWatchdog =
+    context.device.system.platform === 'android'
+      ? createRestartWatchdog(context)
+      : createNotificationWatchdog(context);
+
+  return ({ state }) => {
+    const isAnyDetectorOn = getActiveDetectorIds(state.detectors).length > 0;
+    // While the stored state is unknown, the previous process's watchdog stays.
+    if (isAnyDetectorOn || areRecordsRead(context.stores, 'detectors')) {
+      setWatchdog(isAnyDetectorOn);
+    }
+  };
+}
+
+function createRestartWatchdog(context: ServiceContext): SetWatchdog {
+  return createRetryingSetter(createRetryOptions(context, 'watchdog'), isEnabled =>
+    context.device.system.setRestartPolicy(isEnabled ? RESTART_POLICY : null),
+  );
+}
+
+/** iOS does not restart an app, so a notification is postponed for as long as the app runs. */
+function createNotificationWatchdog(context: ServiceContext): SetWatchdog {
+  const { clock, notifier } = context.device;
+  const setScheduledAt = createRetryingSetter(
+    createRetryOptions(context, 'watchdog'),
+    (monotonicMs: number | null) =>
+      monotonicMs === null
+        ? notifier.cancelNotification(NOTIFICATION.id)
+        : notifier.scheduleNotification(NOTIFICATION, NOTIFICATION_DELAY_MS),
+  );
+  const postponeNotification = (): void => setScheduledAt(clock.getMonotonicMs());
+  const setPostponing = createTaskToggle(() => {
+    postponeNotification();
+    return startInterval(clock, RESCHEDULE_INTERVAL_MS, postponeNotification);
+  });
+
+  return isEnabled => {
+    setPostponing(isEnabled);
+    if (!isEnabled) {
+      setScheduledAt(null);
+    }
+  };
+}
