@@ -3,10 +3,10 @@ export type Tone = 'neutral' | 'primary' | 'warning' | 'success' | 'danger';
 export interface Colors {
   background: string;
   card: string;
-  line: string;
+  border: string;
   text: string;
   muted: string;
-  head: string;
+  header: string;
   /** Each foreground has a contrast of at least 4.5:1 on its tint and on a card. */
   tones: Record<Tone, { foreground: string; tint: string }>;
 }
@@ -15,10 +15,10 @@ export const COLORS: Record<'light' | 'dark', Colors> = {
   light: {
     background: '#F8FAFC',
     card: '#FFFFFF',
-    line: '#E2E8F0',
+    border: '#E2E8F0',
     text: '#0F172A',
     muted: '#5B6B82',
-    head: '#1E3A8A',
+    header: '#1E3A8A',
     tones: {
       neutral: { foreground: '#5B6B82', tint: '#F1F5F9' },
       primary: { foreground: '#235DDE', tint: '#DBEAFE' },
@@ -30,10 +30,10 @@ export const COLORS: Record<'light' | 'dark', Colors> = {
   dark: {
     background: '#0F172A',
     card: '#1E293B',
-    line: '#334155',
+    border: '#334155',
     text: '#F8FAFC',
     muted: '#A3B1C6',
-    head: '#172554',
+    header: '#172554',
     tones: {
       neutral: { foreground: '#A3B1C6', tint: '#2B394F' },
       primary: { foreground: '#66A9FA', tint: '#1E3A66' },
@@ -53,11 +53,11 @@ export const FILLS: Record<Tone, string> = {
   danger: '#DC2626',
 };
 
-/** Content on a fill, a gradient or the head. */
+/** Content on a fill, a gradient or the header. */
 export const ON_FILL = {
   text: '#FFFFFF',
   mutedText: 'rgba(255, 255, 255, 0.9)',
-  disc: 'rgba(255, 255, 255, 0.14)',
+  overlay: 'rgba(255, 255, 255, 0.14)',
 };
 
 export const BRAND = { navy: '#1E3A8A', sky: '#93C5FD' };
@@ -66,7 +66,8 @@ export const SCRIM = 'rgba(2, 6, 23, 0.6)';
 /** Top and bottom colors. */
 export const GRADIENTS = {
   primary: [FILLS.primary, BRAND.navy],
-  success: [FILLS.success, '#064E3B'],
+  warning: ['#B45309', '#92400E'],
+  success: [FILLS.success, '#065F46'],
   danger: [FILLS.danger, '#8F1A1A'],
 };
 export type GradientName = keyof typeof GRADIENTS;

@@ -1,8 +1,8 @@
 import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
 import { COLORS, type Colors } from './colors';
 
-function createTheme(baseTheme: Theme, { background, card, text, line }: Colors): Theme {
-  return { ...baseTheme, colors: { ...baseTheme.colors, background, card, text, border: line } };
+function createTheme(baseTheme: Theme, { background, card, text, border }: Colors): Theme {
+  return { ...baseTheme, colors: { ...baseTheme.colors, background, card, text, border } };
 }
 
 export const NAVIGATION_THEMES = {

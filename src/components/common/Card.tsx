@@ -5,7 +5,7 @@ import { CARD_SHADOW, RADII, SPACING } from '../../theme/spacing';
 
 export function useCardStyle(): StyleProp<ViewStyle> {
   const colors = useColors();
-  return [styles.card, { backgroundColor: colors.card, borderColor: colors.line }];
+  return [styles.card, { backgroundColor: colors.card, borderColor: colors.border }];
 }
 
 export function Card({ style, ...viewProps }: ViewProps): ReactElement {
@@ -18,7 +18,7 @@ export function ListCard({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={[useCardStyle(), styles.list]}>
       {Children.toArray(children).map((child, index) => (
-        <View key={index} style={index > 0 && [styles.divided, { borderColor: colors.line }]}>
+        <View key={index} style={index > 0 && [styles.divided, { borderColor: colors.border }]}>
           {child}
         </View>
       ))}

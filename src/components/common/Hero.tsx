@@ -15,7 +15,7 @@ export interface HeroProps {
 export function Hero({ illustration, title, subtitle }: HeroProps): ReactElement {
   const isShortScreen = useIsShortScreen();
   const isSplitScreen = useIsSplitScreen();
-  const isCramped = (useIsLargeText() && isShortScreen) || isSplitScreen;
+  const isCompact = (useIsLargeText() && isShortScreen) || isSplitScreen;
   return (
     <ScrollView
       tabIndex={0}
@@ -23,7 +23,7 @@ export function Hero({ illustration, title, subtitle }: HeroProps): ReactElement
       style={styles.fill}
       contentContainerStyle={[styles.content, isShortScreen && styles.shortContent]}
     >
-      {illustration && !isCramped && <View style={styles.illustration}>{illustration}</View>}
+      {illustration && !isCompact && <View style={styles.illustration}>{illustration}</View>}
       <AppText
         role="heading"
         variant={isShortScreen ? 'title' : 'headline'}

@@ -4,7 +4,7 @@ import { useColors, useIsLargeText } from '../../hooks/useDisplay';
 import type { Tone } from '../../theme/colors';
 import { SPACING } from '../../theme/spacing';
 import { AppText } from './AppText';
-import { Disc } from './Disc';
+import { CircleView } from './CircleView';
 import { Icon, type IconName } from './Icon';
 
 export interface IconMessageProps {
@@ -20,9 +20,9 @@ export function IconMessage({ icon, tone, title, message }: IconMessageProps): R
   return (
     <View style={styles.container}>
       {!useIsLargeText() && (
-        <Disc size={72} color={tint}>
+        <CircleView size={72} color={tint}>
           <Icon name={icon} color={foreground} size={36} />
-        </Disc>
+        </CircleView>
       )}
       <AppText role="heading" variant="title" isCentered style={styles.title}>
         {title}

@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { ON_FILL } from '../../theme/colors';
-import { Disc } from './Disc';
+import { CircleView } from './CircleView';
 import { Icon, type IconName } from './Icon';
 
 const HALF_PERIOD_MS = 700;
@@ -28,13 +28,13 @@ export function PulsingIcon({ icon, color, size }: PulsingIconProps): ReactEleme
   return (
     <View style={[styles.container, { width: size, height: size }]}>
       <Animated.View style={[StyleSheet.absoluteFill, haloStyle]}>
-        <Disc size={size} color={ON_FILL.disc}>
-          <Disc size={size * 0.8} color={ON_FILL.disc} />
-        </Disc>
+        <CircleView size={size} color={ON_FILL.overlay}>
+          <CircleView size={size * 0.8} color={ON_FILL.overlay} />
+        </CircleView>
       </Animated.View>
-      <Disc size={size * 0.6} color={ON_FILL.text}>
+      <CircleView size={size * 0.6} color={ON_FILL.text}>
         <Icon name={icon} color={color} size={size * 0.33} />
-      </Disc>
+      </CircleView>
     </View>
   );
 }

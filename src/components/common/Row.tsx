@@ -11,17 +11,26 @@ interface RowProps {
   label: string;
   /** Wraps under the label when both do not fit on one line. */
   value?: string;
+  /** A second line, under the label. */
+  caption?: string;
   children?: ReactNode;
 }
 
-export function Row({ icon, iconColor, label, value, children }: RowProps): ReactElement {
+export function Row({ icon, iconColor, label, value, caption, children }: RowProps): ReactElement {
   const colors = useColors();
   return (
     <View style={styles.row}>
       {icon && <Icon name={icon} color={iconColor ?? colors.tones.primary.foreground} size={22} />}
       <View style={styles.text}>
-        <AppText>{label}</AppText>
-        {value !== undefined && <AppText isMuted>{value}</AppText>}
+        <View style={styles.firstLine}>
+          <AppText>{label}</AppText>
+          {value !== undefined && <AppText isMuted>{value}</AppText>}
+        </View>
+        {caption !== undefined && (
+          <AppText variant="caption" isMuted>
+            {caption}
+          </AppText>
+        )}
       </View>
       {children}
     </View>
@@ -30,12 +39,11 @@ export function Row({ icon, iconColor, label, value, children }: RowProps): Reac
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  text: {
-    flex: 1,
+  text: { flex: 1, paddingVertical: SPACING.md },
+  firstLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
-    paddingVertical: SPACING.md,
   },
 });

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../hooks/useDisplay';
 import { RADII, SPACING } from '../../theme/spacing';
 
-/** The rounded surface under a navy or red head. It reaches the bottom of the screen. */
+/** The rounded surface under a colored header. It reaches the bottom of the screen. */
 export function Sheet({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactElement {
   const backgroundColor = useColors().background;
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.md;

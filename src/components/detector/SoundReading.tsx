@@ -53,7 +53,7 @@ function LevelMeter({ thresholdDbfs }: { thresholdDbfs: number }): ReactElement 
             segmentDbfs >= thresholdDbfs && styles.tallSegment,
             {
               backgroundColor:
-                levelDbfs > segmentDbfs ? colors.tones.success.foreground : colors.line,
+                levelDbfs > segmentDbfs ? colors.tones.success.foreground : colors.border,
             },
           ]}
         />

@@ -4,20 +4,20 @@ import { useColors, useDisplay } from '../../hooks/useDisplay';
 import { SPACING } from '../../theme/spacing';
 import { AppText } from '../common/AppText';
 import { ListCard } from '../common/Card';
-import { Disc } from '../common/Disc';
+import { CircleView } from '../common/CircleView';
 
 export function StepsCard({ steps }: { steps: readonly string[] }): ReactElement {
   const { foreground, tint } = useColors().tones.primary;
-  const discSize = 16 + 12 * useDisplay().fontScale;
+  const circleSize = 16 + 12 * useDisplay().fontScale;
   return (
     <ListCard>
       {steps.map((step, index) => (
         <View key={step} style={styles.step}>
-          <Disc size={discSize} color={tint}>
+          <CircleView size={circleSize} color={tint}>
             <AppText variant="badge" color={foreground}>
               {index + 1}
             </AppText>
-          </Disc>
+          </CircleView>
           <AppText style={styles.text}>{step}</AppText>
         </View>
       ))}

@@ -12,11 +12,11 @@ import type { DetectorState } from '../../models/detector';
 import { FILLS, ON_FILL } from '../../theme/colors';
 import { CONTENT_COLUMN, SPACING } from '../../theme/spacing';
 import { AppText } from '../common/AppText';
-import { Disc } from '../common/Disc';
+import { CircleView } from '../common/CircleView';
 import { Icon, type IconName } from '../common/Icon';
 
 const BADGES: Record<DetectorState | 'fault', { icon: IconName; color: string }> = {
-  off: { icon: 'shield', color: ON_FILL.disc },
+  off: { icon: 'shield', color: ON_FILL.overlay },
   arming: { icon: 'hourglass-top', color: FILLS.warning },
   armed: { icon: 'verified-user', color: FILLS.success },
   fault: { icon: 'gpp-maybe', color: FILLS.warning },
@@ -31,9 +31,9 @@ export function WatchStatus(): ReactElement {
   return (
     <View style={[styles.status, isLargeScreen && styles.largeStatus]}>
       {!useIsLargeText() && (
-        <Disc size={badgeSize} color={BADGES[state].color}>
+        <CircleView size={badgeSize} color={BADGES[state].color}>
           <Icon name={BADGES[state].icon} color={ON_FILL.text} size={badgeSize / 2 + 2} />
-        </Disc>
+        </CircleView>
       )}
       <View style={styles.text}>
         <AppText role="heading" variant={isLargeScreen ? 'headline' : 'title'} color={ON_FILL.text}>

@@ -10,7 +10,7 @@ import { formatCount } from '../../content/format';
 import { useColors } from '../../hooks/useDisplay';
 import { MIN_PIN_LENGTH } from '../../models/pin';
 import { SPACING } from '../../theme/spacing';
-import { Disc } from '../common/Disc';
+import { CircleView } from '../common/CircleView';
 
 const SHAKE_OFFSETS = [-14, 14, -10, 10, -5, 0];
 const SHAKE_STEP_MS = 60;
@@ -44,7 +44,11 @@ export function PinDots({ digitCount, rejectionCount }: PinDotsProps): ReactElem
       style={[styles.dots, shakeStyle]}
     >
       {Array.from({ length: Math.max(digitCount, MIN_PIN_LENGTH) }, (_, index) => (
-        <Disc key={index} size={14} color={index < digitCount ? colors.text : colors.line} />
+        <CircleView
+          key={index}
+          size={14}
+          color={index < digitCount ? colors.text : colors.border}
+        />
       ))}
     </Animated.View>
   );

@@ -11,7 +11,7 @@ import {
 } from '../../hooks/useDisplay';
 import { FILLS, ON_FILL } from '../../theme/colors';
 import { CONTENT_COLUMN, MIN_TOUCH_SIZE, SPACING } from '../../theme/spacing';
-import { Disc } from '../common/Disc';
+import { CircleView } from '../common/CircleView';
 import { FocusedStatusBar } from '../common/FocusedStatusBar';
 import { Gradient } from '../common/Gradient';
 import { Hero } from '../common/Hero';
@@ -50,13 +50,13 @@ export function PinScreen({
   const illustration = alarmIcon ? (
     <PulsingIcon icon={alarmIcon} color={FILLS.danger} size={isShortScreen ? 112 : 156} />
   ) : (
-    <Disc size={lockSize} color={ON_FILL.disc}>
+    <CircleView size={lockSize} color={ON_FILL.overlay}>
       <Icon name="lock" color={ON_FILL.text} size={lockSize / 2} />
-    </Disc>
+    </CircleView>
   );
 
   return (
-    <View style={[styles.fill, { backgroundColor: useColors().head, paddingTop: top }]}>
+    <View style={[styles.fill, { backgroundColor: useColors().header, paddingTop: top }]}>
       <FocusedStatusBar isOnDark />
       {alarmIcon && <Gradient name="danger" />}
       <View style={[styles.fill, isBackBesideTitle && styles.splitHead]}>

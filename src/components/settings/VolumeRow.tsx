@@ -30,7 +30,7 @@ export function VolumeRow({ volume, onChange }: VolumeRowProps): ReactElement {
         value={initialVolume}
         onValueChange={value => onChange(Math.round(value))}
         minimumTrackTintColor={colors.tones.primary.foreground}
-        maximumTrackTintColor={colors.line}
+        maximumTrackTintColor={colors.border}
         thumbTintColor={colors.tones.primary.foreground}
         style={styles.slider}
       />

@@ -23,7 +23,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   // Spare height goes to the tiles on a phone, and to the head on a tablet.
   const isLargeScreen = useIsLargeScreen();
   return (
-    <View style={[styles.screen, { backgroundColor: useColors().head, paddingTop: top }]}>
+    <View style={[styles.screen, { backgroundColor: useColors().header, paddingTop: top }]}>
       <FocusedStatusBar isOnDark />
       <View style={styles.header}>
         <Logo size={36} />

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
-import { Disc } from '../../components/common/Disc';
+import { CircleView } from '../../components/common/CircleView';
 import { GradientScreen } from '../../components/common/GradientScreen';
 import { Hero } from '../../components/common/Hero';
 import { Icon, type IconName } from '../../components/common/Icon';
@@ -87,9 +87,9 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
             <Hero
               {...text}
               illustration={
-                <Disc size={168} color={ON_FILL.disc}>
+                <CircleView size={168} color={ON_FILL.overlay}>
                   {icon ? <Icon name={icon} color={ON_FILL.text} size={84} /> : <Logo size={116} />}
-                </Disc>
+                </CircleView>
               }
             />
           </View>

@@ -2,20 +2,20 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII } from '../../theme/spacing';
 
-interface DiscProps {
+interface CircleViewProps {
   size: number;
   color: string;
   children?: ReactNode;
 }
 
-export function Disc({ size, color, children }: DiscProps): ReactElement {
+export function CircleView({ size, color, children }: CircleViewProps): ReactElement {
   return (
-    <View style={[styles.disc, { width: size, height: size, backgroundColor: color }]}>
+    <View style={[styles.circle, { width: size, height: size, backgroundColor: color }]}>
       {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  disc: { borderRadius: RADII.round, alignItems: 'center', justifyContent: 'center' },
+  circle: { borderRadius: RADII.round, alignItems: 'center', justifyContent: 'center' },
 });
