@@ -14,6 +14,9 @@ import { PhotoViewerScreen } from '../screens/history/PhotoViewerScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { CreatePinScreen } from '../screens/onboarding/CreatePinScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { ConfirmActivationScreen } from '../screens/pin/ConfirmActivationScreen';
+import { ConfirmChangeScreen } from '../screens/pin/ConfirmChangeScreen';
+import { TurnOffScreen } from '../screens/pin/TurnOffScreen';
 import { ChangePinScreen } from '../screens/settings/ChangePinScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { Routes } from './routes';
@@ -23,6 +26,7 @@ const Stack = createNativeStackNavigator<Routes>();
 /** A PIN entered for a screen also holds for its child screens. Leaving them locks again. */
 const PARENT_ROUTES: Partial<Record<keyof Routes, keyof Routes>> = {
   ChangeThreshold: 'Detector',
+  ConfirmChange: 'Detector',
   EventDetails: 'History',
   PhotoViewer: 'History',
   ChangePin: 'Settings',
@@ -67,6 +71,9 @@ export function AppNavigator(): ReactElement {
           <Stack.Screen name="Detector" component={DetectorScreen} />
           <Stack.Screen name="Deactivate" component={DeactivateScreen} />
           <Stack.Screen name="ChangeThreshold" component={ChangeThresholdScreen} />
+          <Stack.Screen name="TurnOff" component={TurnOffScreen} />
+          <Stack.Screen name="ConfirmActivation" component={ConfirmActivationScreen} />
+          <Stack.Screen name="ConfirmChange" component={ConfirmChangeScreen} />
           <Stack.Group screenLayout={renderBehindPin}>
             <Stack.Screen name="History" component={HistoryScreen} />
             <Stack.Screen name="EventDetails" component={EventDetailsScreen} />

@@ -1,6 +1,8 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DetectorId } from '../models/detector';
 
+export type SettingsSection = 'sound' | 'armingDelay' | 'triggerDelay' | 'clapFind' | 'permissions';
+
 export type Routes = {
   Onboarding: undefined;
   CreatePin: undefined;
@@ -10,10 +12,17 @@ export type Routes = {
   Detector: { detectorId: DetectorId };
   Deactivate: { detectorId: DetectorId };
   ChangeThreshold: { threshold: number };
+  /** With `detectorId`, only that detector starts selected. */
+  TurnOff: { detectorId?: DetectorId } | undefined;
+  /** Verifies the PIN, then activates the detector. */
+  ConfirmActivation: { detectorId: DetectorId };
+  /** Unlocks the app, then changes what a detector reacts to. */
+  ConfirmChange: { threshold: number } | { isInVehicle: boolean };
   History: undefined;
   EventDetails: { eventId: string };
   PhotoViewer: { photoId: string };
-  Settings: undefined;
+  /** Opens scrolled to `section`. */
+  Settings: { section?: SettingsSection } | undefined;
   ChangePin: undefined;
 };
 

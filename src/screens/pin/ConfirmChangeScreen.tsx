@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { PinPrompt } from '../../components/pin/PinPrompt';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function ConfirmChangeScreen({ route }: ScreenProps<'ConfirmChange'>): ReactElement {
+  const change = route.params;
+  const { appLock, arming } = useServices();
+  const goBack = useGoBack();
+
+  function applyChange(): void {
+    if ('threshold' in change) {
+      arming.setAttemptThreshold(change.threshold);
+    } else {
+      arming.setVehicleMode(change.isInVehicle);
+    }
+    goBack();
+  }
+
+  return (
+    <PinPrompt
+      title="Is it you?"
+      subtitle="This changes what sets off the alarm."
+      verifyPin={appLock.unlockApp}
+      onCorrect={applyChange}
+    />
+  );
+}
