@@ -45,7 +45,9 @@ export function createPolledSource<Value>(
       }
 
       function startRead(): void {
-        emitValue().catch(reportError);
+        if (isSubscribed) {
+          emitValue().catch(reportError);
+        }
       }
 
       const removeChangeListener = addChangeListener(startRead);

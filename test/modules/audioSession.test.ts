@@ -1,21 +1,33 @@
 import { createDeferred } from '../../src/utils/promises';
-import { createPhone, flushPromises, recordValues } from './phoneHarness';
+import { createPendingPromise } from './native/nativeEvents';
+import {
+  advanceTime,
+  createPhone,
+  createPlaybackCallbacks,
+  flushPromises,
+  recordValues,
+  reportedErrors,
+} from './phoneHarness';
 
 const ALARM_REQUEST = { soundId: 'siren', volumePercent: 100, isLooping: true } as const;
-const INACTIVE = { isPlaying: false, isRecording: false };
-const PLAYING = { isPlaying: true, isRecording: false };
-const RECORDING = { isPlaying: false, isRecording: true };
+const INACTIVE = { isActive: false, isPlaying: false, isRecording: false };
+const PLAYING = { isActive: true, isPlaying: true, isRecording: false };
+const RECORDING = { isActive: true, isPlaying: false, isRecording: true };
 
 function createIosPhone() {
   const { device, native } = createPhone('ios');
   const { configureSession } = native.LapwingAudioSession;
   const getSessionHistory = () =>
-    configureSession.mock.calls.map(([isPlaying, isRecording]) => ({ isPlaying, isRecording }));
+    configureSession.mock.calls.map(([isActive, isPlaying, isRecording]) => ({
+      isActive,
+      isPlaying,
+      isRecording,
+    }));
 
   async function startAlarm() {
-    const stopPlayback = device.speaker.playSound(ALARM_REQUEST, jest.fn());
+    const playback = device.speaker.playSound(ALARM_REQUEST, createPlaybackCallbacks());
     await flushPromises();
-    return stopPlayback;
+    return playback.stop;
   }
 
   return { device, native, configureSession, getSessionHistory, startAlarm };
@@ -49,11 +61,7 @@ test('recording continues through a playback', async () => {
   stopPlayback();
   await flushPromises();
 
-  expect(getSessionHistory()).toEqual([
-    RECORDING,
-    { isPlaying: true, isRecording: true },
-    RECORDING,
-  ]);
+  expect(getSessionHistory()).toEqual([RECORDING, { ...RECORDING, isPlaying: true }, RECORDING]);
 });
 
 test('replacing a playback in one tick keeps the session active', async () => {
@@ -96,4 +104,36 @@ test('playback is attempted when the session fails to activate', async () => {
   await startAlarm();
 
   expect(native.RNSound.getPlayers()).toMatchObject([{ isPlaying: true }]);
+});
+
+test('playback starts after 1 s when every session call hangs', async () => {
+  const { native, configureSession, startAlarm } = createIosPhone();
+  configureSession.mockImplementation(createPendingPromise);
+
+  await startAlarm();
+  await advanceTime(1000);
+
+  expect(native.RNSound.getPlayers()).toMatchObject([{ isPlaying: true }]);
+});
+
+test.each([
+  [false, 1],
+  [true, 0],
+])('with isInterrupted=%s a failed activation reports %i errors', async (isInterrupted, count) => {
+  const { native, configureSession, startAlarm } = createIosPhone();
+  configureSession.mockRejectedValue(new Error('Insufficient priority'));
+  native.LapwingAudioSession.onInterruption.emit({ isInterrupted });
+
+  await startAlarm();
+
+  expect(reportedErrors).toHaveLength(count);
+});
+
+test('a successful activation ends an interruption whose end was not reported', async () => {
+  const { device, native } = createIosPhone();
+  native.LapwingAudioSession.onInterruption.emit({ isInterrupted: true });
+
+  await recordValues(device.sensors.microphone);
+
+  expect(await device.system.getAudioStatus()).toMatchObject({ isMicrophoneBusy: false });
 });

@@ -1,12 +1,21 @@
 import { createDeferred } from '../../src/utils/promises';
 import { TEMPORARY_PHOTO_PATH } from './native/cameraFactory';
 import { installNativeModules } from './native/installNativeModules';
-import { advanceTime, createPhone, flushPromises, loadDevice } from './phoneHarness';
+import { createPendingPromise } from './native/nativeEvents';
+import {
+  advanceTime,
+  createPhone,
+  flushPromises,
+  HANG_RECOVERY_MS,
+  loadDevice,
+  reportedErrors,
+} from './phoneHarness';
 
-const EXPOSURE_SETTLE_MS = 500;
+const EXPOSURE_SETTLE_MS = 1000;
 
 function createCamera() {
   const { device, native } = createPhone('android');
+  device.camera.loadLibrary();
   return {
     camera: device.camera,
     filePaths: native.RNFSManager.filePaths,
@@ -58,6 +67,14 @@ describe('photo', () => {
     nativeSession.emitError(new Error('Camera is disabled'));
 
     expect(await outcome).toEqual(new Error('Camera is disabled'));
+  });
+
+  test('rejects when another app is using the camera', async () => {
+    const { nativeSession, outcome } = await startCapture();
+
+    nativeSession.emitInterruption('video-device-in-use-by-another-client');
+
+    expect(await outcome).toHaveProperty('message', expect.stringContaining('unavailable'));
   });
 
   test('rejects and disposes the session when configuration fails', async () => {
@@ -147,6 +164,19 @@ describe('torch', () => {
 
     expect(controller.setTorchMode.mock.calls).toEqual([['off'], ['on']]);
   });
+
+  test('reports a failing torch once', async () => {
+    const { controller, nativeSession, torchSession } = await openTorch();
+    controller.setTorchMode.mockRejectedValue(new Error('No flash unit'));
+    nativeSession.emitStarted();
+    await flushPromises();
+
+    torchSession.setTorch(true);
+    torchSession.setTorch(false);
+    await flushPromises();
+
+    expect(reportedErrors).toEqual([new Error('No flash unit')]);
+  });
 });
 
 describe('sessions', () => {
@@ -167,6 +197,22 @@ describe('sessions', () => {
     expect(sessions[0].dispose).toHaveBeenCalledTimes(1);
     expect(sessions[1].start).toHaveBeenCalledTimes(1);
   });
+
+  test.each(['configure', 'start', 'stop'] as const)(
+    'a session whose %s call hangs does not block the next',
+    async methodName => {
+      const { camera, sessions } = createCamera();
+      sessions[0][methodName].mockImplementation(createPendingPromise);
+      const torchSession = camera.openTorchSession();
+      await flushPromises();
+
+      torchSession.close();
+      camera.openPhotoSession();
+      await advanceTime(HANG_RECOVERY_MS);
+
+      expect(sessions[1].start).toHaveBeenCalledTimes(1);
+    },
+  );
 
   test('a session that is opened and closed in one tick never uses the camera', async () => {
     const { camera, createCameraSession } = createCamera();

@@ -5,7 +5,8 @@ import { ACCELEROMETER_INTERVAL_MS } from '../../src/device/sensors';
 import type { Vector } from '../../src/models/motion';
 import { encodeRecord } from '../../src/services/persistence/recordFormat';
 import { USER_ALARM_LEVEL } from './native/appModules';
-import { installNativeModules, PLATFORMS, type PlatformName } from './native/installNativeModules';
+import { installNativeModules } from './native/installNativeModules';
+import { PLATFORMS, type PlatformName } from './native/nativeFakes';
 import { emitDeviceEvent } from './native/nativeEvents';
 import { advanceTime, flushPromises, setAppState } from './phoneHarness';
 

@@ -3,7 +3,7 @@ import type { DetectorId } from '../../src/models/detector';
 import { encodeRecord } from '../../src/services/persistence/recordFormat';
 import type { Services } from '../../src/services/startServices';
 import { installNativeModules } from './native/installNativeModules';
-import { SERVICE_TYPES } from './native/libraryModules';
+import { SERVICE_TYPES } from './native/notifeeModule';
 import { advanceTime, flushPromises, loadDevice, setAppState } from './phoneHarness';
 
 const { SPECIAL_USE, CAMERA, MICROPHONE } = SERVICE_TYPES;

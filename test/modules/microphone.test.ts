@@ -1,8 +1,14 @@
 import { fromByteArray } from 'base64-js';
 import { createDeferred } from '../../src/utils/promises';
-import { PLATFORMS } from './native/installNativeModules';
-import { emitDeviceEvent } from './native/nativeEvents';
-import { createPhone, flushPromises, recordValues } from './phoneHarness';
+import { PLATFORMS } from './native/nativeFakes';
+import { createPendingPromise, emitDeviceEvent } from './native/nativeEvents';
+import {
+  advanceTime,
+  createPhone,
+  flushPromises,
+  HANG_RECOVERY_MS,
+  recordValues,
+} from './phoneHarness';
 
 function emitChunk(bytes: number[]): void {
   emitDeviceEvent('data', fromByteArray(Uint8Array.from(bytes)));
@@ -54,5 +60,17 @@ test('resubscribing restarts the recorder only after it has stopped', async () =
 
   stopResult.resolve();
   await flushPromises();
+  expect(native.RNAudioRecord.start).toHaveBeenCalledTimes(2);
+});
+
+test('a stop that hangs does not block the next start', async () => {
+  const { device, native } = createPhone('android');
+  native.RNAudioRecord.stop.mockImplementationOnce(createPendingPromise);
+  const { unsubscribe } = await recordValues(device.sensors.microphone);
+
+  unsubscribe();
+  await recordValues(device.sensors.microphone);
+  await advanceTime(HANG_RECOVERY_MS);
+
   expect(native.RNAudioRecord.start).toHaveBeenCalledTimes(2);
 });

@@ -1,9 +1,10 @@
 import type { AppNotification } from '../../src/device/notifier';
-import type { PlatformName } from './native/installNativeModules';
-import { createPhone } from './phoneHarness';
+import type { PlatformName } from './native/nativeFakes';
+import { createPhone, flushPromises, recordValues } from './phoneHarness';
 
 const ALARM: AppNotification = { id: 'alarm', kind: 'alarm', title: 'Phone moved', body: 'Open' };
 const NOTICE: AppNotification = { ...ALARM, id: 'notice', kind: 'notice' };
+const WARNING: AppNotification = { ...ALARM, id: 'warning', kind: 'warning' };
 const MARKUP_NOTICE = { ...NOTICE, title: 'A & B', body: '<b>Cafe</b>\n&lt;' };
 const LAUNCH_ACTION = { id: 'default', launchActivity: 'default' };
 
@@ -59,6 +60,59 @@ describe.each([ALARM, NOTICE])('kind $kind', notification => {
     expect(channel).toMatchObject({ vibration: false });
     expect(channel).not.toHaveProperty('sound');
   });
+});
+
+test("a warning's channel has the system sound", async () => {
+  const { channel } = await showNotification('android', WARNING);
+
+  expect(channel).toMatchObject({ sound: 'default' });
+});
+
+describe('iOS', () => {
+  test.each([ALARM, WARNING])(
+    'kind $kind is time-sensitive and has a sound',
+    async notification => {
+      const { displayed } = await showNotification('ios', notification);
+
+      expect(displayed?.ios).toMatchObject({
+        interruptionLevel: 'timeSensitive',
+        sound: 'default',
+      });
+    },
+  );
+
+  test('a notice is silent', async () => {
+    const { displayed } = await showNotification('ios', NOTICE);
+
+    expect(displayed?.ios).not.toHaveProperty('sound');
+  });
+
+  test('an alarm shows no banner over the app', async () => {
+    const { displayed } = await showNotification('ios', ALARM);
+
+    // notifee falls back to `alert`, which is a banner, unless `banner` or `list` is set.
+    expect(displayed?.ios?.foregroundPresentationOptions).toMatchObject({
+      banner: false,
+      list: true,
+    });
+  });
+});
+
+test.each([
+  ['PRESS', 'foreground-service', 1],
+  ['PRESS', 'notice', 0],
+  ['DISMISSED', 'foreground-service', 0],
+])('a background %s event of %s counts as %i service presses', async (typeName, id, count) => {
+  const { device } = createPhone('android');
+  require('../../src/modules/notifeeClient').registerNotifeeHandlers();
+  const { values } = await recordValues(device.notifier.serviceNotificationPresses);
+  const { EventType } = require('@notifee/react-native');
+  const event = { type: EventType[typeName], detail: { notification: { id } } };
+
+  require('react-native').AppRegistry.startHeadlessTask(1, 'app.notifee.notification-event', event);
+  await flushPromises();
+
+  expect(values).toHaveLength(count);
 });
 
 test('markup is escaped on Android, where notifee parses HTML', async () => {

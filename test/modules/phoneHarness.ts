@@ -1,13 +1,22 @@
 import type { Device } from '../../src/device/device';
 import type { Source } from '../../src/device/source';
-import { installNativeModules, type PlatformName } from './native/installNativeModules';
+import { installNativeModules } from './native/installNativeModules';
+import { type PlatformName } from './native/nativeFakes';
 import { emitDeviceEvent } from './native/nativeEvents';
+
+/** Longer than the adapters' timeout for a native call. */
+export const HANG_RECOVERY_MS = 5000;
 
 // Modules are loaded inside each test, so with a cold cache the first one also runs Babel.
 jest.setTimeout(120_000);
 
+/** The errors that have reached React Native's global handler in the current test. */
+export const reportedErrors: unknown[] = [];
+
 beforeEach(() => {
   jest.useFakeTimers();
+  reportedErrors.length = 0;
+  ErrorUtils.setGlobalHandler(error => reportedErrors.push(error));
 });
 
 afterEach(() => {
@@ -43,4 +52,8 @@ export async function recordValues<Value>(source: Source<Value>) {
   const unsubscribe = source.subscribe(value => values.push(value));
   await flushPromises();
   return { values, unsubscribe };
+}
+
+export function createPlaybackCallbacks() {
+  return { onStart: jest.fn(), onEnd: jest.fn() };
 }

@@ -7,7 +7,7 @@ test('subscribing starts the sensor and delivers its readings', async () => {
   native.LapwingProximity.onReading.emit({ isNear: true });
 
   expect(native.LapwingProximity.startUpdates).toHaveBeenCalledTimes(1);
-  expect(values).toEqual([{ isNear: true }]);
+  expect(values).toEqual([{ isNear: false }, { isNear: true }]);
 });
 
 test('unsubscribing stops the sensor and its readings', async () => {
@@ -18,5 +18,5 @@ test('unsubscribing stops the sensor and its readings', async () => {
   native.LapwingProximity.onReading.emit({ isNear: true });
 
   expect(native.LapwingProximity.stopUpdates).toHaveBeenCalledTimes(1);
-  expect(values).toEqual([]);
+  expect(values).toEqual([{ isNear: false }]);
 });

@@ -1,4 +1,4 @@
-import { PLATFORMS } from './native/installNativeModules';
+import { PLATFORMS } from './native/nativeFakes';
 import { createPhone } from './phoneHarness';
 
 test.each(PLATFORMS)('%s vibrates once per call', platform => {

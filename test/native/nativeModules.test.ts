@@ -75,6 +75,13 @@ describe('Kotlin modules', () => {
   });
 });
 
+test("the watchdog uses the id of notifee's service notification", () => {
+  const client = readFileSync('src/modules/notifeeClient.ts', 'utf8');
+  const notificationId = client.match(/SERVICE_NOTIFICATION_ID = '(.+)'/)?.[1];
+
+  expect(readKotlinClass('WatchdogService')).toContain(`"${notificationId}".hashCode()`);
+});
+
 describe('Objective-C++ modules', () => {
   test.each(iosSpecs)('$moduleName implements every method of its spec', spec => {
     const methodNames = readObjectiveCClass(spec.moduleName).match(/(?<=^- \([\w *]+\))\w+/gm);

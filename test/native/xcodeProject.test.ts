@@ -35,6 +35,17 @@ describe('Xcode target', () => {
     expect(resourcePaths).toContain(path.resolve(`src/assets/sounds/raw/${soundId}.wav`));
   });
 
+  test('bundles the silence that keeps the app running', () => {
+    expect(resourcePaths).toContain(path.resolve('ios/Lapwing/Modules/silence.wav'));
+  });
+
+  test("enables background audio and native-stack's statusBarStyle", () => {
+    expect(target.getDefaultConfiguration().getInfoPlist()).toMatchObject({
+      UIBackgroundModes: ['audio'],
+      UIViewControllerBasedStatusBarAppearance: true,
+    });
+  });
+
   test('bundles every font', () => {
     const fontPaths = resourcePaths.filter(resourcePath => resourcePath.endsWith('.ttf'));
 

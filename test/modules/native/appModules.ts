@@ -1,45 +1,69 @@
+import type { InterruptionEvent } from '../../../src/modules/specs/NativeAudioSession';
+import type { Conditions } from '../../../src/modules/specs/NativeConditions';
 import type { QueuedUnlockAttempt } from '../../../src/modules/specs/NativeDeviceAdmin';
 import type { ProximityEvent } from '../../../src/modules/specs/NativeProximity';
-import type { HardwareFeatures } from '../../../src/modules/specs/NativeSystem';
-import { createTurboEvent } from './nativeEvents';
+import type { HardwareFeatures, NativeLaunchInfo } from '../../../src/modules/specs/NativeSystem';
+import { createTurboEvent, invokeAsync } from './nativeEvents';
+import type { PlatformName } from './nativeFakes';
 
 export const USER_ALARM_LEVEL = 0.3;
 
 export function createTimerModule() {
   return {
+    getMonotonicMs: () => performance.now(),
     waitForDelay: jest.fn(
       (delayMs: number) => new Promise<void>(resolve => setTimeout(resolve, delayMs)),
     ),
   };
 }
 
-export function createSystemModule() {
+export function createSystemModule(platform: PlatformName) {
   const features: HardwareFeatures = {
     hasAccelerometer: true,
     hasProximitySensor: true,
     hasMicrophone: true,
     hasWifi: true,
+    hasFrontCamera: true,
     hasTorch: true,
-    reportsUnlockAttempts: true,
+    reportsUnlockAttempts: platform === 'android',
   };
   return {
-    features,
     getHardwareFeatures: async () => features,
+    getLaunchInfo: jest.fn((): NativeLaunchInfo => ({ bootId: '1' })),
     setWakeLock: jest.fn(),
+    setKeepScreenOn: jest.fn(),
     setShowOverLockScreen: jest.fn(),
   };
 }
 
-export function createProximityModule() {
+export function createConditionsModule(platform: PlatformName) {
+  const conditions: Conditions = {
+    hasUsbAudioOutput: false,
+    ...(platform === 'android'
+      ? { isAlarmMuted: false, isBackgroundRestricted: false, isMicrophoneBusy: false }
+      : { isGuidedAccessEnabled: true, mediaVolume: 0.8 }),
+  };
+  const onChange = createTurboEvent({ isEnabled: false });
   return {
-    startUpdates: jest.fn(),
+    conditions,
+    getConditions: async () => ({ ...conditions }),
+    isScreenLocked: jest.fn(() => false),
+    startUpdates: onChange.enable,
+    onChange,
+  };
+}
+
+export function createProximityModule() {
+  const onReading = createTurboEvent<ProximityEvent>();
+  return {
+    startUpdates: jest.fn(() => invokeAsync(() => onReading.emit({ isNear: false }))),
     stopUpdates: jest.fn(),
-    onReading: createTurboEvent<ProximityEvent>(),
+    onReading,
   };
 }
 
 export function createAlarmVolumeModule() {
-  const stream = { level: USER_ALARM_LEVEL };
+  const stream = { level: USER_ALARM_LEVEL, areKeysBlocked: false };
   return {
     stream,
     setVolume(level: number) {
@@ -48,23 +72,52 @@ export function createAlarmVolumeModule() {
     restoreVolume() {
       stream.level = USER_ALARM_LEVEL;
     },
+    setVolumeKeysBlocked(isBlocked: boolean) {
+      stream.areKeysBlocked = isBlocked;
+    },
   };
 }
 
 export function createAudioSessionModule() {
-  return { configureSession: jest.fn(async (_isPlaying: boolean, _isRecording: boolean) => {}) };
+  const onInterruption = createTurboEvent<InterruptionEvent>({ isEnabled: false });
+  return {
+    configureSession: jest.fn(
+      async (_isActive: boolean, _isPlaying: boolean, _isRecording: boolean) => {},
+    ),
+    startUpdates: onInterruption.enable,
+    onInterruption,
+  };
+}
+
+export function createSilentAudioModule() {
+  const player = { isPlaying: false };
+  return {
+    player,
+    startLoop: jest.fn(async () => {
+      player.isPlaying = true;
+    }),
+    async stopLoop() {
+      player.isPlaying = false;
+    },
+    isLoopPlaying: jest.fn(async () => player.isPlaying),
+  };
 }
 
 export function createDeviceAdminModule() {
   const queuedAttempts: QueuedUnlockAttempt[] = [];
+  const onUnlockAttemptQueued = createTurboEvent();
   return {
     queuedAttempts,
-    hasScreenLock: async () => true,
+    reportAttempt(isSuccessful: boolean) {
+      queuedAttempts.push({ isSuccessful, epochMs: Date.now() });
+      onUnlockAttemptQueued.emit();
+    },
+    hasScreenLock: jest.fn(async () => true),
     isAdminActive: jest.fn(async () => false),
     requestAdmin: jest.fn(async () => true),
     revokeAdmin: jest.fn(async () => {}),
-    drainUnlockAttempts: async () => queuedAttempts.splice(0),
-    onUnlockAttemptQueued: createTurboEvent(),
+    drainUnlockAttempts: jest.fn(async () => queuedAttempts.splice(0)),
+    onUnlockAttemptQueued,
     onAdminChanged: createTurboEvent(),
   };
 }

@@ -4,6 +4,7 @@ import { EMITTER_METHODS } from './nativeEvents';
 export function createFileSystemModule() {
   const filePaths = new Set<string>();
   const directoryPaths = new Set(['/files', '/cache']);
+  const modifiedSecByPath = new Map<string, number>();
 
   return {
     ...EMITTER_METHODS,
@@ -17,6 +18,7 @@ export function createFileSystemModule() {
     moveFile: jest.fn(async (sourcePath: string, destinationPath: string) => {
       filePaths.delete(sourcePath);
       filePaths.add(destinationPath);
+      modifiedSecByPath.set(destinationPath, Date.now() / 1000);
     }),
     unlink: jest.fn(async (path: string) => {
       if (!filePaths.delete(path)) {
@@ -29,7 +31,11 @@ export function createFileSystemModule() {
       }
       return [...filePaths]
         .filter(path => path.startsWith(`${directoryPath}/`))
-        .map(path => ({ path, name: path.slice(directoryPath.length + 1) }));
+        .map(path => ({
+          path,
+          name: path.slice(directoryPath.length + 1),
+          mtime: modifiedSecByPath.get(path),
+        }));
     },
   };
 }

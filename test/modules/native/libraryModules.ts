@@ -1,5 +1,5 @@
-import type { AndroidChannel, Notification } from '@notifee/react-native';
 import { EMITTER_METHODS, invokeAsync } from './nativeEvents';
+import type { PlatformName } from './nativeFakes';
 
 export function createAccelerometerModule() {
   return {
@@ -24,29 +24,32 @@ export function createDeviceInfoModule() {
   };
 }
 
-export function createNetworkState(type: string, details: { ssid?: string | null } = {}) {
-  return { type, isConnected: type !== 'none' && type !== 'unknown', details };
-}
+export const HOME_WIFI_DETAILS = { ssid: 'Home', ipAddress: '192.168.1.20' };
 
-export function createNetInfoModule() {
-  return {
-    ...EMITTER_METHODS,
-    configure: jest.fn(),
-    getCurrentState: jest.fn(async () => createNetworkState('wifi', { ssid: 'Home' })),
+export function createNetInfoModule(platform: PlatformName) {
+  const network = {
+    defaultType: 'wifi',
+    wifiDetails: HOME_WIFI_DETAILS as { ssid?: string | null; ipAddress?: string },
   };
-}
 
-/** The values of Android's ServiceInfo.FOREGROUND_SERVICE_TYPE_* constants. */
-export const SERVICE_TYPES = { SPECIAL_USE: 0x40000000, CAMERA: 0x40, MICROPHONE: 0x80 };
+  function getState(requestedType = network.defaultType) {
+    const hasConnection = network.defaultType !== 'none';
+    const isDefault = hasConnection && requestedType === network.defaultType;
+    const state = {
+      type: requestedType,
+      details: requestedType === 'wifi' ? network.wifiDetails : {},
+    };
+    return platform === 'android'
+      ? { ...state, isConnected: hasConnection, isInternetReachable: isDefault }
+      : { ...state, isConnected: isDefault };
+  }
 
-export function createNotifeeModule() {
   return {
     ...EMITTER_METHODS,
-    createChannel: jest.fn(async (_channel: AndroidChannel) => {}),
-    displayNotification: jest.fn(async (_notification: Notification) => {}),
-    cancelAllNotificationsWithIds: jest.fn(async (_ids: string[]) => {}),
-    cancelDisplayedNotification: jest.fn(async (_id: string) => {}),
-    stopForegroundService: jest.fn(async () => {}),
+    network,
+    getState,
+    configure: jest.fn(),
+    getCurrentState: jest.fn(async (requestedType?: string) => getState(requestedType)),
   };
 }
 
@@ -54,7 +57,10 @@ export function createNotifeeModule() {
 export function createPermissionsModule() {
   const statuses: Record<string, string> = {};
   const getStatus = (permission: string) => statuses[permission] ?? 'granted';
-  const getNotificationStatus = async () => ({ status: getStatus('notifications'), settings: {} });
+  const getNotificationStatus = async () => ({
+    status: getStatus('notifications'),
+    settings: { sound: true } as { sound?: boolean },
+  });
   return {
     statuses,
     check: jest.fn(async (permission: string) => getStatus(permission)),
@@ -62,8 +68,8 @@ export function createPermissionsModule() {
     requestMultiple: jest.fn(async (permissions: string[]) =>
       Object.fromEntries(permissions.map(permission => [permission, getStatus(permission)])),
     ),
-    checkNotifications: getNotificationStatus,
-    requestNotifications: getNotificationStatus,
+    checkNotifications: jest.fn(getNotificationStatus),
+    requestNotifications: jest.fn(getNotificationStatus),
     canUseFullScreenIntent: jest.fn(async () => true),
     openSettings: jest.fn(async (_screen: string) => {}),
   };

@@ -8,8 +8,13 @@ export function invokeAsync(callback: () => void): void {
   Promise.resolve().then(callback);
 }
 
-/** A TurboModule event emitter property, with an `emit` method for tests. */
-export function createTurboEvent<Payload = void>() {
+/** The result of a native call that hangs. */
+export function createPendingPromise(): Promise<never> {
+  return new Promise(() => {});
+}
+
+/** A TurboModule event emitter property, with `emit` and `enable` methods for tests. */
+export function createTurboEvent<Payload = void>({ isEnabled } = { isEnabled: true }) {
   const listeners = new Set<(payload: Payload) => void>();
 
   function addListener(listener: (payload: Payload) => void) {
@@ -18,7 +23,14 @@ export function createTurboEvent<Payload = void>() {
   }
 
   return Object.assign(addListener, {
-    emit: (payload: Payload) => listeners.forEach(listener => listener(payload)),
+    enable() {
+      isEnabled = true;
+    },
+    emit(payload: Payload) {
+      if (isEnabled) {
+        listeners.forEach(listener => listener(payload));
+      }
+    },
   });
 }
 

@@ -9,7 +9,6 @@ export function createReactNativeModules() {
       getConstants: jest.fn(() => ({ initialAppState: 'active' })),
       getCurrentAppState() {},
     },
-    HeadlessJsTaskSupport: { notifyTaskFinished: jest.fn() },
     Vibration: { vibrate: jest.fn(), cancel: jest.fn() },
   };
 }

@@ -8,6 +8,8 @@ interface NativePlayer {
   reportEnd?: (isSuccessful: boolean) => void;
 }
 
+type OnLoad = (error: unknown) => void;
+
 /** RNSound. `getPlayers` lists the players that are loaded and not yet released. */
 export function createSoundModule() {
   const players = new Map<number, NativePlayer>();
@@ -23,14 +25,14 @@ export function createSoundModule() {
     getPlayers: () => [...players.values()],
     getDirectories: () => ({ MainBundlePath: '/Lapwing.app' }),
     setCategory: jest.fn(),
-    prepare(fileName: string, key: number, _options: object, onLoad: (error: unknown) => void) {
+    prepare: jest.fn((fileName: string, key: number, _options: object, onLoad: OnLoad) => {
       if (missingFileNames.has(fileName)) {
         invokeAsync(() => onLoad({ code: -1, message: 'resource not found' }));
         return;
       }
       players.set(key, { fileName, gain: 1, isLooping: false, isPlaying: false });
       invokeAsync(() => onLoad(null));
-    },
+    }),
     setVolume: (key: number, gain: number) => updatePlayer(key, { gain }),
     setLooping: (key: number, isLooping: boolean) => updatePlayer(key, { isLooping }),
     setNumberOfLoops: (key: number, count: number) => updatePlayer(key, { isLooping: count < 0 }),
