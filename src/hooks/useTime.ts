@@ -1,16 +1,23 @@
-import { useCallback, useEffect, useReducer, useState } from 'react';
+import { useCallback, useEffect, useReducer } from 'react';
+import { formatDay, formatRelativeTime } from '../content/format';
 import type { Countdown } from '../models/countdown';
 import { startInterval } from '../utils/timers';
+import { useDisplay, useTimeFormatter } from './useDisplay';
 import { useServices } from './useServices';
 import { useVisibleEffect } from './useVisibleEffect';
 
 const COUNTDOWN_TICK_MS = 250;
 const WALL_CLOCK_TICK_MS = 15_000;
 
+function useRenderRequest(): () => void {
+  const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  return requestRender;
+}
+
 /** The whole seconds left, at least 1, or null without a countdown. */
 export function useRemainingSeconds(countdown: Countdown | undefined): number | null {
   const { clock } = useServices();
-  const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  const requestRender = useRenderRequest();
   useEffect(
     () => countdown && startInterval(clock, COUNTDOWN_TICK_MS, requestRender),
     [clock, countdown],
@@ -21,16 +28,29 @@ export function useRemainingSeconds(countdown: Countdown | undefined): number | 
   return Math.max(1, Math.ceil((countdown.endMonotonicMs - clock.getMonotonicMs()) / 1000));
 }
 
-/** The epoch time, fresh enough for "12 minutes ago" and "Today". */
+/** The epoch time. It renders again often enough for "12 minutes ago" and "Today". */
 export function useNowMs(): number {
   const { clock } = useServices();
-  const [nowMs, setNowMs] = useState(clock.getEpochMs);
+  const requestRender = useRenderRequest();
   useVisibleEffect(
     useCallback(() => {
-      const updateTime = (): void => setNowMs(clock.getEpochMs());
-      updateTime();
-      return startInterval(clock, WALL_CLOCK_TICK_MS, updateTime);
-    }, [clock]),
+      requestRender();
+      return startInterval(clock, WALL_CLOCK_TICK_MS, requestRender);
+    }, [clock, requestRender]),
   );
-  return nowMs;
+  return clock.getEpochMs();
+}
+
+/** "2:14 PM", or "2:14 PM yesterday" once the day has changed. */
+export function useRelativeTimeFormatter(): (epochMs: number) => string {
+  const nowMs = useNowMs();
+  const { uses24HourClock } = useDisplay();
+  return epochMs => formatRelativeTime(epochMs, nowMs, uses24HourClock);
+}
+
+/** "Today at 2:14 PM". */
+export function useDateTimeFormatter(): (epochMs: number) => string {
+  const nowMs = useNowMs();
+  const formatTime = useTimeFormatter();
+  return epochMs => `${formatDay(epochMs, nowMs)} at ${formatTime(epochMs)}`;
 }

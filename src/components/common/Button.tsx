@@ -13,9 +13,17 @@ interface ButtonProps {
   variant: 'primary' | 'danger' | 'secondary' | 'onFill';
   icon?: IconName;
   isLarge?: boolean;
+  disabled?: boolean;
 }
 
-export function Button({ label, onPress, variant, icon, isLarge }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  onPress,
+  variant,
+  icon,
+  isLarge,
+  disabled,
+}: ButtonProps): ReactElement {
   const colors = useColors();
   const [backgroundColor, color] = {
     primary: [FILLS.primary, ON_FILL.text],
@@ -25,8 +33,14 @@ export function Button({ label, onPress, variant, icon, isLarge }: ButtonProps):
   }[variant];
   return (
     <Touchable
+      disabled={disabled}
       onPress={onPress}
-      style={[styles.button, isLarge && styles.large, { backgroundColor }]}
+      style={[
+        styles.button,
+        isLarge && styles.large,
+        disabled && styles.disabled,
+        { backgroundColor },
+      ]}
     >
       {icon && <Icon name={icon} color={color} size={isLarge ? 30 : 20} />}
       <AppText variant={isLarge ? 'title' : 'label'} color={color} isCentered style={styles.label}>
@@ -47,5 +61,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
   },
   large: { minHeight: 84, borderRadius: RADII.sheet },
+  disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
 });

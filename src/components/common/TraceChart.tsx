@@ -14,6 +14,8 @@ interface TraceChartProps {
   /** Oldest first. Values above `maxMps2` are drawn at the top edge. */
   deviationsMps2: readonly number[];
   maxMps2: number;
+  /** The deviation limit in force. */
+  thresholdMps2?: number;
   height: number;
   tone: Tone;
 }
@@ -23,6 +25,7 @@ export function TraceChart({
   label,
   deviationsMps2,
   maxMps2,
+  thresholdMps2 = MOTION_THRESHOLD_MPS2,
   height,
   tone,
 }: TraceChartProps): ReactElement {
@@ -38,7 +41,7 @@ export function TraceChart({
   const points = deviationsMps2
     .map((value, index) => `${index * stepWidth},${getY(value)}`)
     .join(' ');
-  const thresholdY = getY(MOTION_THRESHOLD_MPS2);
+  const thresholdY = getY(thresholdMps2);
   const color = tones[tone].foreground;
 
   return (

@@ -11,7 +11,7 @@ import { AppText } from '../common/AppText';
 import { DoubleTapGuard } from '../common/DoubleTapGuard';
 import { Icon, type IconName } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
-import { CountdownRing } from './CountdownRing';
+import { CountdownRing } from '../common/CountdownRing';
 
 type Action = 'activate' | 'deactivate' | 'none';
 
