@@ -1,9 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './e2e/support/browser';
 
-const PREVIEW_PORT = 4719;
 /** Set LAPWING_URL to test a running `npm run dev` in place of a fresh build. */
-const devServerUrl = process.env.LAPWING_URL;
+const serverUrl = process.env.LAPWING_URL;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -15,17 +14,19 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
-    baseURL: devServerUrl ?? `http://localhost:${PREVIEW_PORT}`,
+    baseURL: serverUrl,
     viewport: { width: 1366, height: 900 },
     actionTimeout: 20_000,
     launchOptions: getLaunchOptions(),
     screenshot: 'only-on-failure',
   },
-  webServer: devServerUrl
+  webServer: serverUrl
     ? undefined
     : {
-        command: `vite build --logLevel error && vite preview --port ${PREVIEW_PORT} --strictPort`,
-        port: PREVIEW_PORT,
+        command: 'vite build --logLevel error && vite preview',
+        env: { NO_COLOR: '1' },
+        // Vite picks a free port. The named group sets LAPWING_URL for the workers.
+        wait: { stdout: /(?<lapwing_url>http:\/\/localhost:\d+)/ },
         timeout: 300_000,
       },
 });

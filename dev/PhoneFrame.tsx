@@ -6,7 +6,7 @@ import {
 } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { App } from '../src/App';
-import { SystemOverlay } from './SystemOverlay';
+import { SystemOverlay } from './system/SystemOverlay';
 import { useOutputs, usePhoneState, useSession, useSimulator } from './useSimulator';
 
 const MemoizedApp = memo(App);
@@ -23,9 +23,9 @@ function measureScreen(screen: HTMLElement): Metrics {
 
 export function PhoneFrame(): ReactElement {
   const simulator = useSimulator();
-  const { pose } = useStore(simulator.scene);
+  const pose = useStore(simulator.scene, scene => scene.pose);
   const { request } = useStore(simulator.permissionPrompt);
-  const { services, launchCount } = useSession();
+  const { process, services, launchCount, hasScreen } = useSession();
   const { isTorchOn } = useOutputs();
   const [{ isForeground }] = usePhoneState();
   const [metrics, setMetrics] = useState<Metrics | null>(null);
@@ -39,7 +39,7 @@ export function PhoneFrame(): ReactElement {
   return (
     <main className="phone" aria-label="Lapwing" data-pose={pose} data-torch={isTorchOn}>
       <div ref={observeScreen} className="phone-screen" inert={!isForeground || request !== null}>
-        {metrics && (
+        {metrics && hasScreen && process.isAlive() && (
           <SafeAreaFrameContext value={metrics.frame}>
             <SafeAreaInsetsContext value={metrics.insets}>
               <MemoizedApp key={launchCount} services={services} />

@@ -5,6 +5,7 @@ import { createSimulator } from './simulator/simulator';
 import './styles/fonts.css';
 import './styles/page.css';
 import './styles/phone.css';
+import './styles/system.css';
 import './styles/panel.css';
 import './styles/controls.css';
 import { SimulatorContext } from './useSimulator';
@@ -15,8 +16,9 @@ if (container === null) {
 }
 
 connectKeyboard();
+window.simulator = await createSimulator();
 createRoot(container).render(
-  <SimulatorContext value={await createSimulator()}>
+  <SimulatorContext value={window.simulator}>
     <Page />
   </SimulatorContext>,
 );

@@ -3,6 +3,8 @@ import { expect, test } from './support/fixtures';
 
 const SIREN = 'Police siren · 100%';
 
+test.use({ isRealTime: true });
+
 async function failTwoUnlocks(app) {
   await app.armDetector('Wrong Password');
   await app.tapPanelButton('Wrong unlock code');
@@ -16,9 +18,7 @@ async function dropWifi(app) {
   await app.setPanelSwitch('Wi-Fi connected', false);
 }
 
-test('check 1: onboarding leads to nine tiles, all Off, and an empty History', async ({
-  freshApp: app,
-}) => {
+test('onboarding leads to nine tiles, all Off, and an empty History', async ({ freshApp: app }) => {
   for (const button of ['Next', 'Next', 'Get started']) {
     await app.tapButton(button);
   }
@@ -30,9 +30,7 @@ test('check 1: onboarding leads to nine tiles, all Off, and an empty History', a
   await expect(app.screen.getByRole('heading', { name: 'No alerts yet' })).toBeVisible();
 });
 
-test('check 2: lifting an armed phone rings until the PIN, and History lists it', async ({
-  app,
-}) => {
+test('lifting an armed phone rings until the PIN, and History lists it', async ({ app }) => {
   await app.armDetector('Motion');
   await app.tapPanelButton('Lift phone');
   await expect(app.speaker).toHaveText(SIREN);
@@ -43,14 +41,14 @@ test('check 2: lifting an armed phone rings until the PIN, and History lists it'
   await expect(app.getEventRows()).toHaveText([/Motion.*Stopped with PIN/]);
 });
 
-test('check 3: Charger does not arm while unplugged', async ({ app }) => {
+test('Charger does not arm while unplugged', async ({ app }) => {
   await app.openDetector('Charger');
   await app.tapButton('Activate');
   await expect(app.getText('Plug in the charger first')).toBeVisible();
   await expect(app.getText('Off')).toBeVisible();
 });
 
-test('check 4: unplugging rings and notifies within 2 s', async ({ app, page }) => {
+test('unplugging rings and notifies within 2 s', async ({ app, page }) => {
   await page.clock.install();
   await page.reload();
   await app.setPanelSwitch('Charger plugged in', true);
@@ -62,7 +60,7 @@ test('check 4: unplugging rings and notifies within 2 s', async ({ app, page }) 
   await expect(app.notifications).toContainText('Charger unplugged');
 });
 
-test('check 5: two wrong unlock codes ring and leave a photo in History', async ({ app }) => {
+test('two wrong unlock codes ring and leave a photo in History', async ({ app }) => {
   await failTwoUnlocks(app);
   await app.enterPin(PIN);
   await app.openHistory();
@@ -70,9 +68,7 @@ test('check 5: two wrong unlock codes ring and leave a photo in History', async 
   await expect(app.getButton('View photo').locator('img')).toHaveJSProperty('naturalWidth', 600);
 });
 
-test('check 6: with the camera denied, the alarm sounds and the event has no photo', async ({
-  app,
-}) => {
+test('with the camera denied, the alarm sounds and the event has no photo', async ({ app }) => {
   await app.selectPanelOption('Camera permission', 'Denied');
   await failTwoUnlocks(app);
   await app.enterPin(PIN);
@@ -82,7 +78,7 @@ test('check 6: with the camera denied, the alarm sounds and the event has no pho
   await expect(app.photoFiles).toHaveText('0 stored');
 });
 
-test('check 7: two claps ring, and Stop returns the tile to Armed', async ({ app }) => {
+test('two claps ring, and Stop returns the tile to Armed', async ({ app }) => {
   await app.armDetector('Clap/Whistle');
   await app.tapPanelButton('Clap twice');
   await expect(app.speaker).toHaveText(SIREN);
@@ -91,15 +87,13 @@ test('check 7: two claps ring, and Stop returns the tile to Armed', async ({ app
   await expect(app.getButton('Clap/Whistle, Armed')).toBeVisible();
 });
 
-test('check 8: a denied microphone shows "Microphone needed" and disables Activate', async ({
-  app,
-}) => {
+test('a denied microphone shows "Microphone needed" and disables Activate', async ({ app }) => {
   await app.selectPanelOption('Microphone permission', 'Denied');
   await app.tapButton('Clap/Whistle, Microphone needed');
   await expect(app.getButton('Activate')).toBeDisabled();
 });
 
-test('check 9: after picking Rooster, a trigger plays the rooster', async ({ app }) => {
+test('after picking Rooster, a trigger plays the rooster', async ({ app }) => {
   await app.tapButton('Settings');
   await app.chooseOption('Rooster');
   await app.tapButton('Back');
@@ -107,7 +101,7 @@ test('check 9: after picking Rooster, a trigger plays the rooster', async ({ app
   await expect(app.speaker).toHaveText('Rooster · 100%');
 });
 
-test('check 10: five wrong PINs lock the keypad for 30 s while the sound continues', async ({
+test('five wrong PINs lock the keypad for 30 s while the sound continues', async ({
   app,
   page,
 }) => {
@@ -128,9 +122,7 @@ test('check 10: five wrong PINs lock the keypad for 30 s while the sound continu
   await expect(app.getButton('1')).toBeEnabled();
 });
 
-test('check 11: a swipe and Clear all empty History and delete the photo files', async ({
-  app,
-}) => {
+test('a swipe and Clear all empty History and delete the photo files', async ({ app }) => {
   for (let eventCount = 1; eventCount <= 3; eventCount++) {
     await failTwoUnlocks(app);
     await app.enterPin(PIN);
@@ -147,7 +139,7 @@ test('check 11: a swipe and Clear all empty History and delete the photo files',
   await expect(app.photoFiles).toHaveText('0 stored');
 });
 
-test('check 12: turning Wi-Fi off rings', async ({ app }) => {
+test('turning Wi-Fi off rings', async ({ app }) => {
   await dropWifi(app);
   await expect(app.speaker).toHaveText(SIREN);
   await expect(app.getText('Wi-Fi disconnected')).toBeVisible();

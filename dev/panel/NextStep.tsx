@@ -1,16 +1,21 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { getDetectorIdsInState } from '../../src/models/detector';
-import { useSession, useSimulator } from '../useSimulator';
+import { usePhoneState, useSession, useSimulator } from '../useSimulator';
 
 /** Leads a newcomer to the first alarm, one line at a time. */
 export function NextStep(): ReactElement {
-  const { stores } = useSession().services;
-  const { pose } = useStore(useSimulator().scene);
+  const { process, services } = useSession();
+  const { stores } = services;
+  const pose = useStore(useSimulator().scene, scene => scene.pose);
+  const [{ isForeground }] = usePhoneState();
   const { pinHash } = useStore(stores.settings);
   const detectors = useStore(stores.detectors);
 
   function getHint(): string {
+    if (!process.isAlive()) {
+      return 'Lapwing is not running.';
+    }
     if (pinHash === '') {
       return 'Start on the phone: pick any PIN. Your keyboard types on its keypad.';
     }
@@ -29,7 +34,9 @@ export function NextStep(): ReactElement {
     if (getDetectorIdsInState(detectors, 'armed').length > 0) {
       return 'Now use the controls below to make it ring.';
     }
-    return 'Tap the first tile, then the big round button.';
+    return isForeground
+      ? 'Tap the first tile, then the big round button.'
+      : 'Open Lapwing on the phone.';
   }
 
   return <p>{getHint()}</p>;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Icon, type IconName } from '../../src/components/common/Icon';
 import { SOUND_NAMES } from '../../src/content/settingsText';
+import { getAudibleVolumePercent } from '../../test/fakes/platformRules';
 import { useOutputs, usePhoneState, useSimulator } from '../useSimulator';
 
 interface IndicatorProps {
@@ -27,7 +28,10 @@ function Indicator({ icon, name, value, isActive }: IndicatorProps): ReactElemen
 
 /** What the phone is doing. */
 export function Outputs(): ReactElement {
-  const { playbacks, isVibrating, isTorchOn, cameraSessions } = useOutputs();
+  const [phone] = usePhoneState();
+  const outputs = useOutputs();
+  const { playbacks, isVibrating, isTorchOn, cameraSessions } = outputs;
+  const volumePercent = getAudibleVolumePercent(phone, outputs);
   const { files } = useStore(useSimulator().phone.disk);
   const playback = playbacks.at(0);
   return (
@@ -35,9 +39,7 @@ export function Outputs(): ReactElement {
       <Indicator
         icon={playback ? 'volume-up' : 'volume-mute'}
         name="Speaker"
-        value={
-          playback ? `${SOUND_NAMES[playback.soundId]} · ${playback.volumePercent}%` : 'Silent'
-        }
+        value={playback ? `${SOUND_NAMES[playback.soundId]} · ${volumePercent}%` : 'Silent'}
         isActive={playback !== undefined}
       />
       <Indicator
@@ -59,33 +61,5 @@ export function Outputs(): ReactElement {
         isActive={false}
       />
     </div>
-  );
-}
-
-export function Notifications(): ReactElement {
-  const { foregroundService } = useOutputs();
-  const [{ notifications, permissions }, setPhone] = usePhoneState();
-  const serviceNotifications = foregroundService
-    ? [{ ...foregroundService, id: 'service', kind: 'service' }]
-    : [];
-  const shownNotifications =
-    permissions.notifications === 'granted' ? [...notifications, ...serviceNotifications] : [];
-
-  function openNotification(tappedId: string): void {
-    setPhone({
-      isForeground: true,
-      notifications: notifications.filter(({ id, kind }) => id !== tappedId || kind === 'alarm'),
-    });
-  }
-
-  return (
-    <section className="notifications" aria-label="Notifications">
-      {shownNotifications.length === 0 && <p>The phone’s notifications appear here.</p>}
-      {shownNotifications.map(({ id, kind, title, body }) => (
-        <button key={id} data-kind={kind} onClick={() => openNotification(id)}>
-          <strong>{title}</strong> <span>{body}</span>
-        </button>
-      ))}
-    </section>
   );
 }

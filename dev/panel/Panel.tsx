@@ -1,13 +1,16 @@
 import type { ComponentType, ReactElement } from 'react';
 import type { DetectorId } from '../../src/models/detector';
+import { NotificationList } from '../system/NotificationList';
+import { AppControls, DataControls, TimeControls } from './AppControls';
+import { FaultControls } from './FaultControls';
 import { NextStep } from './NextStep';
-import { Notifications, Outputs } from './Outputs';
+import { Outputs } from './Outputs';
 import {
-  AppControls,
   DisplayControls,
-  FaultControls,
   HardwareControls,
+  LimitControls,
   PermissionControls,
+  PlatformSelect,
 } from './PhoneControls';
 import {
   CableControls,
@@ -39,22 +42,31 @@ export function Panel(): ReactElement {
   return (
     <aside className="panel" aria-label="Simulated phone">
       <header>
-        <div>
+        <div className="title">
           <h1>Simulated phone</h1>
+          <PlatformSelect />
           <NextStep />
         </div>
         <Outputs />
-        <Notifications />
+        <section className="notifications" aria-label="Notifications">
+          <NotificationList />
+          <p>The phone’s notifications appear here.</p>
+        </section>
       </header>
       <div className="groups">
         {groups.map(({ Controls, detectorIds }) => (
           <Controls key={detectorIds[0]} />
         ))}
         <AppControls />
-        <DisplayControls />
-        <PermissionControls />
-        <HardwareControls />
-        <FaultControls />
+        <TimeControls />
+        <DataControls />
+        <div className="folded-groups">
+          <DisplayControls />
+          <PermissionControls />
+          <LimitControls />
+          <HardwareControls />
+          <FaultControls />
+        </div>
       </div>
     </aside>
   );

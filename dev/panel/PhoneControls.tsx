@@ -1,32 +1,24 @@
 import type { ReactElement } from 'react';
 import { PERMISSION_TEXT } from '../../src/content/settingsText';
 import type { DisplayPreferences } from '../../src/device/system';
-import { MAX_EVENT_COUNT } from '../../src/models/alarmEvent';
-import { PERMISSION_IDS } from '../../src/models/permission';
-import { createSampleDisk, SAMPLE_PIN } from '../simulator/sampleHistory';
+import type { PermissionId } from '../../src/models/permission';
+import { isPermissionOnPlatform, RUNTIME_PERMISSION_IDS } from '../../test/fakes/fakePermissions';
 import { usePhoneState, useSimulator } from '../useSimulator';
-import { Group, PhoneSwitch, Select, Switch } from './controls';
+import { PermissionSwitch, PhoneSlider, PhoneSwitch, Select, Switch } from './controls';
+import { FoldedGroup } from './groups';
 
-const SKIP_MS = 10 * 60 * 1000;
+const APP_PERMISSION_IDS: PermissionId[] = [...RUNTIME_PERMISSION_IDS, 'fullScreen', 'admin'];
 
-export function AppControls(): ReactElement {
-  const { phone, restartApp, skipTime, resetToFirstLaunch } = useSimulator();
-  const loadSamples = (eventCount?: number): void =>
-    restartApp(createSampleDisk(phone.clock.getEpochMs(), eventCount));
+export function PlatformSelect(): ReactElement {
+  const { setPlatform } = useSimulator();
+  const [{ platform }] = usePhoneState();
   return (
-    <Group title="App and time">
-      <div className="buttons">
-        <button onClick={() => restartApp()}>Restart app</button>
-        <button onClick={() => phone.state.setState({ isForeground: false })}>Leave app</button>
-        <button onClick={() => skipTime(SKIP_MS)}>Skip 10 minutes</button>
-        <button onClick={resetToFirstLaunch}>Reset to first launch</button>
-        <button onClick={() => loadSamples()}>Load sample history</button>
-        <button onClick={() => loadSamples(MAX_EVENT_COUNT)}>Load 1,000 alerts</button>
-      </div>
-      <p>
-        Samples replace the app’s data. Their PIN is <strong>{SAMPLE_PIN}</strong>.
-      </p>
-    </Group>
+    <Select
+      label="Behaves like"
+      value={platform}
+      options={{ android: 'Android', ios: 'iPhone' }}
+      onChange={setPlatform}
+    />
   );
 }
 
@@ -35,7 +27,7 @@ export function DisplayControls(): ReactElement {
   const setDisplay = (changes: Partial<DisplayPreferences>): void =>
     setPhone({ display: { ...display, ...changes } });
   return (
-    <Group title="Display">
+    <FoldedGroup title="Display">
       <Switch
         label="Dark mode"
         isOn={display.colorScheme === 'dark'}
@@ -52,16 +44,16 @@ export function DisplayControls(): ReactElement {
         options={{ 100: '100%', 130: '130%', 200: '200%' }}
         onChange={percent => setDisplay({ fontScale: Number(percent) / 100 })}
       />
-    </Group>
+    </FoldedGroup>
   );
 }
 
 export function PermissionControls(): ReactElement {
   const { phone } = useSimulator();
-  const [{ permissions }] = usePhoneState();
+  const [{ permissions, platform }] = usePhoneState();
   return (
-    <Group title="What the app may use">
-      {PERMISSION_IDS.map(id => (
+    <FoldedGroup title="What the app may use">
+      {APP_PERMISSION_IDS.filter(id => isPermissionOnPlatform(id, platform)).map(id => (
         <Select
           key={id}
           label={`${PERMISSION_TEXT[id].name} permission`}
@@ -70,58 +62,58 @@ export function PermissionControls(): ReactElement {
           onChange={status => phone.setPermission(id, status)}
         />
       ))}
-    </Group>
+    </FoldedGroup>
+  );
+}
+
+export function LimitControls(): ReactElement {
+  const [{ platform }] = usePhoneState();
+  if (platform === 'ios') {
+    return (
+      <FoldedGroup title="System limits">
+        <PhoneSlider label="Media volume" field="mediaVolumePercent" />
+        <PhoneSwitch label="Volume cannot be raised" field="isMediaVolumeFixed" />
+      </FoldedGroup>
+    );
+  }
+  return (
+    <FoldedGroup title="System limits">
+      <PermissionSwitch
+        label="Background use restricted"
+        id="background"
+        statuses={['requestable', 'granted']}
+      />
+      <PermissionSwitch
+        label="Battery optimisation"
+        id="batteryExemption"
+        statuses={['requestable', 'granted']}
+      />
+      <PermissionSwitch
+        label="Maker’s power manager"
+        id="powerManager"
+        statuses={['requestable', 'unavailable']}
+      />
+      <PermissionSwitch
+        label="Do Not Disturb blocks alarms"
+        id="doNotDisturb"
+        statuses={['requestable', 'granted']}
+      />
+      <PermissionSwitch label="Has screen lock" id="screenLock" />
+      <PhoneSwitch label="Charging paused at a limit" field="isChargingPaused" />
+    </FoldedGroup>
   );
 }
 
 /** The app reads the hardware once at launch, so each change restarts it. */
 export function HardwareControls(): ReactElement {
   const { restartApp } = useSimulator();
-  const [{ platform }, setPhone] = usePhoneState();
   return (
-    <Group title="Hardware">
-      <Select
-        label="Behaves like"
-        value={platform}
-        options={{ android: 'Android', ios: 'iPhone' }}
-        onChange={value => {
-          setPhone({ platform: value });
-          restartApp();
-        }}
-      />
+    <FoldedGroup title="Hardware">
       <PhoneSwitch label="Has accelerometer" field="hasAccelerometer" onChanged={restartApp} />
       <PhoneSwitch label="Has proximity sensor" field="hasProximitySensor" onChanged={restartApp} />
       <PhoneSwitch label="Has microphone" field="hasMicrophone" onChanged={restartApp} />
+      <PhoneSwitch label="Has front camera" field="hasFrontCamera" onChanged={restartApp} />
       <PhoneSwitch label="Has torch" field="hasTorch" onChanged={restartApp} />
-      <PhoneSwitch label="Has screen lock" field="hasScreenLock" />
-    </Group>
-  );
-}
-
-export function FaultControls(): ReactElement {
-  const { disk } = useSimulator().phone;
-  const [{ photoFault, stalledSensors, failingWrites }, setPhone] = usePhoneState();
-  return (
-    <Group title="Faults">
-      <Switch
-        label="Sensors stall"
-        isOn={stalledSensors.length > 0}
-        onChange={isOn =>
-          setPhone({ stalledSensors: isOn ? ['accelerometer', 'microphone', 'proximity'] : [] })
-        }
-      />
-      <Switch
-        label="Saving fails"
-        isOn={failingWrites.length > 0}
-        onChange={isOn => setPhone({ failingWrites: isOn ? ['lapwing'] : [] })}
-      />
-      <Select
-        label="Taking a photo"
-        value={photoFault}
-        options={{ none: 'Works', hang: 'Hangs', error: 'Fails', diskFull: 'Disk is full' }}
-        onChange={value => setPhone({ photoFault: value })}
-      />
-      <button onClick={() => disk.setState({ files: {} })}>Lose the photo files</button>
-    </Group>
+    </FoldedGroup>
   );
 }

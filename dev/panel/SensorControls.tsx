@@ -3,7 +3,8 @@ import { useStore } from 'zustand';
 import { createClaps, createDoorKnocks, createWhistle } from '../../test/signals/soundSignals';
 import { startBrowserMicrophone } from '../simulator/browserMicrophone';
 import { usePhoneState, useSession, useSimulator } from '../useSimulator';
-import { Group, MediaSwitch, PhoneSwitch } from './controls';
+import { MediaSwitch, PermissionSwitch, PhoneSlider, PhoneSwitch } from './controls';
+import { Group } from './groups';
 
 export function MovementControls(): ReactElement {
   const { setPose } = useSimulator();
@@ -16,6 +17,7 @@ export function MovementControls(): ReactElement {
         </button>
         <button onClick={() => setPose('carried')}>Carry away slowly</button>
         <button onClick={() => setPose('knocked')}>Knock on table</button>
+        <button onClick={() => setPose('riding')}>Ride a train</button>
         <button onClick={() => setPose('resting')}>Put down</button>
       </div>
     </Group>
@@ -23,21 +25,14 @@ export function MovementControls(): ReactElement {
 }
 
 export function CableControls(): ReactElement {
-  const [{ batteryPercent }, setPhone] = usePhoneState();
+  const [{ platform }] = usePhoneState();
   return (
     <Group title="Cables and cover">
+      {platform === 'ios' && <PermissionSwitch label="Guided Access" id="guidedAccess" />}
       <PhoneSwitch label="Sensor covered" field="isSensorCovered" />
       <PhoneSwitch label="Headset plugged in" field="isHeadsetPluggedIn" />
       <PhoneSwitch label="Charger plugged in" field="isChargerPluggedIn" />
-      <div className="field">
-        Battery level {batteryPercent}%
-        <input
-          type="range"
-          aria-label="Battery level"
-          value={batteryPercent}
-          onChange={event => setPhone({ batteryPercent: event.target.valueAsNumber })}
-        />
-      </div>
+      <PhoneSlider label="Battery level" field="batteryPercent" />
     </Group>
   );
 }
@@ -67,6 +62,7 @@ export function LockScreenControls(): ReactElement {
       <div className="buttons">
         <button onClick={() => phone.attemptUnlock(false)}>Wrong unlock code</button>
         <button onClick={() => phone.attemptUnlock(true)}>Correct unlock code</button>
+        <button onClick={phone.lockScreen}>Lock phone</button>
       </div>
       <MediaSwitch label="Use this computer’s webcam" startDevice={camera.startWebcam} />
     </Group>
@@ -95,6 +91,7 @@ export function RoomControls(): ReactElement {
         <button onClick={() => playInRoom(createWhistle())}>Whistle</button>
         <button onClick={() => playInRoom(createDoorKnocks())}>Knock on door</button>
       </div>
+      <PhoneSwitch label="In a call" field="isInCall" />
       <MediaSwitch
         label="Use this computer’s microphone"
         startDevice={() => startBrowserMicrophone(feedMicrophone)}

@@ -1,6 +1,8 @@
-import { useId, useState, type ReactElement, type ReactNode } from 'react';
+import { useId, useState, type ReactElement } from 'react';
+import type { SystemPermissionStatus } from '../../src/device/permissions';
+import type { PermissionId } from '../../src/models/permission';
 import type { PhoneState } from '../../test/fakes/phoneState';
-import { usePhoneState } from '../useSimulator';
+import { usePhoneState, useSimulator } from '../useSimulator';
 
 type BooleanField = {
   [Field in keyof PhoneState]: PhoneState[Field] extends boolean ? Field : never;
@@ -41,6 +43,51 @@ export function PhoneSwitch({ label, field, onChanged }: PhoneSwitchProps): Reac
   }
 
   return <Switch label={label} isOn={phone[field]} onChange={handleChange} />;
+}
+
+interface PermissionSwitchProps {
+  label: string;
+  id: PermissionId;
+  /** The permission's status with the switch on, and with it off. */
+  statuses?: [SystemPermissionStatus, SystemPermissionStatus];
+}
+
+export function PermissionSwitch({
+  label,
+  id,
+  statuses = ['granted', 'requestable'],
+}: PermissionSwitchProps): ReactElement {
+  const { phone } = useSimulator();
+  const [{ permissions }] = usePhoneState();
+  const [onStatus, offStatus] = statuses;
+  const status = permissions[id] === 'blocked' ? 'requestable' : permissions[id];
+  return (
+    <Switch
+      label={label}
+      isOn={status === onStatus}
+      onChange={isOn => phone.setPermission(id, isOn ? onStatus : offStatus)}
+    />
+  );
+}
+
+interface PhoneSliderProps {
+  label: string;
+  field: 'batteryPercent' | 'mediaVolumePercent';
+}
+
+export function PhoneSlider({ label, field }: PhoneSliderProps): ReactElement {
+  const [phone, setPhone] = usePhoneState();
+  return (
+    <div className="field">
+      {label} {phone[field]}%
+      <input
+        type="range"
+        aria-label={label}
+        value={phone[field]}
+        onChange={event => setPhone({ [field]: event.target.valueAsNumber })}
+      />
+    </div>
+  );
 }
 
 interface MediaSwitchProps {
@@ -98,14 +145,5 @@ export function Select<Value extends string>({
         ))}
       </select>
     </div>
-  );
-}
-
-export function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
-  return (
-    <section className="group">
-      <h2>{title}</h2>
-      {children}
-    </section>
   );
 }

@@ -9,45 +9,46 @@ const MASTER_GAIN = 0.3;
 
 export interface BrowserSpeaker {
   getDurationMs(soundId: SoundId): number;
-  /** Plays what the simulated speaker is playing. */
+  /** Follows the simulated speaker. While a sound plays, a `request` changes only its volume. */
   setPlayback(request: PlaybackRequest | undefined): void;
   /** Plays a sound in the simulated room, such as a clap. */
   playSamples(samples: Int16Array): void;
+}
+
+interface AudioNodes {
+  source: AudioBufferSourceNode;
+  amplifier: GainNode;
 }
 
 export async function loadBrowserSpeaker(): Promise<BrowserSpeaker> {
   const buffers = await Promise.all(SOUND_IDS.map(loadSound));
   const getBuffer = (soundId: SoundId): AudioBuffer => buffers[SOUND_IDS.indexOf(soundId)];
   let context: AudioContext | undefined;
-  let playback: { request: PlaybackRequest; source: AudioBufferSourceNode } | undefined;
+  let playback: AudioNodes | undefined;
 
   // After a reload the browser suspends audio until the viewer interacts with the page.
   window.addEventListener('pointerdown', () => context?.resume(), { capture: true });
   window.addEventListener('keydown', () => context?.resume(), { capture: true });
 
-  function playBuffer(buffer: AudioBuffer, gain: number, loop: boolean): AudioBufferSourceNode {
+  function playBuffer(buffer: AudioBuffer, loop: boolean): AudioNodes {
     context ??= new AudioContext();
     const source = new AudioBufferSourceNode(context, { buffer, loop });
-    source.connect(new GainNode(context, { gain })).connect(context.destination);
+    const amplifier = new GainNode(context);
+    source.connect(amplifier).connect(context.destination);
     source.start();
-    return source;
+    return { source, amplifier };
   }
 
   return {
     getDurationMs: soundId => Math.round(getBuffer(soundId).duration * 1000),
     setPlayback(request) {
-      if (request === playback?.request) {
-        return;
+      if (request) {
+        playback ??= playBuffer(getBuffer(request.soundId), request.isLooping);
+        playback.amplifier.gain.value = (MASTER_GAIN * request.volumePercent) / 100;
+      } else {
+        playback?.source.stop();
+        playback = undefined;
       }
-      playback?.source.stop();
-      playback = request && {
-        request,
-        source: playBuffer(
-          getBuffer(request.soundId),
-          (MASTER_GAIN * request.volumePercent) / 100,
-          request.isLooping,
-        ),
-      };
     },
     playSamples(samples) {
       const buffer = new AudioBuffer({
@@ -58,7 +59,7 @@ export async function loadBrowserSpeaker(): Promise<BrowserSpeaker> {
         Float32Array.from(samples, sample => sample / FULL_SCALE),
         0,
       );
-      playBuffer(buffer, 1, false);
+      playBuffer(buffer, false);
     },
   };
 }

@@ -2,6 +2,7 @@ import {
   createKnockSignal,
   createLiftSignal,
   createRestSignal,
+  createRideSignal,
   createSlowCarrySignal,
 } from '../../test/signals/motionSignals';
 
@@ -9,6 +10,7 @@ import {
 export const POSE_SIGNALS = {
   resting: createRestSignal,
   knocked: createKnockSignal,
+  riding: createRideSignal,
   lifted: createLiftSignal,
   carried: createSlowCarrySignal,
 };

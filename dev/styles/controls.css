@@ -1,10 +1,14 @@
 .buttons {
-  display: grid;
-  grid-template-columns: 1fr 1fr;
+  display: flex;
+  flex-wrap: wrap;
   gap: 8px;
+
+  button {
+    flex: 1 1 120px;
+  }
 }
 
-.group button,
+.groups button,
 .system-prompt button {
   min-height: 40px;
   padding: 4px;

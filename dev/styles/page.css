@@ -13,6 +13,8 @@ body {
   --accent-tint: light-dark(#dbeafe, #1e3a66);
   --danger: light-dark(#b91c1c, #fca5a5);
   --danger-tint: light-dark(#fee2e2, #4c1d1d);
+  --warning: light-dark(#92400e, #fcd34d);
+  --warning-tint: light-dark(#fef3c7, #45300b);
 
   display: flex;
   align-items: center;

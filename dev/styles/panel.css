@@ -20,7 +20,8 @@
       22px/32px Inter-Bold,
       sans-serif;
   }
-  h2 {
+  h2,
+  summary {
     margin: 0;
     color: var(--muted);
     font:
@@ -35,6 +36,20 @@
   }
   [role='alert'] {
     color: var(--danger);
+  }
+}
+
+.title {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+
+  p {
+    width: 100%;
+  }
+  .field select {
+    max-width: none;
+    background: var(--card);
   }
 }
 
@@ -75,26 +90,8 @@
   p {
     margin: auto;
   }
-
-  button {
-    display: grid;
-    flex: none;
-    align-content: center;
-    padding: 0 14px;
-    border: 0;
-    border-radius: 12px;
-    background: var(--card);
-    color: inherit;
-    font:
-      13px/18px Inter-Regular,
-      sans-serif;
-    text-align: left;
-    cursor: pointer;
-
-    &[data-kind='alarm'] {
-      background: var(--danger-tint);
-      color: var(--danger);
-    }
+  button ~ p {
+    display: none;
   }
 }
 
@@ -120,6 +117,30 @@
   }
 }
 
+.folded-groups {
+  grid-column: 1 / -1;
+  padding: 0 16px;
+  border-radius: 16px;
+  background: var(--card);
+
+  details + details {
+    border-top: 1px solid var(--control);
+  }
+  summary {
+    padding: 12px 0;
+    cursor: pointer;
+  }
+  details > div {
+    display: grid;
+    grid-template-columns: repeat(auto-fit, minmax(250px, 1fr));
+    gap: 8px 44px;
+    padding-bottom: 16px;
+  }
+  .buttons {
+    grid-column: 1 / -1;
+  }
+}
+
 @container (width >= 620px) {
   .indicators {
     grid-template-columns: 1.6fr 1fr 1fr 1fr;
@@ -129,13 +150,8 @@
   }
 
   .group:first-child,
-  .group:last-child {
+  .group:last-of-type {
     grid-column: span 2;
-
-    .buttons {
-      grid-auto-columns: 1fr;
-      grid-auto-flow: column;
-    }
   }
 }
 

@@ -21,51 +21,6 @@
   }
 }
 
-.system-overlay {
-  position: absolute;
-  inset: 0;
-  display: grid;
-  place-items: center;
-  background: #020617a0;
-}
-
-.system-prompt {
-  display: grid;
-  gap: 8px;
-  width: 240px;
-  padding: 24px;
-  border-radius: 28px;
-  background: var(--card);
-  text-align: center;
-
-  p {
-    margin: 0 0 8px;
-    font-size: 16px;
-    line-height: 22px;
-  }
-}
-
-.launcher {
-  background: linear-gradient(160deg, #334155, #0f172a);
-
-  button {
-    display: grid;
-    justify-items: center;
-    gap: 8px;
-    border: 0;
-    background: none;
-    color: #ffffff;
-    font: inherit;
-    cursor: pointer;
-  }
-  svg {
-    box-sizing: border-box;
-    padding: 10px;
-    border-radius: 18px;
-    background: #1e3a8a;
-  }
-}
-
 @media (width >= 860px) {
   .phone {
     width: 410px;
@@ -114,6 +69,9 @@
     }
     &[data-pose='knocked'] {
       animation: knock 0.35s 3;
+    }
+    &[data-pose='riding'] {
+      animation: knock 0.9s infinite;
     }
   }
 }

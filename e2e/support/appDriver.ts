@@ -1,7 +1,12 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import type { DeviceCallName } from '../../test/fakes/callFaults';
 
 export const PIN = '1234';
 export const WRONG_PIN = '9999';
+
+/** A new screen ignores taps for this long. */
+const DOUBLE_TAP_MS = 300;
+const DEFAULT_ARMING_DELAY_MS = 5000;
 
 /** Taps through the app and the simulated phone's panel, as a viewer would. */
 export class AppDriver {
@@ -10,13 +15,19 @@ export class AppDriver {
   readonly speaker: Locator;
   readonly photoFiles: Locator;
   readonly notifications: Locator;
+  readonly appState: Locator;
 
-  constructor(readonly page: Page) {
-    this.screen = page.getByRole('main');
-    this.panel = page.getByRole('complementary');
-    this.speaker = this.panel.getByRole('status', { name: 'Speaker' });
-    this.photoFiles = this.panel.getByRole('status', { name: 'Photo files' });
-    this.notifications = this.panel.getByRole('region', { name: 'Notifications' });
+  /** Unless `isRealTime` is set, waits are shortened by advancing the simulated phone's clock. */
+  constructor(
+    readonly page: Page,
+    private readonly isRealTime = false,
+  ) {
+    this.screen = page.locator('main');
+    this.panel = page.locator('aside');
+    this.speaker = this.getPanelField('Speaker');
+    this.photoFiles = this.getPanelField('Photo files');
+    this.notifications = this.getPanelField('Notifications');
+    this.appState = this.getPanelField('App state');
   }
 
   getButton(name: string | RegExp): Locator {
@@ -31,17 +42,40 @@ export class AppDriver {
     return this.getButton(/ \d+:\d\d.* · /);
   }
 
+  getPanelField(label: string): Locator {
+    return this.panel.getByLabel(label, { exact: true });
+  }
+
+  /** Runs the simulated phone's next `durationMs` at once, with every timer and sensor reading. */
+  async advanceTime(durationMs: number): Promise<void> {
+    await this.advanceTimeAfter(this.screen, durationMs);
+  }
+
+  /** Waits until `element` exists, then advances the clock. */
+  private async advanceTimeAfter(element: Locator, durationMs: number): Promise<void> {
+    await element.evaluate((_element, ms) => window.simulator.advanceTime(ms), durationMs);
+  }
+
+  async tapElement(element: Locator): Promise<void> {
+    if (!this.isRealTime) {
+      await this.advanceTimeAfter(element, DOUBLE_TAP_MS);
+    }
+    await element.click();
+  }
+
   async tapButton(name: string | RegExp): Promise<void> {
-    await this.getButton(name).click();
+    await this.tapElement(this.getButton(name));
   }
 
   async chooseOption(name: string): Promise<void> {
-    await this.screen.getByRole('radio', { name, exact: true }).click();
+    await this.tapElement(this.screen.getByRole('radio', { name, exact: true }));
   }
 
   async enterPin(pin: string): Promise<void> {
-    for (const key of [...pin, 'OK']) {
-      await this.tapButton(key);
+    const [firstKey, ...otherKeys] = [...pin, 'OK'];
+    await this.tapButton(firstKey);
+    for (const key of otherKeys) {
+      await this.getButton(key).click();
     }
   }
 
@@ -68,6 +102,9 @@ export class AppDriver {
   }
 
   async waitUntilArmed(): Promise<void> {
+    if (!this.isRealTime) {
+      await this.advanceTimeAfter(this.getButton('Deactivate'), DEFAULT_ARMING_DELAY_MS);
+    }
     await this.getText('Armed').waitFor();
   }
 
@@ -79,33 +116,40 @@ export class AppDriver {
     await this.page.mouse.up();
   }
 
+  // The panel is operated through DOM events, which also reach controls that are folded away.
+
   async tapPanelButton(name: string): Promise<void> {
-    await this.operatePanel(() => this.panel.getByRole('button', { name, exact: true }).click());
+    await this.panel
+      .getByRole('button', { name, exact: true, includeHidden: true })
+      .dispatchEvent('click');
   }
 
-  async setPanelSwitch(name: string, isOn: boolean): Promise<void> {
-    await this.operatePanel(() => this.panel.getByRole('switch', { name }).setChecked(isOn));
+  async tapNotification(text: string | RegExp): Promise<void> {
+    await this.notifications.locator('button', { hasText: text }).dispatchEvent('click');
   }
 
-  async selectPanelOption(name: string, label: string): Promise<void> {
-    await this.operatePanel(() => this.panel.getByLabel(name).selectOption({ label }));
-  }
-
-  async fillPanelField(name: string, value: string): Promise<void> {
-    await this.operatePanel(() => this.panel.getByLabel(name).fill(value));
-  }
-
-  /** In a narrow window the panel is folded away between uses. */
-  private async operatePanel(performAction: () => Promise<unknown>): Promise<void> {
-    await this.screen.waitFor();
-    const toggle = this.page.getByRole('button', { name: /^(Show|Hide) panel$/ });
-    const isFolded = await toggle.isVisible();
-    if (isFolded) {
-      await toggle.click();
+  async setPanelSwitch(label: string, isOn: boolean): Promise<void> {
+    const input = this.getPanelField(label);
+    if ((await input.isChecked()) !== isOn) {
+      await input.dispatchEvent('click');
     }
-    await performAction();
-    if (isFolded) {
-      await toggle.click();
-    }
+  }
+
+  async selectPanelOption(label: string, option: string): Promise<void> {
+    await this.getPanelField(label).selectOption({ label: option }, { force: true });
+  }
+
+  async fillPanelField(label: string, value: string): Promise<void> {
+    await this.getPanelField(label).evaluate((input, text) => {
+      // React ignores an input event after an assignment through its own value setter.
+      Reflect.set(HTMLInputElement.prototype, 'value', text, input);
+      input.dispatchEvent(new Event('input', { bubbles: true }));
+    }, value);
+  }
+
+  /** `fault` is an option of the panel's "That call" list, such as "Throws once". */
+  async setCallFault(name: DeviceCallName, fault: string): Promise<void> {
+    await this.selectPanelOption('Device call', name);
+    await this.selectPanelOption('That call', fault);
   }
 }

@@ -12,8 +12,23 @@ import type { SoundId } from '../../src/models/settings';
 import type { CallFault, DeviceCallName } from './callFaults';
 import type { AccelerometerFault, MicrophoneFault } from './readingFaults';
 
+export interface PhoneFaults {
+  callFaults: Partial<Record<DeviceCallName, CallFault>>;
+  accelerometerFault: AccelerometerFault;
+  microphoneFault: MicrophoneFault;
+  stalledSensors: readonly (keyof Sensors)[];
+  failingSounds: readonly SoundId[];
+  /** Storage keys that contain one of these strings fail. */
+  failingReads: readonly string[];
+  failingWrites: readonly string[];
+  /** How long each storage and photo directory call takes. */
+  storageDelayMs: number;
+  photoFault: 'none' | 'hang' | 'error' | 'diskFull';
+  areNotificationsFailing: boolean;
+}
+
 /** The phone and its surroundings. It outlives the app's process. */
-export interface PhoneState {
+export interface PhoneState extends PhoneFaults {
   platform: 'android' | 'ios';
   isForeground: boolean;
   isLocked: boolean;
@@ -55,19 +70,6 @@ export interface PhoneState {
   hasWifi: boolean;
   hasFrontCamera: boolean;
   hasTorch: boolean;
-
-  callFaults: Partial<Record<DeviceCallName, CallFault>>;
-  accelerometerFault: AccelerometerFault;
-  microphoneFault: MicrophoneFault;
-  stalledSensors: readonly (keyof Sensors)[];
-  failingSounds: readonly SoundId[];
-  /** Storage keys that contain one of these strings fail. */
-  failingReads: readonly string[];
-  failingWrites: readonly string[];
-  /** How long each storage and photo directory call takes. */
-  storageDelayMs: number;
-  photoFault: 'none' | 'hang' | 'error' | 'diskFull';
-  areNotificationsFailing: boolean;
 }
 
 export interface Disk {
@@ -96,6 +98,19 @@ export interface ProcessOutputs {
   isScreenKeptOn: boolean;
   isShownOverLockScreen: boolean;
 }
+
+export const NO_FAULTS: PhoneFaults = {
+  callFaults: {},
+  accelerometerFault: 'none',
+  microphoneFault: 'none',
+  stalledSensors: [],
+  failingSounds: [],
+  failingReads: [],
+  failingWrites: [],
+  storageDelayMs: 0,
+  photoFault: 'none',
+  areNotificationsFailing: false,
+};
 
 export const DEFAULT_PHONE_STATE: PhoneState = {
   platform: 'android',
@@ -144,16 +159,7 @@ export const DEFAULT_PHONE_STATE: PhoneState = {
   hasWifi: true,
   hasFrontCamera: true,
   hasTorch: true,
-  callFaults: {},
-  accelerometerFault: 'none',
-  microphoneFault: 'none',
-  stalledSensors: [],
-  failingSounds: [],
-  failingReads: [],
-  failingWrites: [],
-  storageDelayMs: 0,
-  photoFault: 'none',
-  areNotificationsFailing: false,
+  ...NO_FAULTS,
 };
 
 export const IDLE_OUTPUTS: ProcessOutputs = {
