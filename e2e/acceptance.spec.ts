@@ -1,9 +1,9 @@
 import { PIN, WRONG_PIN } from './support/appDriver';
-import { expect, test } from './support/fixtures';
+import { DESKTOP_VIEWPORT, expect, test } from './support/fixtures';
 
 const SIREN = 'Police siren · 100%';
 
-test.use({ isRealTime: true });
+test.use({ isRealTime: true, viewport: DESKTOP_VIEWPORT });
 
 async function failTwoUnlocks(app) {
   await app.armDetector('Wrong Password');

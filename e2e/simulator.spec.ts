@@ -4,7 +4,7 @@ import { expect, test } from './support/fixtures';
 
 test.use({
   permissions: ['camera', 'microphone'],
-  launchOptions: { ...getLaunchOptions(), args: ['--use-fake-device-for-media-stream'] },
+  launchOptions: getLaunchOptions(['--use-fake-device-for-media-stream']),
 });
 
 test('the keyboard types on the keypad', async ({ freshApp: app, page }) => {
@@ -36,7 +36,7 @@ test('the app’s data and the simulated phone survive a reload', async ({ app, 
   await app.armDetector('Charger');
   await page.reload();
   await expect(app.getButton('Charger, Armed')).toBeVisible();
-  await expect(app.panel.getByRole('switch', { name: 'Charger plugged in' })).toBeChecked();
+  await expect(app.getPanelField('Charger plugged in')).toBeChecked();
 });
 
 test('an alarm rings again after the app is restarted', async ({ app }) => {
@@ -53,7 +53,7 @@ test('tapping the alarm notification opens the Alarm screen', async ({ app }) =>
   await app.armDetector('Motion');
   await app.tapPanelButton('Leave app');
   await app.tapPanelButton('Lift phone');
-  await app.notifications.getByRole('button', { name: 'Phone moved' }).click();
+  await app.tapNotification('Phone moved');
   await app.enterPin(PIN);
   await expect(app.speaker).toHaveText('Silent');
 });
@@ -88,11 +88,25 @@ test('Reset returns to the first launch', async ({ app }) => {
   await expect(app.getButton('Skip')).toBeVisible();
 });
 
-test('in a narrow window the app fills the screen and the panel folds away', async ({
+test('in a narrow window the app fills the screen and the panel is hidden', async ({ app }) => {
+  await expect(app.panel).toBeHidden();
+  expect(await app.screen.boundingBox()).toEqual({ x: 0, y: 0, width: 390, height: 844 });
+});
+
+test('a viewer can open the panel and a folded group, and turn a fault on', async ({
   app,
   page,
 }) => {
-  await page.setViewportSize({ width: 390, height: 844 });
-  await expect(app.panel).toBeHidden();
-  expect(await app.screen.boundingBox()).toEqual({ x: 0, y: 0, width: 390, height: 844 });
+  await page.getByRole('button', { name: 'Show panel' }).click();
+  await app.panel.getByText('Faults', { exact: true }).click();
+  await app.panel.getByRole('switch', { name: 'Sensors stall' }).check();
+  await expect(app.panel.getByText('Faults (some are on)')).toBeVisible();
+});
+
+test('unlocking returns to the screen that was open', async ({ app }) => {
+  await app.openDetector('Motion');
+  await app.tapPanelButton('Lock phone');
+  await app.tapButton('Unlock');
+  await expect(app.appState).toHaveText('In front');
+  await expect(app.getButton('Activate')).toBeVisible();
 });

@@ -55,13 +55,6 @@ export interface Simulator {
   resetToFirstLaunch(): void;
 }
 
-declare global {
-  interface Window {
-    /** For the browser tests and the developer console. */
-    simulator: Simulator;
-  }
-}
-
 export async function createSimulator(): Promise<Simulator> {
   const speaker = await loadBrowserSpeaker();
   const camera = createBrowserCamera();

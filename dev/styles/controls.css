@@ -41,7 +41,7 @@
   select,
   input[type='text'] {
     box-sizing: border-box;
-    max-width: 50%;
+    max-width: 60%;
     height: 30px;
     padding: 0 8px;
     border: 0;

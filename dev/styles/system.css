@@ -46,7 +46,7 @@
 .lock-screen {
   display: flex;
   flex-direction: column;
-  align-items: stretch;
+  align-items: center;
   gap: 8px;
   padding: 64px 16px 32px;
   overflow-y: auto;
@@ -61,9 +61,13 @@
       sans-serif;
   }
   .notification {
+    --card: var(--control);
+
+    align-self: stretch;
     padding-block: 12px;
   }
   .buttons {
+    align-self: stretch;
     margin-top: auto;
 
     button {

@@ -3,7 +3,23 @@ import which from 'which';
 
 const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function getLaunchOptions(): LaunchOptions {
+/** This list replaces Playwright's own. */
+const DISABLED_FEATURES = [
+  // Chromium renders these hidden pages for each window, which costs more CPU than the app's start.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // No test uses a second renderer.
+  'SpareRendererForSitePerProcess',
+  // Input is dropped while the previous page is still painted.
+  'PaintHolding',
+  // These use the network.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+];
+
+export function getLaunchOptions(extraArgs: string[] = []): LaunchOptions {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     COMMAND_NAMES.map(name => which.sync(name, { nothrow: true })).find(Boolean);
@@ -12,5 +28,5 @@ export function getLaunchOptions(): LaunchOptions {
       `None of ${COMMAND_NAMES.join(', ')} is on PATH. Install Chromium or set CHROMIUM_PATH.`,
     );
   }
-  return { executablePath };
+  return { executablePath, args: [`--disable-features=${DISABLED_FEATURES.join()}`, ...extraArgs] };
 }

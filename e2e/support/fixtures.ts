@@ -3,6 +3,9 @@ import { getStorageKey } from '../../dev/simulator/browserSync';
 import { createSampleDisk } from '../../dev/simulator/sampleHistory';
 import { AppDriver } from './appDriver';
 
+/** Shows the phone's frame with the panel beside it. */
+export const DESKTOP_VIEWPORT = { width: 1366, height: 900 };
+
 interface Fixtures {
   /** The driver taps through onboarding, and waits out each delay in real time. */
   isRealTime: boolean;

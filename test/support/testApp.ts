@@ -1,5 +1,4 @@
 import { hashSync } from 'bcryptjs';
-import { setImmediate as flushPromises } from 'node:timers/promises';
 import type { Device } from '../../src/device/device';
 import type { Unsubscribe } from '../../src/device/source';
 import type { AlarmEvent } from '../../src/models/alarmEvent';
@@ -15,6 +14,7 @@ import { createFakePhone, type FakePhone } from '../fakes/fakePhone';
 import type { FakeProcess } from '../fakes/fakeProcess';
 import type { PhoneState, ProcessOutputs } from '../fakes/phoneState';
 import { getAudibleVolumePercent } from '../fakes/platformRules';
+import { advanceClock } from './advanceClock';
 
 export const PIN = '1234';
 export const WRONG_PIN = '9999';
@@ -134,12 +134,8 @@ export class TestApp {
     return unsubscribe;
   }
 
-  /** Runs every timer due within `durationMs`, letting promises settle after each. */
-  async advanceTime(durationMs: number): Promise<void> {
-    const limitMs = this.phone.clock.getMonotonicMs() + durationMs;
-    do {
-      await flushPromises();
-    } while (this.phone.clock.runNextTimer(limitMs));
+  advanceTime(durationMs: number): Promise<void> {
+    return advanceClock(this.phone.clock, durationMs);
   }
 
   /** Like advanceTime, but without the sensor samples and interval ticks in between. */
