@@ -2,8 +2,8 @@ import { createTaskQueue } from '../../src/utils/promises';
 import type { ManualClock } from '../../test/fakes/manualClock';
 
 const TICK_MS = 10;
-/** Promises settle between steps, so a step is shorter than any device call's timeout. */
-const STEP_MS = 250;
+/** Promises settle between steps, so a step is shorter than any of the app's timeouts. */
+const STEP_MS = 200;
 /** More microtasks than the longest promise chain between two of the app's timers. */
 const MICROTASK_COUNT = 200;
 /** The rest of a longer pause, as when the computer sleeps, is skipped and not replayed. */

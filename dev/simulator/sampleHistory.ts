@@ -1,6 +1,7 @@
 import { genSaltSync, hashSync } from 'bcryptjs';
-import { createOpenEvent, type AlarmEvent } from '../../src/models/alarmEvent';
+import { createClosedEvent, type AlarmEvent } from '../../src/models/alarmEvent';
 import type { DetectorId } from '../../src/models/detector';
+import type { Incident } from '../../src/models/incident';
 import { encodeRecord } from '../../src/services/persistence/recordFormat';
 import { createPhotoRecord } from '../../src/services/photos/photoRecords';
 import { BCRYPT_COST } from '../../src/services/pin/pinService';
@@ -29,10 +30,16 @@ const SAMPLES: Sample[] = [
     trace: LIFT_TRACE,
     wrongPinCount: 1,
   },
-  { detectorId: 'wrong_password', minutesAgo: 166, seconds: 48, failedAttempts: 2 },
-  { detectorId: 'clap_find', minutesAgo: 381, seconds: 14, cause: 'clap', outcome: 'find_stopped' },
-  { detectorId: 'charger', minutesAgo: 1455, seconds: 600, outcome: 'auto_timeout' },
-  { detectorId: 'battery_full', minutesAgo: 1874, seconds: 21, outcome: 'find_stopped' },
+  { detectorId: 'wrong_password', minutesAgo: 166, seconds: 48, failedAttempts: 2, isSeen: false },
+  {
+    detectorId: 'clap_find',
+    minutesAgo: 381,
+    seconds: 14,
+    cause: 'clap',
+    endReason: 'stop_button',
+  },
+  { detectorId: 'charger', minutesAgo: 1455, seconds: 600, endReason: 'timeout' },
+  { detectorId: 'battery_full', minutesAgo: 1874, seconds: 21, endReason: 'unplugged' },
   { detectorId: 'pocket', minutesAgo: 2950, seconds: 6 },
   { detectorId: 'motion', minutesAgo: 3120, seconds: 95, cause: 'kept_moving', trace: CARRY_TRACE },
   {
@@ -41,6 +48,20 @@ const SAMPLES: Sample[] = [
     seconds: 31,
     failedAttempts: 3,
     note: 'camera_failed',
+  },
+  {
+    detectorId: 'wifi',
+    minutesAgo: 4710,
+    seconds: 40,
+    wasInterrupted: true,
+    interruptedMs: 25 * MINUTE_MS,
+  },
+  {
+    detectorId: 'wrong_password',
+    minutesAgo: 5530,
+    seconds: 0,
+    failedAttempts: 4,
+    endReason: 'reported_late',
   },
 ];
 
@@ -53,6 +74,10 @@ export function createSampleDisk(nowMs: number, eventCount = SAMPLES.length): Di
   return {
     items: {
       'lapwing.settings': encodeRecord(settings),
+      'lapwing.pinAttempts': encodeRecord({ lastCorrectAt: nowMs }),
+      'lapwing.incidents': encodeRecord({
+        items: eventCount > 0 ? createSampleIncidents(nowMs) : [],
+      }),
       'lapwing.events': encodeRecord({ items: events }),
       'lapwing.photos': encodeRecord({ items: photos }),
     },
@@ -61,16 +86,45 @@ export function createSampleDisk(nowMs: number, eventCount = SAMPLES.length): Di
 }
 
 function createSampleEvent(index: number, nowMs: number): AlarmEvent {
-  const { minutesAgo, seconds, ...fields } = SAMPLES[index % SAMPLES.length];
-  const { detectorId } = fields;
+  const { minutesAgo, seconds, endReason, ...fields } = SAMPLES[index % SAMPLES.length];
   const triggeredAt =
     nowMs - minutesAgo * MINUTE_MS - Math.floor(index / SAMPLES.length) * CYCLE_MS;
-  const armedAt = triggeredAt - 12 * MINUTE_MS;
-  return {
-    ...createOpenEvent({ id: `event-${index}`, detectorId, triggeredAt, armedAt }),
-    outcome: 'stopped_pin',
-    stoppedAt: triggeredAt + seconds * 1000,
-    photoId: detectorId === 'wrong_password' && !fields.note ? `photo-${index}` : null,
-    ...fields,
-  };
+  const ringDurationMs = seconds * 1000;
+  const hasPhoto = fields.detectorId === 'wrong_password' && !fields.note && seconds > 0;
+  return createClosedEvent(
+    {
+      id: `event-${index}`,
+      triggeredAt,
+      armedAt: triggeredAt - 12 * MINUTE_MS,
+      stoppedAt: triggeredAt + ringDurationMs + (fields.interruptedMs ?? 0),
+      ringDurationMs,
+      photoId: hasPhoto ? `photo-${index}` : null,
+      isSeen: true,
+      ...fields,
+    },
+    endReason ?? 'pin',
+  );
+}
+
+function createSampleIncidents(nowMs: number): Incident[] {
+  const getPastTime = (minutesAgo: number): number => nowMs - minutesAgo * MINUTE_MS;
+  return [
+    {
+      id: 'incident-0',
+      kind: 'wrong_pins',
+      wrongPinCount: 4,
+      startedAt: getPastTime(240),
+      endedAt: getPastTime(239),
+      isSeen: true,
+    },
+    {
+      id: 'incident-1',
+      kind: 'gap',
+      reason: 'app_not_running',
+      detectorIds: ['charger'],
+      startedAt: getPastTime(2480),
+      endedAt: getPastTime(2128),
+      isSeen: true,
+    },
+  ];
 }

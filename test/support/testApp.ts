@@ -172,7 +172,7 @@ export class TestApp {
 
   /** Enters `pin` as the Alarm screen does. */
   enterPin(pin: string): Promise<PinResult> {
-    return this.waitFor(this.services.arming.stopAlarmWithPin(pin));
+    return this.waitFor(this.services.stop.stopAlarmWithPin(pin));
   }
 
   setPhone(changes: Partial<PhoneState>): void {
