@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { CancelTimer, Clock } from '../../src/device/clock';
 import type { RestartPolicy } from '../../src/device/system';
-import type { FakeProcess } from './fakeProcess';
+import type { FakeProcess, LaunchKind } from './fakeProcess';
 import type { NotificationCenter } from './notificationCenter';
 import type { PhoneState } from './phoneState';
 
@@ -31,7 +31,7 @@ export function createAppLifecycle(
   state: StoreApi<PhoneState>,
   clock: Clock,
   notificationCenter: NotificationCenter,
-  createProcess: (isExemptLaunch: boolean) => FakeProcess,
+  createProcess: (launchKind: LaunchKind) => FakeProcess,
 ): AppLifecycle {
   let startApp: ((process: FakeProcess) => void) | undefined;
   let latestProcess: FakeProcess | undefined;
@@ -41,9 +41,9 @@ export function createAppLifecycle(
   state.subscribe((phone, previous) => {
     const newAttempts = phone.queuedUnlockAttempts.slice(previous.queuedUnlockAttempts.length);
     if (previous.isBeforeFirstUnlock && !phone.isBeforeFirstUnlock) {
-      launchInBackground(true);
+      launchInBackground('exempt');
     } else if (newAttempts.some(attempt => !attempt.isSuccessful)) {
-      launchInBackground(false);
+      launchInBackground('background');
     }
   });
 
@@ -51,10 +51,10 @@ export function createAppLifecycle(
     return latestProcess?.isAlive() ? latestProcess : null;
   }
 
-  function launchProcess(isExemptLaunch: boolean): void {
+  function launchProcess(launchKind: LaunchKind): void {
     cancelRestart?.();
     latestProcess?.kill();
-    latestProcess = createProcess(isExemptLaunch);
+    latestProcess = createProcess(launchKind);
     state.setState({ isForceStopped: false });
     startApp?.(latestProcess);
   }
@@ -63,13 +63,13 @@ export function createAppLifecycle(
     notificationCenter.showNotification({ ...notice, id: RESTART_NOTICE_ID, kind: 'warning' });
   }
 
-  function launchInBackground(isExemptLaunch: boolean): void {
+  function launchInBackground(launchKind: LaunchKind): void {
     const { restartPolicy, isForceStopped, isBeforeFirstUnlock, permissions } = state.getState();
     if (restartPolicy === null || isForceStopped || isBeforeFirstUnlock || getProcess()) {
       return;
     }
     if (permissions.background === 'granted') {
-      launchProcess(isExemptLaunch);
+      launchProcess(launchKind);
     } else {
       showRestartNotice(restartPolicy);
     }
@@ -100,8 +100,8 @@ export function createAppLifecycle(
       showRestartNotice(restartPolicy);
     } else {
       // Android exempts the restart of a sticky service only if it was a foreground service.
-      const isExemptLaunch = outputs.foregroundService !== null;
-      cancelRestart = clock.startTimer(RESTART_DELAY_MS, () => launchInBackground(isExemptLaunch));
+      const launchKind = outputs.foregroundService ? 'exempt' : 'background';
+      cancelRestart = clock.startTimer(RESTART_DELAY_MS, () => launchInBackground(launchKind));
     }
   }
 
@@ -117,14 +117,14 @@ export function createAppLifecycle(
     installApp(callback) {
       startApp = callback;
     },
-    launchProcess: () => launchProcess(false),
+    launchProcess: () => launchProcess('user'),
     forceStopApp() {
       stopPackage();
       state.setState({ isForceStopped: true });
     },
     updateApp() {
       stopPackage();
-      launchInBackground(true);
+      launchInBackground('exempt');
     },
     rebootPhone() {
       crashTimesMs = [];

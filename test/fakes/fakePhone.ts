@@ -50,8 +50,8 @@ export function createFakePhone(options: PhoneOptions): FakePhone {
   const clock = createManualClock(options.initialEpochMs);
   const state = createStore(() => DEFAULT_PHONE_STATE);
   const notificationCenter = createNotificationCenter(state, clock);
-  const lifecycle = createAppLifecycle(state, clock, notificationCenter, isExempt =>
-    createFakeProcess(phone, isExempt),
+  const lifecycle = createAppLifecycle(state, clock, notificationCenter, launchKind =>
+    createFakeProcess(phone, launchKind),
   );
   let motion = { signal: createRestSignal(), startMs: 0 };
   let queuedAudio: Int16Array = new Int16Array(0);

@@ -8,6 +8,11 @@ import { createProcessScheduler } from './processScheduler';
 
 /** How long after an exempt launch Android allows a service to start from the background. */
 const LAUNCH_EXEMPTION_MS = 20_000;
+/** The app's native code holds a wake lock for this long after a launch in the background. */
+const LAUNCH_WAKE_LOCK_MS = 30_000;
+
+/** 'exempt' is a launch in the background that may start a foreground service. */
+export type LaunchKind = 'user' | 'background' | 'exempt';
 
 type ResourceList = 'playbacks' | 'openSensors' | 'cameraSessions';
 
@@ -39,7 +44,7 @@ export interface FakeProcess {
   kill(): void;
 }
 
-export function createFakeProcess(phone: FakePhone, isExemptLaunch = false): FakeProcess {
+export function createFakeProcess(phone: FakePhone, launchKind: LaunchKind = 'user'): FakeProcess {
   const outputs = createStore(() => IDLE_OUTPUTS);
   const errorListeners = new Set<(error: unknown) => void>();
   const scheduler = createProcessScheduler(phone.clock, reportUncaughtError);
@@ -49,7 +54,16 @@ export function createFakeProcess(phone: FakePhone, isExemptLaunch = false): Fak
     outputs.subscribe(applyPlatformRules),
   ]);
   let isAlive = true;
+  let cancelLaunchWakeLock =
+    launchKind === 'user'
+      ? null
+      : phone.clock.startTimer(LAUNCH_WAKE_LOCK_MS, releaseLaunchWakeLock);
   applyPlatformRules();
+
+  function releaseLaunchWakeLock(): void {
+    cancelLaunchWakeLock = null;
+    applyPlatformRules();
+  }
 
   function reportUncaughtError(error: unknown): void {
     if (errorListeners.size === 0) {
@@ -62,7 +76,10 @@ export function createFakeProcess(phone: FakePhone, isExemptLaunch = false): Fak
     if (outputs.getState().foregroundService && isServiceRestricted(phone.state.getState())) {
       outputs.setState({ foregroundService: null });
     }
-    scheduler.setRunnable(canKeepRunning(phone.state.getState(), outputs.getState()));
+    const hasLaunchWakeLock = cancelLaunchWakeLock !== null;
+    scheduler.setRunnable(
+      hasLaunchWakeLock || canKeepRunning(phone.state.getState(), outputs.getState()),
+    );
   }
 
   return {
@@ -120,7 +137,7 @@ export function createFakeProcess(phone: FakePhone, isExemptLaunch = false): Fak
       }
     },
     hasLaunchExemption: () =>
-      isExemptLaunch && phone.clock.getMonotonicMs() - launchMs <= LAUNCH_EXEMPTION_MS,
+      launchKind === 'exempt' && phone.clock.getMonotonicMs() - launchMs <= LAUNCH_EXEMPTION_MS,
     getTimerCount: scheduler.getTimerCount,
     isSuspended: scheduler.isSuspended,
     isAlive: () => isAlive,
@@ -128,6 +145,7 @@ export function createFakeProcess(phone: FakePhone, isExemptLaunch = false): Fak
       if (isAlive) {
         isAlive = false;
         scheduler.stop();
+        cancelLaunchWakeLock?.();
         subscriptions.forEach(unsubscribe => unsubscribe());
         outputs.setState(IDLE_OUTPUTS);
         phone.state.setState({ previousExitAt: phone.clock.getEpochMs() });
