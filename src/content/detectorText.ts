@@ -1,6 +1,7 @@
 import type { DetectorId, PreconditionFailure } from '../models/detector';
 import type { DetectorStatus } from '../models/detectorStatus';
 import { FAULT_TEXT } from './faultText';
+import type { TimeFormatter } from './format';
 
 interface DetectorText {
   name: string;
@@ -8,6 +9,8 @@ interface DetectorText {
   steps: readonly string[];
   /** What to do during the countdown. */
   armingPrompt: string;
+  /** How the owner avoids setting it off. */
+  armedHint?: string;
   /** What happened, unless the event's cause is more specific. */
   headline: string;
   tip?: string;
@@ -23,8 +26,9 @@ export const DETECTOR_TEXT: Record<DetectorId, DetectorText> = {
       'Moving it rings the alarm until you enter your PIN',
     ],
     armingPrompt: 'Put the phone down',
+    armedHint: 'Enter your PIN before you lift the phone.',
     headline: 'Phone moved',
-    tip: 'A train or a car moves your phone too. Use Pocket or Charger there.',
+    tip: 'A bed moves whenever you do, so use a table.',
   },
   pocket: {
     name: 'Pocket',
@@ -57,13 +61,16 @@ export const DETECTOR_TEXT: Record<DetectorId, DetectorText> = {
       'Unplugging it rings the alarm until you enter your PIN',
     ],
     armingPrompt: 'Leave the charger in',
+    armedHint: 'Enter your PIN before you unplug it.',
     headline: 'Charger unplugged',
+    tip: 'A power cut rings the alarm too.',
   },
   battery_full: {
     name: 'Battery Full',
     description: 'Rings once the battery is fully charged.',
     steps: ['Connect your charger', 'Tap Activate', 'It rings at 100%. Tap Stop: no PIN needed'],
     armingPrompt: 'Leave it charging',
+    armedHint: 'Unplugging it turns Battery Full off.',
     headline: 'Fully charged',
     tip: 'A phone that limits charging to 80% may never report that it is full.',
   },
@@ -76,6 +83,7 @@ export const DETECTOR_TEXT: Record<DetectorId, DetectorText> = {
       'Unplugging it rings the alarm until you enter your PIN',
     ],
     armingPrompt: 'Leave the headset in',
+    armedHint: 'Enter your PIN before you unplug it.',
     headline: 'Headset unplugged',
     tip: 'Only a wired headset counts. Bluetooth ones do not.',
   },
@@ -88,6 +96,7 @@ export const DETECTOR_TEXT: Record<DetectorId, DetectorText> = {
       'Leaving the network rings the alarm until you enter your PIN',
     ],
     armingPrompt: 'Stay on this network',
+    armedHint: 'Enter your PIN before you leave with it.',
     headline: 'Wi-Fi disconnected',
   },
   wrong_password: {
@@ -116,6 +125,25 @@ export const DETECTOR_TEXT: Record<DetectorId, DetectorText> = {
   },
 };
 
+export const VEHICLE_MODE_TEXT = {
+  label: 'On a train or bus',
+  caption: 'Can miss a slow, gentle lift',
+};
+
+/** Shown before the system's own prompt. */
+export const PERMISSION_RATIONALES = {
+  admin: {
+    title: 'Notice wrong unlock codes',
+    message:
+      'Android reports a wrong unlock code only to a device admin. Lapwing asks for that alone: it cannot see your code, or lock or erase your phone.',
+  },
+  camera: {
+    title: 'See who tried',
+    message:
+      'Lapwing takes one silent photo with the front camera. It stays on this phone. Without the camera, the alarm still rings.',
+  },
+};
+
 const STATE_LABELS: Record<DetectorStatus['state'], string> = {
   off: 'Off',
   arming: 'Arming',
@@ -127,6 +155,10 @@ const STATE_LABELS: Record<DetectorStatus['state'], string> = {
 
 export function getStatusLabel({ state, fault }: DetectorStatus): string {
   return fault ? FAULT_TEXT[fault.kind].label : STATE_LABELS[state];
+}
+
+export function getArmedSinceLabel(armedAt: number, formatTime: TimeFormatter): string {
+  return `Armed since ${formatTime(armedAt)}`;
 }
 
 /** `instruction` answers a refused Activate. `explanation` says why a detector was turned off. */
@@ -167,7 +199,7 @@ export const PRECONDITION_TEXT: Record<
     explanation: 'Lapwing may no longer use the microphone.',
   },
   admin_missing: {
-    instruction: 'Lapwing can’t notice wrong codes unless it is a device admin.',
+    instruction: 'Lapwing can’t notice wrong unlock codes unless it is a device admin.',
     explanation: 'Lapwing is no longer a device admin.',
   },
   screen_lock_missing: {

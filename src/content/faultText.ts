@@ -1,15 +1,28 @@
 import type { DetectorId } from '../models/detector';
 import type { Fault, FaultKind } from '../models/fault';
+import type { TimeFormatter } from './format';
 
-/** `label` fits a tile. `reason` is a sentence without its full stop. */
-export const FAULT_TEXT: Record<FaultKind, { label: string; reason: string }> = {
+interface FaultText {
+  /** Fits a tile. */
+  label: string;
+  /** A sentence without its full stop. */
+  reason: string;
+  /** What to do, where no button can do it. */
+  advice?: string;
+}
+
+export const FAULT_TEXT: Record<FaultKind, FaultText> = {
   microphone_missing: {
     label: 'Microphone needed',
     reason: 'Lapwing may no longer use the microphone',
   },
   admin_missing: { label: 'Admin needed', reason: 'Lapwing is no longer a device admin' },
   screen_lock_missing: { label: 'No screen lock', reason: 'The phone has no screen lock' },
-  guided_access_missing: { label: 'Guided Access off', reason: 'Guided Access has ended' },
+  guided_access_missing: {
+    label: 'Guided Access off',
+    reason: 'Guided Access has ended',
+    advice: 'Start it again.',
+  },
   background_restricted: {
     label: 'Restricted',
     reason: 'Your phone doesn’t let Lapwing run in the background',
@@ -25,22 +38,45 @@ export const FAULT_TEXT: Record<FaultKind, { label: string; reason: string }> = 
   microphone_busy: {
     label: 'Microphone in use',
     reason: 'A call or another app is using the microphone',
+    advice: 'Lapwing listens again once it is free.',
   },
-  sensor_unresponsive: { label: 'Not responding', reason: 'The sensor stopped responding' },
+  sensor_unresponsive: {
+    label: 'Not responding',
+    reason: 'The sensor stopped responding',
+    advice: 'Lapwing keeps trying.',
+  },
   do_not_disturb: { label: 'Silenced', reason: 'Do Not Disturb would silence the alarm' },
   volume_zero: { label: 'Silent', reason: 'The volume is 0, so the alarm will be silent' },
   system_volume_zero: {
     label: 'May be silent',
     reason: 'Your iPhone’s volume is all the way down',
+    advice: 'Turn it up before you go, in case Lapwing can’t.',
   },
-  waiting_for_rest: { label: 'Waiting to lie still', reason: 'Waiting for the phone to lie still' },
+  waiting_for_rest: {
+    label: 'Waiting to lie still',
+    reason: 'Waiting for the phone to lie still',
+    advice: 'Put it down to keep watch again.',
+  },
   waiting_for_pocket: {
     label: 'Waiting for a pocket',
     reason: 'Waiting for the phone to go back in a pocket',
+    advice: 'Put it back to keep watch again.',
   },
-  waiting_for_charger: { label: 'Waiting for the charger', reason: 'Waiting for the charger' },
-  waiting_for_headset: { label: 'Waiting for the headset', reason: 'Waiting for the headset' },
-  waiting_for_wifi: { label: 'Waiting for Wi-Fi', reason: 'Waiting for Wi-Fi' },
+  waiting_for_charger: {
+    label: 'Waiting for the charger',
+    reason: 'Waiting for the charger',
+    advice: 'Plug it in to keep watch again.',
+  },
+  waiting_for_headset: {
+    label: 'Waiting for the headset',
+    reason: 'Waiting for the headset',
+    advice: 'Plug it in to keep watch again.',
+  },
+  waiting_for_wifi: {
+    label: 'Waiting for Wi-Fi',
+    reason: 'Waiting for Wi-Fi',
+    advice: 'Join a network to keep watch again.',
+  },
 };
 
 const SENSOR_NAMES: Record<DetectorId, string> = {
@@ -59,7 +95,7 @@ const SENSOR_NAMES: Record<DetectorId, string> = {
 export function getFaultReason(
   id: DetectorId,
   { kind, startedAt }: Fault,
-  formatTime: (epochMs: number) => string,
+  formatTime: TimeFormatter,
 ): string {
   return kind === 'sensor_unresponsive'
     ? `${SENSOR_NAMES[id]} stopped at ${formatTime(startedAt)}`

@@ -2,6 +2,8 @@ import moment from 'moment';
 
 const JUST_NOW_MS = 60_000;
 
+export type TimeFormatter = (epochMs: number) => string;
+
 export function formatTime(epochMs: number, uses24HourClock: boolean): string {
   return moment(epochMs).format(uses24HourClock ? 'HH:mm' : 'h:mm A');
 }

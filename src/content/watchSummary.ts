@@ -3,7 +3,7 @@ import { getFaultKinds, type DetectorStatuses } from '../models/detectorStatus';
 import type { FaultKind } from '../models/fault';
 import { DETECTOR_TEXT } from './detectorText';
 import { getFaultReason } from './faultText';
-import { formatList } from './format';
+import { formatList, type TimeFormatter } from './format';
 
 const MAX_LISTED_NAME_COUNT = 3;
 /** With these the detectors still fire. */
@@ -23,7 +23,8 @@ export interface WatchSummary {
 /** The overall status, shown on Home and in the notifications. */
 export function getWatchSummary(
   statuses: DetectorStatuses,
-  formatTime: (epochMs: number) => string,
+  formatTime: TimeFormatter,
+  isInVehicle = false,
 ): WatchSummary {
   const [triggeredIds, armingIds, armedIds] = (['triggered', 'arming', 'armed'] as const).map(
     state => getWorkingIds(statuses, state),
@@ -46,7 +47,15 @@ export function getWatchSummary(
     return { state: 'arming', title: 'Getting ready', body: joinSentences(sentences) };
   }
   if (armedIds.length > 0) {
-    return { state: 'armed', title: 'Keeping watch', body: describeDetectors(armedIds, 'armed') };
+    const vehicleIds = armedIds.filter(id => isInVehicle && id === 'motion');
+    const sentences = [
+      describeDetectors(vehicleIds, 'armed for a train or bus'),
+      describeDetectors(
+        armedIds.filter(id => !vehicleIds.includes(id)),
+        'armed',
+      ),
+    ];
+    return { state: 'armed', title: 'Keeping watch', body: joinSentences(sentences) };
   }
   return { state: 'off', title: 'Not watching', body: 'Nothing armed — tap a detector' };
 }
@@ -54,7 +63,7 @@ export function getWatchSummary(
 /** Names what is not watching, why, and what still is. `statuses` must hold a fault. */
 export function getFaultSummary(
   statuses: DetectorStatuses,
-  formatTime: (epochMs: number) => string,
+  formatTime: TimeFormatter,
 ): WatchSummary {
   const faultyIds = DETECTOR_IDS.filter(id => statuses[id].fault);
   const armedIds = getWorkingIds(statuses, 'armed');
@@ -63,8 +72,7 @@ export function getFaultSummary(
     return fault ? getFaultReason(id, fault, formatTime) : [];
   });
   if (armedIds.length === 0) {
-    const isOnlyInaudible = getFaultKinds(statuses).every(kind => AUDIBILITY_FAULTS.includes(kind));
-    const title = isOnlyInaudible ? 'Alarm can’t be heard' : 'Not watching';
+    const title = getFaultTitle(getFaultKinds(statuses));
     return { state: 'fault', title, body: joinSentences(reasons) };
   }
   const sentences = [
@@ -73,6 +81,12 @@ export function getFaultSummary(
     describeDetectors(armedIds, 'still armed'),
   ];
   return { state: 'fault', title: 'Partly watching', body: joinSentences(sentences) };
+}
+
+/** The title for detectors that each have one of `faultKinds`. */
+export function getFaultTitle(faultKinds: readonly FaultKind[]): string {
+  const isOnlyInaudible = faultKinds.every(kind => AUDIBILITY_FAULTS.includes(kind));
+  return isOnlyInaudible ? 'Alarm can’t be heard' : 'Not watching';
 }
 
 function getWorkingIds(statuses: DetectorStatuses, state: DetectorState): DetectorId[] {

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { formatDay, formatTime } from '../content/format';
+import { formatDay, formatTime, type TimeFormatter } from '../content/format';
 import type { DisplayPreferences } from '../device/system';
 import { COLORS, type Colors } from '../theme/colors';
 import { useServices } from './useServices';
@@ -45,13 +45,13 @@ export function useIsLargeScreen(): boolean {
 }
 
 /** "2:14 PM", or "14:14" on a phone set to 24 hours. */
-export function useTimeFormatter(): (epochMs: number) => string {
+export function useTimeFormatter(): TimeFormatter {
   const { uses24HourClock } = useDisplay();
   return epochMs => formatTime(epochMs, uses24HourClock);
 }
 
 /** "Today at 2:14 PM". */
-export function useDateTimeFormatter(): (epochMs: number) => string {
+export function useDateTimeFormatter(): TimeFormatter {
   const { clock } = useServices();
   const formatClockTime = useTimeFormatter();
   return epochMs => `${formatDay(epochMs, clock.getEpochMs())} at ${formatClockTime(epochMs)}`;

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useReducer } from 'react';
-import { formatDay, formatRelativeTime } from '../content/format';
+import { formatDay, formatRelativeTime, type TimeFormatter } from '../content/format';
 import type { Countdown } from '../models/countdown';
 import { startInterval } from '../utils/timers';
 import { useDisplay, useTimeFormatter } from './useDisplay';
@@ -42,14 +42,14 @@ export function useNowMs(): number {
 }
 
 /** "2:14 PM", or "2:14 PM yesterday" once the day has changed. */
-export function useRelativeTimeFormatter(): (epochMs: number) => string {
+export function useRelativeTimeFormatter(): TimeFormatter {
   const nowMs = useNowMs();
   const { uses24HourClock } = useDisplay();
   return epochMs => formatRelativeTime(epochMs, nowMs, uses24HourClock);
 }
 
 /** "Today at 2:14 PM". */
-export function useDateTimeFormatter(): (epochMs: number) => string {
+export function useDateTimeFormatter(): TimeFormatter {
   const nowMs = useNowMs();
   const formatTime = useTimeFormatter();
   return epochMs => `${formatDay(epochMs, nowMs)} at ${formatTime(epochMs)}`;

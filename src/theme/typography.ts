@@ -19,3 +19,5 @@ export const TEXT_VARIANTS = {
 };
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+export const UPPERCASE_LABEL = { letterSpacing: 0.6, textTransform: 'uppercase' } as const;

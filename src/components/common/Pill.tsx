@@ -1,19 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../hooks/useDisplay';
-import type { DetectorStatus } from '../../models/detectorStatus';
 import type { Tone } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/spacing';
 import { AppText } from './AppText';
-
-export const STATUS_TONES: Record<DetectorStatus['state'], Tone> = {
-  off: 'neutral',
-  arming: 'warning',
-  armed: 'success',
-  triggered: 'danger',
-  unsupported: 'neutral',
-  microphone_needed: 'warning',
-};
 
 interface PillProps {
   label: string;
@@ -35,7 +25,7 @@ const styles = StyleSheet.create({
   pill: {
     minWidth: 38,
     maxWidth: '100%',
-    paddingHorizontal: 6,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.control,
   },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../theme/spacing';
+import { UPPERCASE_LABEL } from '../../theme/typography';
 import { AppText } from './AppText';
 
 export function SectionLabel({ children }: { children: string }): ReactElement {
@@ -12,10 +13,5 @@ export function SectionLabel({ children }: { children: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  label: {
-    marginTop: SPACING.md,
-    paddingHorizontal: SPACING.xs,
-    letterSpacing: 0.6,
-    textTransform: 'uppercase',
-  },
+  label: { ...UPPERCASE_LABEL, marginTop: SPACING.md, paddingHorizontal: SPACING.xs },
 });

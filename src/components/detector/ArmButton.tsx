@@ -1,46 +1,49 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors, useIsShortScreen } from '../../hooks/useDisplay';
+import { useDetectorStatus } from '../../hooks/useDetectorStatus';
+import { useColors, useDisplay, useIsShortScreen } from '../../hooks/useDisplay';
 import { useStoreState } from '../../hooks/useServices';
 import { useRemainingSeconds } from '../../hooks/useTime';
 import type { DetectorId } from '../../models/detector';
 import type { DetectorStatus } from '../../models/detectorStatus';
-import { FILLS, ON_FILL, type Tone } from '../../theme/colors';
+import { FILLS, ON_FILL } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/spacing';
+import { clamp } from '../../utils/clamp';
 import { AppText } from '../common/AppText';
-import { DoubleTapGuard } from '../common/DoubleTapGuard';
-import { Icon, type IconName } from '../common/Icon';
-import { Touchable } from '../common/Touchable';
 import { CountdownRing } from '../common/CountdownRing';
+import { DETECTOR_ICONS, Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
+import { getStatusTone } from './statusTone';
 
-type Action = 'activate' | 'deactivate' | 'none';
+const MIN_SIZE = 188;
+const MAX_SIZE = 236;
 
-const APPEARANCES: Record<DetectorStatus['state'], { tone: Tone; icon: IconName; action: Action }> =
-  {
-    off: { tone: 'primary', icon: 'power-settings-new', action: 'activate' },
-    arming: { tone: 'warning', icon: 'hourglass-top', action: 'deactivate' },
-    armed: { tone: 'success', icon: 'verified-user', action: 'deactivate' },
-    triggered: { tone: 'danger', icon: 'notifications-active', action: 'deactivate' },
-    unsupported: { tone: 'neutral', icon: 'block', action: 'none' },
-    microphone_needed: { tone: 'neutral', icon: 'mic-off', action: 'none' },
-  };
+const ACTIONS: Record<DetectorStatus['state'], 'activate' | 'deactivate' | 'none'> = {
+  off: 'activate',
+  arming: 'deactivate',
+  armed: 'deactivate',
+  triggered: 'deactivate',
+  unsupported: 'none',
+  microphone_needed: 'none',
+};
 
 interface ArmButtonProps {
   detectorId: DetectorId;
-  status: DetectorStatus['state'];
   onActivate: () => void;
   onDeactivate: () => void;
 }
 
-export function ArmButton({
-  detectorId,
-  status,
-  onActivate,
-  onDeactivate,
-}: ArmButtonProps): ReactElement {
-  const { tone, icon, action } = APPEARANCES[status];
+export function ArmButton({ detectorId, onActivate, onDeactivate }: ArmButtonProps): ReactElement {
+  const status = useDetectorStatus(detectorId);
+  const action = ACTIONS[status.state];
+  const tones = {
+    activate: 'primary',
+    deactivate: getStatusTone(status),
+    none: 'neutral',
+  } as const;
+  const tone = tones[action];
   const { tint } = useColors().tones[tone];
-  const size = useIsShortScreen() ? 188 : 236;
+  const size = useButtonSize();
   const countdown = useStoreState('countdowns')[detectorId];
   const remainingSeconds = useRemainingSeconds(countdown);
   const fraction =
@@ -56,13 +59,14 @@ export function ArmButton({
         trackColor={tint}
       />
       <Touchable
+        key={action}
         aria-label={label}
         disabled={action === 'none'}
         onPress={action === 'activate' ? onActivate : onDeactivate}
         style={[styles.button, { backgroundColor: FILLS[tone] }]}
       >
         {remainingSeconds === null ? (
-          <Icon name={icon} color={ON_FILL.text} size={size / 4} />
+          <Icon name={DETECTOR_ICONS[detectorId]} color={ON_FILL.text} size={size / 4} />
         ) : (
           <AppText variant="countdown" color={ON_FILL.text}>
             {remainingSeconds}
@@ -72,9 +76,14 @@ export function ArmButton({
           {label}
         </AppText>
       </Touchable>
-      <DoubleTapGuard key={action} />
     </View>
   );
+}
+
+/** On a short screen the button is smaller, unless large text needs the room. */
+function useButtonSize(): number {
+  const { fontScale } = useDisplay();
+  return useIsShortScreen() ? clamp(MIN_SIZE * fontScale, MIN_SIZE, MAX_SIZE) : MAX_SIZE;
 }
 
 const styles = StyleSheet.create({

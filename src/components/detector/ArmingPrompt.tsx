@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DETECTOR_TEXT } from '../../content/detectorText';
+import { getPromptText } from '../../content/promptText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useTimeFormatter } from '../../hooks/useDisplay';
+import { useDetectorStatus } from '../../hooks/useDetectorStatus';
 import { useServices, useStoreState } from '../../hooks/useServices';
+import { useRelativeTimeFormatter } from '../../hooks/useTime';
 import type { DetectorId } from '../../models/detector';
 import { isForegroundOnly } from '../../models/detectorTraits';
 import { SPACING } from '../../theme/spacing';
@@ -11,26 +12,28 @@ import { AppText } from '../common/AppText';
 
 /** Tells the owner what to do while a detector is on. */
 export function ArmingPrompt({ detectorId }: { detectorId: DetectorId }): ReactElement {
-  const formatTime = useTimeFormatter();
-  const { armedAt } = useStoreState('detectors')[detectorId];
-  const canLockScreen = !isForegroundOnly(detectorId, useServices().platform);
-  const title =
-    armedAt === null
-      ? DETECTOR_TEXT[detectorId].armingPrompt
-      : `Armed since ${formatTime(armedAt)}`;
+  const { title, lines } = getPromptText(detectorId, {
+    status: useDetectorStatus(detectorId),
+    armedAt: useStoreState('detectors')[detectorId].armedAt,
+    isInVehicle: useStoreState('vehicleMode').isOn,
+    canLockScreen: !isForegroundOnly(detectorId, useServices().platform),
+    formatTime: useRelativeTimeFormatter(),
+  });
   useAnnouncement(title);
   return (
     <View style={styles.prompt}>
       <AppText variant="title" isCentered>
         {title}
       </AppText>
-      <AppText isMuted isCentered>
-        {canLockScreen ? 'You can lock the screen.' : 'Leave Lapwing open. The screen stays on.'}
-      </AppText>
+      {lines.map(line => (
+        <AppText key={line} isMuted isCentered>
+          {line}
+        </AppText>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  prompt: { gap: SPACING.xs, marginBottom: SPACING.sm },
+  prompt: { gap: 2, marginBottom: SPACING.xs },
 });

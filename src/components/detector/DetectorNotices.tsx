@@ -1,98 +1,52 @@
-import { useCallback, type ReactElement } from 'react';
-import { PRECONDITION_TEXT } from '../../content/detectorText';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { ReactElement } from 'react';
+import {
+  getVolumeNotice,
+  LOW_BATTERY_MESSAGE,
+  PERMISSION_NOTICE_TEXT,
+} from '../../content/noticeText';
+import { useDetectorStatus } from '../../hooks/useDetectorStatus';
 import { useServices, useStoreState } from '../../hooks/useServices';
 import { useVisibleEffect } from '../../hooks/useVisibleEffect';
-import type { PreconditionFailure, DetectorId } from '../../models/detector';
-import type { DetectorStatus } from '../../models/detectorStatus';
+import type { DetectorId } from '../../models/detector';
+import { DETECTOR_TRAITS } from '../../models/detectorTraits';
+import { findFaultPermission } from '../../models/fault';
+import { shouldTakePhoto } from '../../services/photos/cameraService';
 import { Notice } from '../common/Notice';
 import { NotificationsNotice, PermissionNotice } from '../common/PermissionNotice';
+import { ProtectionLine } from '../common/ProtectionLine';
 import { StorageNotice } from '../common/StorageNotice';
-import { TurnedOffNotice } from './TurnedOffNotice';
+import { ActionNotice } from './ActionNotice';
+import { ProblemNotice } from './ProblemNotice';
 
-interface DetectorNoticesProps {
-  detectorId: DetectorId;
-  status: DetectorStatus;
-  onOpenSettings: () => void;
-}
-
-export function DetectorNotices({
-  detectorId,
-  status,
-  onOpenSettings,
-}: DetectorNoticesProps): ReactElement {
-  const failure = useStoreState('armingFailures')[detectorId];
-  const { volume } = useStoreState('settings');
+/** What the owner must know before walking away, most urgent first. None repeats the fault. */
+export function DetectorNotices({ detectorId }: { detectorId: DetectorId }): ReactElement {
+  useVisibleEffect(useServices().conditions.observeConditions);
+  const { state, fault } = useDetectorStatus(detectorId);
+  const settings = useStoreState('settings');
+  const { isBatteryLow, mediaVolumePercent } = useStoreState('conditions');
+  const volumeNotice = getVolumeNotice(settings.volume, mediaVolumePercent);
+  const hasVolumeFault = fault?.kind === 'volume_zero' || fault?.kind === 'system_volume_zero';
   return (
     <>
-      <TurnedOffNotice detectorId={detectorId} />
-      {failure && !failure.wasTurnedOff && (
-        <BlockerNotice detectorId={detectorId} blocker={failure.reason} />
-      )}
-      {status.fault?.kind === 'sensor_unresponsive' && (
-        <Notice
-          tone="danger"
-          message="The sensor has stopped responding. Lapwing keeps trying to reach it."
-        />
-      )}
-      {detectorId === 'clap_find' && (
-        <PermissionNotice
-          permissionId="microphone"
-          message={PRECONDITION_TEXT.microphone_missing.instruction}
-          isShownBeforeRequest
-        />
-      )}
-      {detectorId === 'wrong_password' && (
+      <ProblemNotice detectorId={detectorId} />
+      {volumeNotice && !hasVolumeFault && <ActionNotice {...volumeNotice} />}
+      {isBatteryLow && <Notice message={LOW_BATTERY_MESSAGE} />}
+      <StorageNotice />
+      <NotificationsNotice />
+      {shouldTakePhoto(DETECTOR_TRAITS[detectorId], settings) && (
         <PermissionNotice
           permissionId="camera"
-          isShownBeforeRequest={status.state !== 'off'}
-          message="Without the camera the alarm still rings, but no photo is taken."
+          isShownBeforeRequest={state !== 'off'}
+          message={PERMISSION_NOTICE_TEXT.camera}
         />
       )}
-      {detectorId === 'wifi' && (
-        <PermissionNotice
-          permissionId="location"
-          tone="primary"
-          isShownBeforeRequest
-          message="With location access, Lapwing can read the network’s name and, while it is open, also ring when that changes."
-        />
-      )}
-      {volume === 0 && (
-        <Notice
-          message="The volume is 0, so the alarm will be silent."
-          action={{ label: 'Change volume', onPress: onOpenSettings }}
-        />
-      )}
-      <NotificationsNotice />
       <PermissionNotice
         permissionId="fullScreen"
         tone="primary"
         isShownBeforeRequest
-        message="The alarm will ring, but it can’t open over the lock screen."
+        message={PERMISSION_NOTICE_TEXT.fullScreen}
       />
-      <StorageNotice />
+      <ProtectionLine excludedPermissionId={fault ? findFaultPermission(fault.kind) : undefined} />
     </>
   );
-}
-
-/** Answers a refused Activate, until its cause is gone. */
-function BlockerNotice({
-  detectorId,
-  blocker,
-}: {
-  detectorId: DetectorId;
-  blocker: PreconditionFailure;
-}): ReactElement | null {
-  const { arming } = useServices();
-  const message = PRECONDITION_TEXT[blocker].instruction;
-  useAnnouncement(message);
-  useVisibleEffect(
-    useCallback(() => arming.dismissFailureWhenResolved(detectorId), [arming, detectorId]),
-  );
-
-  if (blocker === 'admin_missing') {
-    return <PermissionNotice permissionId="admin" isShownBeforeRequest message={message} />;
-  }
-  // The microphone has its own notice, which does not wait for Activate.
-  return blocker === 'microphone_missing' ? null : <Notice message={message} />;
 }

@@ -42,7 +42,8 @@ export function SoundReading(): ReactElement {
 
 function LevelMeter({ thresholdDbfs }: { thresholdDbfs: number }): ReactElement {
   const colors = useColors();
-  const levelDbfs = useLiveReading(useServices().liveReadings.observeSoundLevelDbfs) ?? FLOOR_DBFS;
+  const levelDbfs =
+    useLiveReading('microphone', useServices().liveReadings.observeSoundLevelDbfs) ?? FLOOR_DBFS;
   return (
     <View accessible role="img" aria-label="Sound level" style={styles.meter}>
       {SEGMENT_LEVELS_DBFS.map(segmentDbfs => (

@@ -1,22 +1,23 @@
 import type { ReactElement } from 'react';
-import { formatCount } from '../../content/format';
+import {
+  getBatteryCaption,
+  getFailedUnlocksText,
+  NOT_COUNTING_TEXT,
+  PROXIMITY_TRIAL_TEXT,
+} from '../../content/readingText';
 import { useLiveReading } from '../../hooks/useLiveReading';
 import { useServices, useStoreState } from '../../hooks/useServices';
 import { SummaryRow } from '../common/SummaryRow';
-
-const WAITING_ROW = (
-  <SummaryRow
-    icon="hourglass-empty"
-    tone="neutral"
-    title="Checking…"
-    caption="Waiting for the sensor"
-  />
-);
+import { MissingReading } from './MissingReading';
 
 export function ProximityReading(): ReactElement {
-  const reading = useLiveReading(useServices().liveReadings.observeProximity);
+  const { hasProximityReadNear } = useStoreState('hints');
+  const reading = useLiveReading('proximity', useServices().liveReadings.observeProximity);
   if (!reading) {
-    return WAITING_ROW;
+    return <MissingReading sensorId="proximity" />;
+  }
+  if (!hasProximityReadNear) {
+    return <SummaryRow icon="back-hand" tone="primary" {...PROXIMITY_TRIAL_TEXT} />;
   }
   const caption = 'The sensor is at the top of the screen';
   return reading.isNear ? (
@@ -27,11 +28,11 @@ export function ProximityReading(): ReactElement {
 }
 
 export function PowerReading(): ReactElement {
-  const reading = useLiveReading(useServices().liveReadings.observePower);
+  const reading = useLiveReading('power', useServices().liveReadings.observePower);
   if (!reading) {
-    return WAITING_ROW;
+    return <MissingReading sensorId="power" />;
   }
-  const caption = `Battery at ${Math.round(reading.levelPercent)}%`;
+  const caption = getBatteryCaption(reading.levelPercent);
   return reading.isPluggedIn ? (
     <SummaryRow icon="power" tone="success" title="Plugged in" caption={caption} />
   ) : (
@@ -40,9 +41,9 @@ export function PowerReading(): ReactElement {
 }
 
 export function HeadsetReading(): ReactElement {
-  const reading = useLiveReading(useServices().liveReadings.observeHeadset);
+  const reading = useLiveReading('headset', useServices().liveReadings.observeHeadset);
   if (!reading) {
-    return WAITING_ROW;
+    return <MissingReading sensorId="headset" />;
   }
   return reading.isPluggedIn ? (
     <SummaryRow
@@ -62,9 +63,9 @@ export function HeadsetReading(): ReactElement {
 }
 
 export function WifiReading(): ReactElement {
-  const reading = useLiveReading(useServices().liveReadings.observeWifi);
+  const reading = useLiveReading('wifi', useServices().liveReadings.observeWifi);
   if (!reading) {
-    return WAITING_ROW;
+    return <MissingReading sensorId="wifi" />;
   }
   return reading.isConnected ? (
     <SummaryRow
@@ -82,21 +83,13 @@ export function FailedUnlocksReading(): ReactElement {
   const { state, threshold } = useStoreState('detectors').wrong_password;
   const { count } = useStoreState('failCounter');
   if (state !== 'armed') {
-    return (
-      <SummaryRow
-        icon="lock"
-        tone="neutral"
-        title="No failed unlocks"
-        caption="Counting starts after the countdown"
-      />
-    );
+    return <SummaryRow icon="lock" tone="neutral" {...NOT_COUNTING_TEXT} />;
   }
   return (
     <SummaryRow
       icon="lock"
       tone={count === 0 ? 'success' : 'warning'}
-      title={`${count === 0 ? 'No failed unlocks' : formatCount(count, 'failed unlock')} so far`}
-      caption={`Rings after ${Math.max(threshold - count, 1)} more`}
+      {...getFailedUnlocksText(count, threshold)}
     />
   );
 }

@@ -8,12 +8,10 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
 import { Touchable } from '../common/Touchable';
+import { useDetectorChange } from './useDetectorChange';
 
-export function ThresholdStepper({
-  onChange,
-}: {
-  onChange: (threshold: number) => void;
-}): ReactElement {
+export function ThresholdStepper(): ReactElement {
+  const requestChange = useDetectorChange();
   const { threshold } = useStoreState('detectors').wrong_password;
 
   function renderButton(
@@ -28,7 +26,7 @@ export function ThresholdStepper({
         aria-label={label}
         accessibilityValue={{ text: `${threshold}` }}
         disabled={isDisabled}
-        onPress={() => onChange(nextThreshold)}
+        onPress={() => requestChange({ threshold: nextThreshold })}
       >
         <IconTile icon={icon} tone={isDisabled ? 'neutral' : 'primary'} />
       </Touchable>
@@ -37,7 +35,7 @@ export function ThresholdStepper({
 
   return (
     <Card style={!useIsLargeText() && styles.row}>
-      <AppText style={styles.label}>Wrong codes before it rings</AppText>
+      <AppText style={styles.label}>Wrong unlock codes before it rings</AppText>
       <View style={styles.row}>
         {renderButton('remove', 'Fewer attempts', threshold - 1)}
         <AppText variant="title" isCentered style={styles.value}>

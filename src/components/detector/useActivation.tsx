@@ -1,37 +1,43 @@
-import { useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { PERMISSION_RATIONALES } from '../../content/detectorText';
 import { useServices, useStoreState } from '../../hooks/useServices';
 import type { DetectorId } from '../../models/detector';
+import { DETECTOR_TRAITS } from '../../models/detectorTraits';
 import { Dialog } from '../common/Dialog';
 
-const EXPLANATIONS = {
-  admin: {
-    icon: 'admin-panel-settings',
-    title: 'Notice wrong codes',
-    message:
-      'Android reports a wrong unlock code only to a device admin. Lapwing asks for that alone: it cannot see your code, or lock or erase your phone.',
-  },
-  camera: {
-    icon: 'photo-camera',
-    title: 'See who tried',
-    message:
-      'Lapwing takes one silent photo with the front camera. It stays on this phone. Without the camera, the alarm still rings.',
-  },
-} as const;
+type ExplainedPermissionId = keyof typeof PERMISSION_RATIONALES;
+
+const ICONS = { admin: 'admin-panel-settings', camera: 'photo-camera' } as const;
 
 interface Activation {
   dialog: ReactElement | null;
   startActivation: () => void;
 }
 
-/** Activates a detector. For Wrong Password, it first explains and requests admin, then camera. */
+/**
+ * Activates a detector. The microphone is requested on mounting. Admin, then the camera, are
+ * explained and requested at Activate.
+ */
 export function useActivation(detectorId: DetectorId): Activation {
+  const navigation = useNavigation();
+  const { requiredPermissions } = DETECTOR_TRAITS[detectorId];
   const { arming, permissions } = useServices();
   const statuses = useStoreState('permissions');
-  const [explainedId, setExplainedId] = useState<keyof typeof EXPLANATIONS | null>(null);
+  const [explainedId, setExplainedId] = useState<ExplainedPermissionId | null>(null);
 
-  function activateDetector(): void {
+  useEffect(() => {
+    if (requiredPermissions.includes('microphone')) {
+      permissions.requestPermissionOnce('microphone');
+    }
+  }, [requiredPermissions, permissions]);
+
+  async function activateDetector(): Promise<void> {
     setExplainedId(null);
-    arming.activateDetector(detectorId);
+    const result = await arming.activateDetector(detectorId);
+    if (result === 'pin_required' && navigation.isFocused()) {
+      navigation.navigate('ConfirmActivation', { detectorId });
+    }
   }
 
   function continueWithCamera(): void {
@@ -43,7 +49,7 @@ export function useActivation(detectorId: DetectorId): Activation {
   }
 
   function startActivation(): void {
-    if (detectorId !== 'wrong_password') {
+    if (!requiredPermissions.includes('admin')) {
       activateDetector();
     } else if (statuses.admin === 'granted') {
       continueWithCamera();
@@ -52,7 +58,7 @@ export function useActivation(detectorId: DetectorId): Activation {
     }
   }
 
-  async function requestPermission(id: keyof typeof EXPLANATIONS): Promise<void> {
+  async function requestPermission(id: ExplainedPermissionId): Promise<void> {
     setExplainedId(null);
     const isGranted = await permissions.requestPermission(id);
     if (id === 'admin' && isGranted) {
@@ -66,7 +72,8 @@ export function useActivation(detectorId: DetectorId): Activation {
     startActivation,
     dialog: explainedId && (
       <Dialog
-        {...EXPLANATIONS[explainedId]}
+        {...PERMISSION_RATIONALES[explainedId]}
+        icon={ICONS[explainedId]}
         tone="primary"
         confirmLabel="Continue"
         cancelLabel="Not now"

@@ -2,34 +2,30 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useDisplay, useIsLargeScreen } from '../../hooks/useDisplay';
-import { DETECTOR_IDS, type DetectorId } from '../../models/detector';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/spacing';
-import { DetectorTile, type TileLayout } from './DetectorTile';
+import { DETECTOR_IDS } from '../../models/detector';
+import { DetectorTile } from './DetectorTile';
+import { MotionTile } from './MotionTile';
+import { getGridLayout, TILE_GAP } from './tileLayout';
 
-/** The screen widths in which three tiles fit their longest word at a font scale of 1. */
-const MIN_WIDTHS = { regular: 375, narrow: 320 };
+const OTHER_IDS = DETECTOR_IDS.filter(id => id !== 'motion');
 
-function getTileLayout(scaledWidth: number): TileLayout {
-  if (scaledWidth >= MIN_WIDTHS.regular) {
-    return 'regular';
-  }
-  return scaledWidth >= MIN_WIDTHS.narrow ? 'narrow' : 'row';
-}
-
-export function DetectorGrid({ onSelect }: { onSelect: (id: DetectorId) => void }): ReactElement {
-  const width = Math.min(useSafeAreaFrame().width, MAX_CONTENT_WIDTH);
+/** Motion across the full width, over the other detectors. */
+export function DetectorGrid(): ReactElement {
+  const { width } = useSafeAreaFrame();
   const { fontScale } = useDisplay();
-  const layout = useIsLargeScreen() ? 'large' : getTileLayout(width / fontScale);
-  const columnCount = layout === 'row' ? 1 : 3;
-  const rows = Array.from({ length: Math.ceil(DETECTOR_IDS.length / columnCount) }, (_, index) =>
-    DETECTOR_IDS.slice(index * columnCount, (index + 1) * columnCount),
+  const { columnCount, tile, featuredTile } = getGridLayout(width, fontScale, useIsLargeScreen());
+  const rows = Array.from({ length: Math.ceil(OTHER_IDS.length / columnCount) }, (_, index) =>
+    OTHER_IDS.slice(index * columnCount, (index + 1) * columnCount),
   );
   return (
     <View style={styles.grid}>
+      <View style={styles.row}>
+        <MotionTile layout={featuredTile} />
+      </View>
       {rows.map(ids => (
         <View key={ids[0]} style={styles.row}>
           {ids.map(id => (
-            <DetectorTile key={id} detectorId={id} layout={layout} onPress={() => onSelect(id)} />
+            <DetectorTile key={id} detectorId={id} layout={tile} />
           ))}
         </View>
       ))}
@@ -38,6 +34,6 @@ export function DetectorGrid({ onSelect }: { onSelect: (id: DetectorId) => void 
 }
 
 const styles = StyleSheet.create({
-  grid: { flexGrow: 1, gap: SPACING.sm },
-  row: { flexGrow: 1, flexDirection: 'row', gap: SPACING.sm },
+  grid: { flexGrow: 1, gap: TILE_GAP },
+  row: { flexGrow: 1, flexDirection: 'row', gap: TILE_GAP },
 });

@@ -1,88 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { DETECTOR_TEXT, getStatusLabel } from '../../content/detectorText';
 import { useDetectorStatus } from '../../hooks/useDetectorStatus';
 import { useColors } from '../../hooks/useDisplay';
 import type { DetectorId } from '../../models/detector';
+import { FILLS, ON_FILL, type Colors, type Tone } from '../../theme/colors';
 import { SPACING } from '../../theme/spacing';
-import type { TextVariant } from '../../theme/typography';
 import { AppText } from '../common/AppText';
 import { useCardStyle } from '../common/Card';
-import { DETECTOR_ICONS } from '../common/Icon';
+import { DETECTOR_ICONS, Icon } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
-import { Pill, STATUS_TONES } from '../common/Pill';
 import { Touchable } from '../common/Touchable';
-
-/** 'row' is for a grid of one column. */
-export type TileLayout = 'large' | 'regular' | 'narrow' | 'row';
-
-const NAME_VARIANTS: Record<TileLayout, TextVariant> = {
-  large: 'heading',
-  regular: 'smallLabel',
-  narrow: 'badge',
-  row: 'smallLabel',
-};
+import { getStatusTone } from '../detector/statusTone';
+import type { TileLayout } from './tileLayout';
 
 interface DetectorTileProps {
   detectorId: DetectorId;
   layout: TileLayout;
-  onPress: () => void;
+  /** Shown in place of the status label. */
+  caption?: string;
+  isFeatured?: boolean;
 }
 
-export function DetectorTile({ detectorId, layout, onPress }: DetectorTileProps): ReactElement {
-  const { tones } = useColors();
+export function DetectorTile({
+  detectorId,
+  layout,
+  caption,
+  isFeatured,
+}: DetectorTileProps): ReactElement {
+  const navigation = useNavigation();
   const status = useDetectorStatus(detectorId);
+  const tone = getStatusTone(status);
+  const { surface, nameColor, captionColor } = getTileColors(tone, useColors());
   const { name } = DETECTOR_TEXT[detectorId];
-  const tone = STATUS_TONES[status.state];
-  const isRow = layout === 'row';
+  const { iconSize, padding, nameVariant, captionVariant } = layout;
+  const iconVariant = isFeatured && status.state === 'off' ? 'filled' : 'tinted';
   return (
     <Touchable
       aria-label={`${name}, ${getStatusLabel(status)}`}
+      accessibilityHint={caption}
       disabled={status.state === 'unsupported'}
-      onPress={onPress}
+      onPress={() => navigation.navigate('Detector', { detectorId })}
       style={[
         useCardStyle(),
         styles.tile,
-        styles[layout],
-        status.state === 'armed' && { borderColor: tones.success.foreground },
+        { gap: padding, paddingLeft: padding, paddingVertical: padding },
+        surface,
       ]}
     >
       <IconTile
         icon={DETECTOR_ICONS[detectorId]}
         tone={status.state === 'off' ? 'primary' : tone}
-        isLarge={layout === 'large'}
+        variant={tone === 'success' ? 'onFill' : iconVariant}
+        size={iconSize}
       />
-      <View
-        style={[isRow ? styles.rowText : styles.text, layout === 'regular' && styles.regularText]}
-      >
-        <View style={styles.name}>
-          <AppText
-            variant={NAME_VARIANTS[layout]}
-            isMuted={status.state === 'unsupported'}
-            isCentered={!isRow}
-          >
-            {name}
-          </AppText>
-        </View>
-        <Pill label={getStatusLabel(status)} tone={tone} />
+      <View style={styles.text}>
+        <AppText variant={nameVariant} color={nameColor}>
+          {name}
+        </AppText>
+        <AppText variant={captionVariant} color={captionColor}>
+          {caption ?? getStatusLabel(status)}
+        </AppText>
       </View>
+      {isFeatured && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" color={captionColor} />
+        </View>
+      )}
     </Touchable>
   );
 }
 
+interface TileColors {
+  surface: ViewStyle;
+  nameColor: string;
+  captionColor: string;
+}
+
+/** A tile that is watching is filled, and one that needs attention is outlined. */
+function getTileColors(tone: Tone, colors: Colors): TileColors {
+  if (tone === 'success') {
+    return {
+      surface: { backgroundColor: FILLS.success, borderColor: FILLS.success },
+      nameColor: ON_FILL.text,
+      captionColor: ON_FILL.mutedText,
+    };
+  }
+  const { foreground } = colors.tones[tone];
+  return {
+    surface: { borderColor: tone === 'neutral' ? colors.border : foreground },
+    nameColor: colors.text,
+    captionColor: foreground,
+  };
+}
+
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignItems: 'center', paddingHorizontal: 3 },
-  large: { gap: SPACING.sm, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xxl },
-  regular: { paddingVertical: SPACING.md },
-  narrow: { paddingVertical: SPACING.sm },
-  text: { flexGrow: 1, alignSelf: 'stretch', alignItems: 'center' },
-  regularText: { flexGrow: 0, minHeight: 72, paddingHorizontal: SPACING.xs },
-  name: { flexGrow: 1, justifyContent: 'center', paddingVertical: 6 },
-  row: {
-    flexDirection: 'row',
-    gap: SPACING.lg,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  rowText: { flex: 1, alignItems: 'flex-start' },
+  tile: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1 },
+  chevron: { marginLeft: -SPACING.md, marginRight: SPACING.md },
 });

@@ -1,15 +1,24 @@
 import type { ReactElement } from 'react';
-import { DETECTOR_TEXT } from '../../content/detectorText';
-import { formatTimeAgo } from '../../content/format';
+import { getHistoryCaption, UNREAD_HISTORY_CAPTION } from '../../content/homeText';
 import { useStoreState } from '../../hooks/useServices';
 import { useNowMs } from '../../hooks/useTime';
 import { LinkCard } from '../common/LinkCard';
 
 export function HistoryLink({ onPress }: { onPress: () => void }): ReactElement {
-  const nowMs = useNowMs();
-  const lastEvent = useStoreState('events').items.at(0);
-  const caption = lastEvent
-    ? `Last alert: ${DETECTOR_TEXT[lastEvent.detectorId].name}, ${formatTimeAgo(lastEvent.triggeredAt, nowMs)}`
-    : 'No alerts yet';
-  return <LinkCard icon="history" title="History" caption={caption} onPress={onPress} />;
+  const isUnread = useStoreState('storageStatus').unreadRecords.includes('events');
+  const caption = getHistoryCaption({
+    events: useStoreState('events').items,
+    incidents: useStoreState('incidents').items,
+    detectors: useStoreState('detectors'),
+    nowMs: useNowMs(),
+  });
+  return (
+    <LinkCard
+      icon="history"
+      tone="neutral"
+      title="History"
+      caption={isUnread ? UNREAD_HISTORY_CAPTION : caption}
+      onPress={onPress}
+    />
+  );
 }

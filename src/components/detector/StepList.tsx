@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { useColors, useDisplay } from '../../hooks/useDisplay';
 import { SPACING } from '../../theme/spacing';
 import { AppText } from '../common/AppText';
-import { ListCard } from '../common/Card';
 import { CircleView } from '../common/CircleView';
 
-export function StepsCard({ steps }: { steps: readonly string[] }): ReactElement {
+/** Numbered rows for a Card. */
+export function StepList({ steps }: { steps: readonly string[] }): ReactElement {
   const { foreground, tint } = useColors().tones.primary;
   const circleSize = 16 + 12 * useDisplay().fontScale;
   return (
-    <ListCard>
+    <>
       {steps.map((step, index) => (
         <View key={step} style={styles.step}>
           <CircleView size={circleSize} color={tint}>
@@ -21,16 +21,11 @@ export function StepsCard({ steps }: { steps: readonly string[] }): ReactElement
           <AppText style={styles.text}>{step}</AppText>
         </View>
       ))}
-    </ListCard>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  step: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.md,
-  },
+  step: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1 },
 });
