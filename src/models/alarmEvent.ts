@@ -102,6 +102,16 @@ export function createClosedEvent(fields: EventFields, endReason: EndReason): Al
   });
 }
 
+type RingProgress = Pick<AlarmEvent, 'ringDurationMs' | 'hadDowntimeDelay'>;
+
+/** The further progress of two copies of one event. */
+export function mergeRingProgress(first: RingProgress, second: RingProgress): RingProgress {
+  return {
+    ringDurationMs: Math.max(first.ringDurationMs ?? 0, second.ringDurationMs ?? 0),
+    hadDowntimeDelay: first.hadDowntimeDelay || second.hadDowntimeDelay,
+  };
+}
+
 export function isOpenEvent(event: AlarmEvent): boolean {
   return event.outcome === null;
 }

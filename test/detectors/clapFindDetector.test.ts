@@ -29,7 +29,7 @@ test.each([
 test('Stop needs no PIN, and it answers again afterwards', async () => {
   const app = await startListeningApp();
   await playAudio(app, DOUBLE_CLAP);
-  app.services.arming.stopAlarmWithoutPin();
+  app.services.stop.stopAlarmWithoutPin();
   await app.advanceTime(1500);
   await playAudio(app, DOUBLE_CLAP);
   expect(app.getEvents()).toMatchObject([{ outcome: null }, { outcome: 'find_stopped' }]);

@@ -1,3 +1,4 @@
+import { encodeRecord } from '../../src/services/persistence/recordFormat';
 import {
   createBuzzSignal,
   createKnockSignal,
@@ -34,4 +35,15 @@ test.each([
   ['the vibrations of a call', createBuzzSignal],
 ])('%s stay quiet', async (_name, createSignal) => {
   expect(await playAfterArming(createSignal())).toEqual([]);
+});
+
+test('a phone that is carried after a kill before the first baseline rings', async () => {
+  const app = await startTestApp();
+  app.phone.playMotion(createSlowCarrySignal());
+  await app.armDetectors('motion');
+  const motion = { state: 'armed', armedAt: app.phone.clock.getEpochMs(), baseline: null };
+  app.writeStoredText('detectors', encodeRecord({ motion }));
+  await app.restartApp();
+  await app.advanceTime(15_000);
+  expect(app.getDetectorState('motion')).toBe('triggered');
 });

@@ -34,13 +34,16 @@ describe('several detectors at once', () => {
     expect(states).toEqual(['off', 'off', 'armed']);
   });
 
-  test('a theft trigger during a Battery Full ring needs the PIN', async () => {
+  test('unplugging ends Battery Full and leaves Charger to the PIN', async () => {
     const app = await startTestApp({ phone: { isChargerPluggedIn: true } });
     await app.armDetectors('battery_full', 'charger');
     await app.changePhone({ batteryPercent: 100 });
     await app.changePhone({ isChargerPluggedIn: false });
-    app.services.arming.stopAlarmWithoutPin();
-    expect(app.getEvents()).toMatchObject([{ outcome: null }, { outcome: null }]);
+    app.services.stop.stopAlarmWithoutPin();
+    expect(app.getEvents()).toMatchObject([
+      { detectorId: 'charger', outcome: null },
+      { endReason: 'unplugged' },
+    ]);
   });
 });
 
@@ -62,7 +65,7 @@ describe('a theft trigger during a find ring', () => {
   });
 
   test('makes Stop ineffective', () => {
-    app.services.arming.stopAlarmWithoutPin();
+    app.services.stop.stopAlarmWithoutPin();
     expect(app.getEvents()).toMatchObject([{ outcome: null }, { outcome: null }]);
   });
 

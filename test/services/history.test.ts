@@ -12,21 +12,38 @@ describe('deleting', () => {
     await recordPhotoEvent(app);
   });
 
-  test('an event deletes its photo file and no other', () => {
+  test('an event deletes its photo file and no other', async () => {
     const [, keptPhoto] = app.getPhotos();
     app.services.history.deleteEvent(app.getEvents()[0].id);
+    await app.advanceTime(0);
     expect(app.getFileNames()).toEqual([keptPhoto.filePath]);
   });
 
-  test('a photo keeps its event and the attempt count', () => {
+  test('a photo keeps its event and the attempt count', async () => {
     app.services.history.deletePhoto(app.getPhotos()[0]);
+    await app.advanceTime(0);
     expect(app.getEvents()[0]).toMatchObject({ photoId: null, failedAttempts: 2 });
     expect(app.getFileNames()).toHaveLength(1);
   });
 
-  test('everything leaves no event, photo record or file', () => {
+  test('everything leaves no event, photo record or file', async () => {
     app.services.history.clearHistory();
+    await app.advanceTime(0);
     expect([app.getEvents(), app.getPhotos(), app.getFileNames()]).toEqual([[], [], []]);
+  });
+
+  test('everything empties the folder of files that no event names', async () => {
+    app.phone.disk.setState(({ files }) => ({ files: { ...files, 'orphan.jpg': 'jpeg-content' } }));
+    app.services.history.clearHistory();
+    await app.advanceTime(0);
+    expect(app.getFileNames()).toEqual([]);
+  });
+
+  test.each(['throw', 'reject', 'hang'])('is retried after a %s', async mode => {
+    app.phone.setCallFault('photoDirectory.deleteFile', { mode, isOnce: true });
+    app.services.history.deleteEvent(app.getEvents()[0].id);
+    await app.advanceTime(10_000);
+    expect(app.getFileNames()).toHaveLength(1);
   });
 
   test('succeeds when the files are already gone', async () => {

@@ -1,4 +1,4 @@
-import { startTestApp } from '../support/testApp';
+import { PIN, startTestApp } from '../support/testApp';
 
 const getStatus = (app, id) => app.services.stores.permissions.getState()[id];
 
@@ -49,9 +49,10 @@ test('permissions are read again when the app returns to the foreground', async 
 });
 
 describe.each([
-  ['clap_find', 'microphone', 'Clap/Whistle turned off'],
-  ['wrong_password', 'admin', 'Wrong Password turned off'],
-])('%s without the %s permission', (detectorId, permissionId, title) => {
+  ['clap_find', 'microphone', 'microphone_missing'],
+  ['wrong_password', 'admin', 'admin_missing'],
+  ['wrong_password', 'screenLock', 'screen_lock_missing'],
+])('%s without the %s permission', (detectorId, permissionId, kind) => {
   test('does not arm', async () => {
     const app = await startTestApp();
     app.phone.setPermission(permissionId, 'blocked');
@@ -60,22 +61,24 @@ describe.each([
     expect(app.getDetectorState(detectorId)).toBe('off');
   });
 
-  test('goes Off and says why when it was Armed', async () => {
+  test('stays on but is not watching when it was Armed', async () => {
     const app = await startTestApp();
     await app.armDetectors(detectorId);
     app.phone.setPermission(permissionId, 'blocked');
     await app.advanceTime(0);
-    expect(app.getDetectorState(detectorId)).toBe('off');
-    expect(app.getNotifications()).toMatchObject([{ title }]);
+    expect(app.services.stores.statuses.getState()[detectorId]).toMatchObject({
+      state: 'armed',
+      fault: { kind },
+    });
   });
 
-  test('goes Off at the next start when the revocation killed the app', async () => {
+  test('is not watching at the next start when the revocation killed the app', async () => {
     const app = await startTestApp();
     await app.armDetectors(detectorId);
     app.process.kill();
     app.phone.setPermission(permissionId, 'blocked');
     await app.restartApp();
-    expect(app.getDetectorState(detectorId)).toBe('off');
+    expect(app.services.stores.statuses.getState()[detectorId].fault?.kind).toBe(kind);
   });
 });
 
@@ -93,4 +96,29 @@ test('the foreground service does not claim a denied camera', async () => {
   app.phone.setPermission('camera', 'blocked');
   await app.armDetectors('wrong_password');
   expect(app.getOutputs().foregroundService).toMatchObject({ needsCamera: false });
+});
+
+test('an expired "Only this time" grant does not count as denied', async () => {
+  const { app } = await startAppWithUnrequested('microphone', true);
+  await app.waitFor(app.services.permissions.requestPermissionOnce('microphone'));
+  app.phone.setPermission('microphone', 'requestable');
+  await app.restartApp();
+  expect(app.services.stores.statuses.getState().clap_find.state).toBe('off');
+});
+
+test('a prompt that is never answered does not disable Activate', async () => {
+  const { app, prompt } = await startAppWithUnrequested('notifications', true);
+  prompt.mockReturnValue(new Promise(() => {}));
+  app.services.arming.activateDetector('wifi');
+  await app.advanceTime(1000);
+  await app.armDetectors('wifi');
+  expect(app.getDetectorState('wifi')).toBe('armed');
+});
+
+test('giving up admin behind the PIN turns Wrong Password off', async () => {
+  const app = await startTestApp();
+  await app.armDetectors('wrong_password');
+  await app.waitFor(app.services.appLock.unlockApp(PIN));
+  await app.waitFor(app.services.permissions.revokeAdmin());
+  expect(app.getDetectorState('wrong_password')).toBe('off');
 });

@@ -54,6 +54,14 @@ describe('Change PIN', () => {
     expect(await app.enterPin('5678')).toBe('correct');
   });
 
+  test('keeps the old PIN, and says so, when the new one cannot be stored', async () => {
+    const app = await startTestApp({ phone: { failingWrites: ['settings'] } });
+    expect(await app.waitFor(app.services.pin.changePin(PIN, '5678'))).toBe('not_saved');
+    await app.changePhone({ failingWrites: [] });
+    await app.restartApp();
+    expect(await app.enterPin(PIN)).toBe('correct');
+  });
+
   test('needs the old PIN', async () => {
     const app = await startTestApp();
     await app.waitFor(app.services.pin.changePin(WRONG_PIN, '5678'));
@@ -84,7 +92,7 @@ describe('the lockout', () => {
     const app = await startTestApp();
     await enterWrongPins(app, 2);
     await app.waitFor(app.services.appLock.unlockApp(WRONG_PIN));
-    await app.waitFor(app.services.arming.deactivateDetector('motion', WRONG_PIN));
+    await app.waitFor(app.services.stop.turnOffWithPin(['motion'], WRONG_PIN));
     await app.waitFor(app.services.pin.changePin(WRONG_PIN, '5678'));
     expect(await app.enterPin(PIN)).toBe('locked');
   });
@@ -103,6 +111,30 @@ describe('the lockout', () => {
     await app.advanceTime(30_000);
     await enterWrongPins(app, 4);
     expect(await app.enterPin(PIN)).toBe('correct');
+  });
+
+  test('starts counting again after 10 minutes without an attempt', async () => {
+    const app = await startTestApp();
+    await enterWrongPins(app, 4);
+    await app.skipTime(10 * MINUTE_MS);
+    await enterWrongPins(app, 4);
+    expect(await app.enterPin(PIN)).toBe('correct');
+  });
+
+  test('keeps counting when only the clock moves 10 minutes', async () => {
+    const app = await startTestApp();
+    await enterWrongPins(app, 4);
+    app.phone.clock.shiftWallClock(10 * MINUTE_MS);
+    await enterWrongPins(app, 1);
+    expect(await app.enterPin(PIN)).toBe('locked');
+  });
+
+  test('is not ended by a restart while the count cannot be stored', async () => {
+    const app = await startRingingApp();
+    app.setPhone({ failingWrites: ['lapwing'] });
+    await enterWrongPins(app, 5);
+    await app.restartApp();
+    expect(await app.enterPin(PIN)).toBe('locked');
   });
 
   test('starts a fresh 30 s after a restart', async () => {
@@ -140,30 +172,37 @@ describe('the lockout', () => {
   });
 });
 
-describe('access to Settings and History', () => {
-  const isUnlocked = app => app.services.stores.appLock.getState().isUnlocked;
+describe('activating a theft detector', () => {
+  const DAY_MS = 24 * 60 * MINUTE_MS;
+  const activate = (app, id = 'motion') => app.waitFor(app.services.arming.activateDetector(id));
+
+  test('needs the PIN after a wrong one, also once the lockout has ended', async () => {
+    const app = await startTestApp();
+    await enterWrongPins(app, 5);
+    await app.advanceTime(30_000);
+    expect(await activate(app)).toBe('pin_required');
+  });
+
+  test('starts once the PIN has been entered', async () => {
+    const app = await startTestApp();
+    await enterWrongPins(app, 1);
+    await app.enterPin(PIN);
+    expect(await activate(app)).toBe('started');
+  });
 
   test.each([
-    [PIN, true],
-    [WRONG_PIN, false],
-  ])('after PIN %s has isUnlocked=%s', async (pin, expected) => {
-    const app = await startTestApp();
-    await app.waitFor(app.services.appLock.unlockApp(pin));
-    expect(isUnlocked(app)).toBe(expected);
+    [29, 'started'],
+    [30, 'pin_required'],
+  ])('%i days after the PIN was set is %s', async (dayCount, expected) => {
+    const app = await startAppWithNewPin(PIN);
+    await app.skipTime(dayCount * DAY_MS);
+    await app.restartApp();
+    expect(await activate(app)).toBe(expected);
   });
 
-  test('locks again on leaving the app', async () => {
+  test('differs from Clap/Whistle, which starts after a wrong PIN', async () => {
     const app = await startTestApp();
-    await app.waitFor(app.services.appLock.unlockApp(PIN));
-    app.setPhone({ isForeground: false });
-    expect(isUnlocked(app)).toBe(false);
-  });
-
-  test('stays locked if the owner leaves while the PIN is being verified', async () => {
-    const app = await startTestApp();
-    const verification = app.services.appLock.unlockApp(PIN);
-    app.services.appLock.lockApp();
-    await app.waitFor(verification);
-    expect(isUnlocked(app)).toBe(false);
+    await enterWrongPins(app, 1);
+    expect(await activate(app, 'clap_find')).toBe('started');
   });
 });

@@ -20,6 +20,22 @@ describe('a trigger', () => {
     ]);
   });
 
+  test('requests the sound before any other output', async () => {
+    const app = await startTestApp();
+    await app.armDetectors('wifi');
+    const { speaker, vibrator, notifier, storage } = app.device;
+    await app.advanceTime(100);
+    const spies = [
+      jest.spyOn(speaker, 'playSound'),
+      jest.spyOn(vibrator, 'startVibration'),
+      jest.spyOn(notifier, 'showNotification'),
+      jest.spyOn(storage, 'setItem'),
+    ];
+    await app.changePhone({ isWifiConnected: false });
+    const [soundOrder, ...otherOrders] = spies.map(spy => spy.mock.invocationCallOrder[0]);
+    expect(soundOrder).toBeLessThan(Math.min(...otherOrders));
+  });
+
   test('honours volume 0', async () => {
     const app = await startRingingApp({ preferences: { volume: 0 } });
     expect(app.getOutputs().playbacks).toMatchObject([{ volumePercent: 0 }]);
@@ -113,6 +129,13 @@ describe('a preview', () => {
     expect(app.getPlayingSounds()).toEqual(['train']);
   });
 
+  test('follows the volume', async () => {
+    const app = await startTestApp();
+    app.services.sound.startPreview('doorbell');
+    app.services.settings.updatePreferences({ volume: 30 });
+    expect(app.getOutputs().playbacks).toMatchObject([{ volumePercent: 30 }]);
+  });
+
   test('is cut off by an alarm', async () => {
     const app = await startTestApp();
     await app.armDetectors('wifi');
@@ -142,7 +165,7 @@ describe('a theft alarm', () => {
   test('is stopped by the correct PIN although storage hangs', async () => {
     const app = await startRingingApp();
     app.setPhone({ storageDelayMs: MINUTE_MS });
-    app.services.arming.stopAlarmWithPin(PIN);
+    app.services.stop.stopAlarmWithPin(PIN);
     await app.advanceTime(50);
     expect(app.getPlayingSounds()).toEqual([]);
   });
@@ -157,7 +180,7 @@ describe('a theft alarm', () => {
 
   test.each([
     ['a wrong PIN', app => app.enterPin(WRONG_PIN)],
-    ['Stop', app => app.services.arming.stopAlarmWithoutPin()],
+    ['Stop', app => app.services.stop.stopAlarmWithoutPin()],
     ['clearing the history', app => app.services.history.clearHistory()],
     ['plugging the charger back in', app => app.changePhone({ isChargerPluggedIn: true })],
     ['plugging in a headset', app => app.changePhone({ isHeadsetPluggedIn: true })],

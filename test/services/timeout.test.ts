@@ -5,7 +5,7 @@ import {
 } from '../signals/motionSignals';
 import { createWhistle } from '../signals/soundSignals';
 import { startRingingApp, triggerCharger } from '../support/scenarios';
-import { MINUTE_MS, startTestApp } from '../support/testApp';
+import { MINUTE_MS, PIN, startTestApp } from '../support/testApp';
 
 const TIMEOUT_MS = 10 * MINUTE_MS;
 
@@ -29,9 +29,39 @@ test('setting the clock back does not change how long a timed-out alarm rang', a
   const app = await startRingingApp();
   app.phone.clock.shiftWallClock(-60 * MINUTE_MS);
   await app.skipTime(TIMEOUT_MS);
-  const [{ triggeredAt, stoppedAt }] = app.getEvents();
-  expect(stoppedAt - triggeredAt).toBe(TIMEOUT_MS);
+  expect(app.getEvents()).toMatchObject([{ endReason: 'timeout', ringDurationMs: TIMEOUT_MS }]);
 });
+
+test.each([60, -60])(
+  'an event keeps its ring time when the clock shifts by %i min',
+  async minutes => {
+    const app = await startRingingApp();
+    await app.advanceTime(2000);
+    app.phone.clock.shiftWallClock(minutes * MINUTE_MS);
+    await app.enterPin(PIN);
+    expect(app.getEvents()[0].ringDurationMs).toBeCloseTo(2000, -2);
+  },
+);
+
+test('setting the clock forward and restarting does not end an alarm', async () => {
+  const app = await startRingingApp();
+  app.phone.clock.shiftWallClock(11 * MINUTE_MS);
+  await app.restartApp();
+  await app.advanceTime(15_000);
+  expect(app.getPlayingSounds()).toEqual(['siren']);
+});
+
+test.each(['events', 'detectors'])(
+  'the ring time survives a kill while %s cannot be written',
+  async name => {
+    const app = await startRingingApp();
+    app.setPhone({ failingWrites: [name] });
+    await app.skipTime(9 * MINUTE_MS);
+    await app.restartApp();
+    await app.skipTime(MINUTE_MS);
+    expect(app.getEvents()).toMatchObject([{ endReason: 'timeout' }]);
+  },
+);
 
 test('each event has its own 10 minutes', async () => {
   const app = await startTestApp();
@@ -49,7 +79,7 @@ test('a notification says what was missed', async () => {
   expect(app.getNotifications()).toMatchObject([
     {
       title: 'Missed alarm: Charger',
-      body: 'Charger unplugged at 2:00 PM. Charger is armed again.',
+      body: 'Charger unplugged at 2:00 PM on Friday, 15 January.',
     },
   ]);
 });

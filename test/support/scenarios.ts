@@ -1,3 +1,4 @@
+import type { DetectorId } from '../../src/models/detector';
 import { PIN, startTestApp, type TestApp, type TestAppOptions } from './testApp';
 
 /** Arms Charger and unplugs it. Returns at the instant of the trigger. */
@@ -21,6 +22,19 @@ export async function recordPhotoEvent(app: TestApp): Promise<void> {
   await triggerWrongPassword(app);
   await app.advanceTime(1000);
   await app.enterPin(PIN);
+}
+
+export async function startArmedApp(ids: DetectorId[], options?: TestAppOptions): Promise<TestApp> {
+  const app = await startTestApp(options);
+  await app.armDetectors(...ids);
+  return app;
+}
+
+/** Kills the app, and starts it again after `downtimeMs`. */
+export async function restartAfter(app: TestApp, downtimeMs: number): Promise<void> {
+  app.process.kill();
+  await app.skipTime(downtimeMs);
+  await app.restartApp();
 }
 
 export async function startRingingApp(options?: TestAppOptions): Promise<TestApp> {

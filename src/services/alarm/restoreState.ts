@@ -2,6 +2,7 @@ import {
   createOpenEvent,
   isOpenEvent,
   isTheftEvent,
+  mergeRingProgress,
   type AlarmEvent,
 } from '../../models/alarmEvent';
 import type { SoundDelay } from '../../models/countdown';
@@ -54,8 +55,12 @@ function reconcileDetector(state: AlarmState, detectorId: DetectorId): AlarmStat
     return state;
   }
   const ownEvents = state.events.filter(event => event.detectorId === detectorId);
-  if (ownEvents.some(isOpenEvent)) {
-    return state;
+  const storedOpenEvent = ownEvents.find(isOpenEvent);
+  if (storedOpenEvent) {
+    // Either record can have missed the latest writes.
+    return openEvent?.id === storedOpenEvent.id
+      ? updateEvent(state, openEvent.id, mergeRingProgress(storedOpenEvent, openEvent))
+      : state;
   }
   const closedEvent = ownEvents.find(event =>
     openEvent ? event.id === openEvent.id : armedAt !== null && event.armedAt === armedAt,

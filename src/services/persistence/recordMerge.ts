@@ -1,6 +1,6 @@
 // Each function combines a record that was read late (`stored`) with the state that the app has
 // reached meanwhile (`current`), starting from the defaults (`initial`).
-import { isOpenEvent, type AlarmEvent } from '../../models/alarmEvent';
+import { isOpenEvent, mergeRingProgress, type AlarmEvent } from '../../models/alarmEvent';
 import { DETECTOR_IDS, type Detectors } from '../../models/detector';
 
 /** A field that differs from its default overrides the stored one. */
@@ -59,13 +59,12 @@ export function mergeEvents(stored: AlarmEvent, rebuilt: AlarmEvent): AlarmEvent
   }
   return {
     ...stored,
+    ...mergeRingProgress(stored, rebuilt),
     outcome: rebuilt.outcome,
     endReason: rebuilt.endReason,
     stoppedAt: rebuilt.stoppedAt,
-    ringDurationMs: Math.max(stored.ringDurationMs ?? 0, rebuilt.ringDurationMs ?? 0),
     wasInterrupted: true,
     interruptedMs: stored.interruptedMs + rebuilt.interruptedMs,
-    hadDowntimeDelay: stored.hadDowntimeDelay || rebuilt.hadDowntimeDelay,
     wrongPinCount: stored.wrongPinCount + rebuilt.wrongPinCount,
   };
 }
