@@ -1,7 +1,5 @@
-import { PIN, WRONG_PIN } from './support/appDriver';
+import { PIN, SIREN, WRONG_PIN } from './support/appDriver';
 import { DESKTOP_VIEWPORT, expect, test } from './support/fixtures';
-
-const SIREN = 'Police siren · 100%';
 
 test.use({ isRealTime: true, viewport: DESKTOP_VIEWPORT });
 

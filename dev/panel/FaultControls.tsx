@@ -6,7 +6,7 @@ import {
 } from '../../test/fakes/callFaults';
 import { NO_FAULTS, type Disk } from '../../test/fakes/phoneState';
 import { usePhoneState, useSimulator } from '../useSimulator';
-import { Select, Switch } from './controls';
+import { PhoneSwitch, Select, Switch } from './controls';
 import { FoldedGroup } from './groups';
 
 const EVENTS_KEY = 'lapwing.events';
@@ -80,13 +80,7 @@ export function FaultControls(): ReactElement {
         isOn={state.stalledSensors.length > 0}
         onChange={isOn => setPhone({ stalledSensors: isOn ? SENSOR_IDS : [] })}
       />
-      <Switch
-        label="Foreground service refused"
-        isOn={'notifier.startForegroundService' in state.callFaults}
-        onChange={isOn =>
-          phone.setCallFault('notifier.startForegroundService', isOn ? { mode: 'reject' } : null)
-        }
-      />
+      <PhoneSwitch label="Foreground service refused" field="isServiceRefused" />
       <Switch
         label="Saving fails"
         isOn={state.failingWrites.length > 0}

@@ -3,6 +3,8 @@ import type { DeviceCallName } from '../../test/fakes/callFaults';
 
 export const PIN = '1234';
 export const WRONG_PIN = '9999';
+/** The panel's Speaker text during an alarm with the default settings. */
+export const SIREN = 'Police siren · 100%';
 
 /** A new screen ignores taps for this long. */
 const DOUBLE_TAP_MS = 300;
@@ -101,6 +103,14 @@ export class AppDriver {
     await this.waitUntilArmed();
   }
 
+  /** Starts and ends on Home. */
+  async armFromHome(...names: string[]): Promise<void> {
+    for (const name of names) {
+      await this.armDetector(name);
+      await this.tapButton('Back');
+    }
+  }
+
   async waitUntilArmed(): Promise<void> {
     if (!this.isRealTime) {
       await this.advanceTimeAfter(this.getButton('Deactivate'), DEFAULT_ARMING_DELAY_MS);
@@ -122,6 +132,12 @@ export class AppDriver {
     await this.panel
       .getByRole('button', { name, exact: true, includeHidden: true })
       .dispatchEvent('click');
+  }
+
+  async enterWrongUnlockCodes(count: number): Promise<void> {
+    for (let index = 0; index < count; index++) {
+      await this.tapPanelButton('Wrong unlock code');
+    }
   }
 
   async tapNotification(text: string | RegExp): Promise<void> {

@@ -55,7 +55,8 @@ export function createFakeNotifier(process: FakeProcess): Notifier {
   }
 
   function startSilentAudio({ needsMicrophone }: ForegroundServiceRequest): BackgroundAccess {
-    if (phone.state.getState().isInCall) {
+    const { isInCall, isServiceRefused } = phone.state.getState();
+    if (isInCall || isServiceRefused) {
       throw new Error('AVAudioSessionErrorCodeInsufficientPriority');
     }
     outputs.setState({ isSilentAudioPlaying: true });

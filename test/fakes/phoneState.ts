@@ -25,6 +25,8 @@ export interface PhoneFaults {
   storageDelayMs: number;
   photoFault: 'none' | 'hang' | 'error' | 'diskFull';
   areNotificationsFailing: boolean;
+  /** The system refuses every start of the foreground service, and Android stops a running one. */
+  isServiceRefused: boolean;
 }
 
 /** The phone and its surroundings. It outlives the app's process. */
@@ -110,6 +112,7 @@ export const NO_FAULTS: PhoneFaults = {
   storageDelayMs: 0,
   photoFault: 'none',
   areNotificationsFailing: false,
+  isServiceRefused: false,
 };
 
 export const DEFAULT_PHONE_STATE: PhoneState = {

@@ -35,7 +35,9 @@ export function canOpenCamera(phone: PhoneState, outputs: ProcessOutputs): boole
 
 /** Android demotes, and refuses to start, the service of a restricted app in the background. */
 export function isServiceRestricted(phone: PhoneState): boolean {
-  return !phone.isForeground && phone.permissions.background !== 'granted';
+  return (
+    phone.isServiceRefused || (!phone.isForeground && phone.permissions.background !== 'granted')
+  );
 }
 
 /** A playback holds iOS's media volume at its own, unless the system ignores that. */
