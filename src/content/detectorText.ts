@@ -127,7 +127,7 @@ export const DETECTOR_TEXT: Record<DetectorId, DetectorText> = {
 
 export const VEHICLE_MODE_TEXT = {
   label: 'On a train or bus',
-  caption: 'Can miss a slow, gentle lift',
+  caption: 'Can miss a gentle lift',
 };
 
 /** Shown before the system's own prompt. */

@@ -1,6 +1,10 @@
 import type { AlarmEvent } from '../models/alarmEvent';
 import type { Detectors } from '../models/detector';
-import type { DetectorStatus } from '../models/detectorStatus';
+import {
+  getFaultKinds,
+  type DetectorStatus,
+  type DetectorStatuses,
+} from '../models/detectorStatus';
 import type { Incident } from '../models/incident';
 import { getArmedSinceLabel, getStatusLabel, VEHICLE_MODE_TEXT } from './detectorText';
 import { formatTimeAgo, type TimeFormatter } from './format';
@@ -32,12 +36,13 @@ interface HistoryCaptionInputs {
   events: readonly AlarmEvent[];
   incidents: readonly Incident[];
   detectors: Detectors;
+  statuses: DetectorStatuses;
   nowMs: number;
 }
 
 export function getHistoryCaption(inputs: HistoryCaptionInputs): string {
-  const { events, nowMs } = inputs;
-  if (isHistoryEmptySinceArming(inputs)) {
+  const { events, statuses, nowMs } = inputs;
+  if (getFaultKinds(statuses).length === 0 && isHistoryEmptySinceArming(inputs)) {
     return 'Nothing since you armed it';
   }
   if (events.length === 0) {

@@ -22,7 +22,7 @@ export const PROTECTION_ADVICE_TEXT = {
   background: 'Let Lapwing run in the background',
   doNotDisturb: 'Let alarms through Do Not Disturb',
   admin: 'Make Lapwing harder to stop',
-  batteryExemption: 'Keep Android from pausing it',
+  batteryExemption: 'Stop Android pausing Lapwing',
   powerManager: 'Let Lapwing restart by itself',
 };
 

@@ -28,9 +28,10 @@ export function getPromptText(
   if (status.fault) {
     return { title: getFaultTitle([status.fault.kind]), lines: [] };
   }
-  const vehicleHint = id === 'motion' && isInVehicle && 'Set for a train or bus.';
+  const detail =
+    id === 'motion' && isInVehicle ? `Set for a train or bus. ${screenHint}` : screenHint;
   return {
     title: getArmedSinceLabel(armedAt, formatTime),
-    lines: [vehicleHint, screenHint, armedHint].filter(line => typeof line === 'string'),
+    lines: armedHint ? [armedHint, detail] : [detail],
   };
 }

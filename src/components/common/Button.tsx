@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useColors } from '../../hooks/useDisplay';
-import { BRAND, FILLS, ON_FILL } from '../../theme/colors';
+import { COLORS, FILLS, ON_FILL } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/spacing';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -29,7 +29,7 @@ export function Button({
     primary: [FILLS.primary, ON_FILL.text],
     danger: [FILLS.danger, ON_FILL.text],
     secondary: [colors.tones.neutral.tint, colors.text],
-    onFill: [ON_FILL.text, BRAND.navy],
+    onFill: [ON_FILL.text, COLORS.light.text],
   }[variant];
   return (
     <Touchable

@@ -26,7 +26,7 @@ export function ArmingPrompt({ detectorId }: { detectorId: DetectorId }): ReactE
         {title}
       </AppText>
       {lines.map(line => (
-        <AppText key={line} isMuted isCentered>
+        <AppText key={line} variant="subtitle" isMuted isCentered>
           {line}
         </AppText>
       ))}

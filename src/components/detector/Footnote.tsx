@@ -1,21 +1,24 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '../../hooks/useDisplay';
-import type { Tone } from '../../theme/colors';
+import { useColors, useIsLargeText } from '../../hooks/useDisplay';
 import { SPACING } from '../../theme/spacing';
 import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+
+const ICONS = { neutral: 'info-outline', warning: 'warning-amber' } as const;
 
 interface FootnoteProps {
-  tone?: Tone;
+  tone?: keyof typeof ICONS;
   children: string;
 }
 
-/** The last line of a Card, under a divider. */
+/** The last line of a Card. */
 export function Footnote({ tone = 'neutral', children }: FootnoteProps): ReactElement {
-  const { border, tones } = useColors();
+  const { foreground } = useColors().tones[tone];
   return (
-    <View style={[styles.footnote, { borderColor: border }]}>
-      <AppText variant="caption" color={tones[tone].foreground}>
+    <View style={styles.footnote}>
+      {!useIsLargeText() && <Icon name={ICONS[tone]} color={foreground} size={18} />}
+      <AppText variant="caption" color={foreground} style={styles.text}>
         {children}
       </AppText>
     </View>
@@ -23,5 +26,6 @@ export function Footnote({ tone = 'neutral', children }: FootnoteProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  footnote: { borderTopWidth: 1, paddingTop: SPACING.md, marginBottom: -SPACING.xs },
+  footnote: { flexDirection: 'row', gap: SPACING.sm },
+  text: { flex: 1 },
 });

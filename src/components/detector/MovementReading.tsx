@@ -68,7 +68,7 @@ function MovementChart({ isTrial, isInVehicle }: MovementChartProps): ReactEleme
         label="Movement in the last few seconds"
         deviationsMps2={trace.deviationsMps2}
         thresholdMps2={trace.thresholdMps2}
-        maxMps2={1.6 * trace.thresholdMps2}
+        maxMps2={2 * trace.thresholdMps2}
         height={84}
         tone={TONES[result]}
       />

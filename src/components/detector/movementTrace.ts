@@ -7,7 +7,7 @@ type MovementReading =
   LiveReadings['observeMovement'] extends LiveReading<infer Reading> ? Reading : never;
 
 export interface MovementTrace {
-  /** Oldest first. */
+  /** Oldest first, compressed by `compressDeviation`. */
   deviationsMps2: readonly number[];
   thresholdMps2: number;
   isMoving: boolean;
@@ -30,9 +30,16 @@ export function appendReading(
 ): MovementTrace {
   const restartsHold = hasTriggered || (isMoving && remainingHoldCount > 0);
   return {
-    deviationsMps2: [...deviationsMps2.slice(1), deviationMps2],
+    deviationsMps2: [...deviationsMps2.slice(1), compressDeviation(deviationMps2, thresholdMps2)],
     thresholdMps2,
     isMoving,
     remainingHoldCount: restartsHold ? READING_COUNT : Math.max(remainingHoldCount - 1, 0),
   };
+}
+
+/** Maps what exceeds `thresholdMps2` to under twice that, so that a lift's peak is not clipped. */
+function compressDeviation(deviationMps2: number, thresholdMps2: number): number {
+  return deviationMps2 <= thresholdMps2
+    ? deviationMps2
+    : thresholdMps2 * (2 - thresholdMps2 / deviationMps2);
 }

@@ -10,6 +10,7 @@ export function HistoryLink({ onPress }: { onPress: () => void }): ReactElement 
     events: useStoreState('events').items,
     incidents: useStoreState('incidents').items,
     detectors: useStoreState('detectors'),
+    statuses: useStoreState('statuses'),
     nowMs: useNowMs(),
   });
   return (

@@ -31,7 +31,13 @@ export function StatusHeader({ summary, onTurnOff }: StatusHeaderProps): ReactEl
   const isOff = state === 'off';
   return (
     <View style={[styles.header, isLargeScreen && styles.largeHeader]}>
-      <View style={[styles.status, isOff && !isShortScreen && styles.tallStatus]}>
+      <View
+        style={[
+          styles.status,
+          { gap: badgeSize / 4 },
+          isOff && !isShortScreen && styles.tallStatus,
+        ]}
+      >
         {!useIsLargeText() && (
           <CircleView size={badgeSize} color={ON_FILL.overlay}>
             <Icon name={ICONS[state]} color={ON_FILL.text} size={badgeSize / 2 + 2} />
@@ -56,14 +62,14 @@ export function StatusHeader({ summary, onTurnOff }: StatusHeaderProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  header: { ...CONTENT_COLUMN, gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
+  header: { ...CONTENT_COLUMN, gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
   largeHeader: {
     flexGrow: 1,
     justifyContent: 'center',
     gap: SPACING.xl,
     paddingBottom: SPACING.xl,
   },
-  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  status: { flexDirection: 'row', alignItems: 'center' },
   tallStatus: { paddingTop: SPACING.lg, paddingBottom: SPACING.xl },
   text: { flex: 1 },
 });

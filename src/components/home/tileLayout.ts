@@ -2,8 +2,8 @@ import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/spacing';
 import type { TextVariant } from '../../theme/typography';
 
 export const TILE_GAP = 10;
-/** "Clap/Whistle" at a font scale of 1. */
-const LONGEST_WORD_WIDTH = 88;
+/** "Clap/Whistle" at a font scale of 1, with a margin. */
+const LONGEST_WORD_WIDTH = 92;
 const TILE_BORDERS_WIDTH = 2;
 
 export interface TileLayout {
@@ -14,38 +14,53 @@ export interface TileLayout {
   captionVariant: TextVariant;
 }
 
-const SMALL_TEXT = { nameVariant: 'smallLabel', captionVariant: 'caption' } as const;
-const LARGE_TEXT = { nameVariant: 'heading', captionVariant: 'subtitle' } as const;
-
-const LAYOUTS = {
-  compact: { iconSize: 30, padding: SPACING.sm, ...SMALL_TEXT },
-  regular: { iconSize: 40, padding: SPACING.md, ...SMALL_TEXT },
-  featured: { iconSize: 56, padding: SPACING.lg, ...SMALL_TEXT, nameVariant: 'heading' },
-  tablet: { iconSize: 60, padding: SPACING.xl, ...LARGE_TEXT },
-  tabletFeatured: { iconSize: 84, padding: SPACING.xl, ...LARGE_TEXT, nameVariant: 'title' },
-} satisfies Record<string, TileLayout>;
-
 interface GridLayout {
   columnCount: number;
   tile: TileLayout;
   featuredTile: TileLayout;
 }
 
-/** The roomiest layout of two columns in which no name breaks, or else one column. */
+const PHONE_TILE: TileLayout = {
+  iconSize: 40,
+  padding: SPACING.md,
+  nameVariant: 'smallLabel',
+  captionVariant: 'caption',
+};
+const TABLET_TILE: TileLayout = {
+  iconSize: 60,
+  padding: SPACING.xl,
+  nameVariant: 'heading',
+  captionVariant: 'subtitle',
+};
+
+const GRID_LAYOUTS = {
+  tablet: {
+    columnCount: 2,
+    tile: TABLET_TILE,
+    featuredTile: { ...TABLET_TILE, iconSize: 84, nameVariant: 'title' },
+  },
+  regular: {
+    columnCount: 2,
+    tile: PHONE_TILE,
+    featuredTile: { ...PHONE_TILE, iconSize: 56, padding: SPACING.lg, nameVariant: 'heading' },
+  },
+  compact: {
+    columnCount: 2,
+    tile: { ...PHONE_TILE, iconSize: 28, padding: SPACING.sm },
+    featuredTile: { ...PHONE_TILE, nameVariant: 'heading' },
+  },
+  list: { columnCount: 1, tile: PHONE_TILE, featuredTile: PHONE_TILE },
+} satisfies Record<string, GridLayout>;
+
+/** The largest layout of two columns in which no name breaks, or else one column. */
 export function getGridLayout(
   screenWidth: number,
   fontScale: number,
   isLargeScreen: boolean,
 ): GridLayout {
+  const { tablet, regular, compact, list } = GRID_LAYOUTS;
   const tileWidth = (Math.min(screenWidth, MAX_CONTENT_WIDTH) - 2 * SPACING.lg - TILE_GAP) / 2;
-  const fitsNames = ({ iconSize, padding }: TileLayout): boolean =>
-    TILE_BORDERS_WIDTH + iconSize + 2 * padding + LONGEST_WORD_WIDTH * fontScale < tileWidth;
-
-  if (isLargeScreen) {
-    return { columnCount: 2, tile: LAYOUTS.tablet, featuredTile: LAYOUTS.tabletFeatured };
-  }
-  const tile = [LAYOUTS.regular, LAYOUTS.compact].find(fitsNames);
-  return tile
-    ? { columnCount: 2, tile, featuredTile: LAYOUTS.featured }
-    : { columnCount: 1, tile: LAYOUTS.regular, featuredTile: LAYOUTS.regular };
+  const fitsNames = ({ tile: { iconSize, padding } }: GridLayout): boolean =>
+    TILE_BORDERS_WIDTH + iconSize + 2 * padding + LONGEST_WORD_WIDTH * fontScale <= tileWidth;
+  return isLargeScreen ? tablet : ([regular, compact].find(fitsNames) ?? list);
 }
