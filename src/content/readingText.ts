@@ -17,11 +17,21 @@ export const MOVEMENT_TEXT = {
   trialHint: 'Try it. No sound.',
 };
 
-export const PROXIMITY_TRIAL_TEXT: ReadingText = {
-  title: 'Try the sensor first',
-  caption:
-    'Cover the top of the screen with your hand. If nothing changes here, this detector won’t work on your phone.',
-};
+/** For a sensor that has never read "near". Covering it while Proximity is on would ring. */
+export function getProximityTrialText(isProximityOn: boolean): ReadingText {
+  if (isProximityOn) {
+    return {
+      title: 'The sensor is untried',
+      caption:
+        'Some phones never notice a cover. Turn Proximity off and try yours before you rely on it.',
+    };
+  }
+  return {
+    title: 'Try the sensor first',
+    caption:
+      'Cover the top of the screen with your hand. If nothing changes here, this detector won’t work on your phone.',
+  };
+}
 
 export const CHARGE_STATE_TITLES = {
   unplugged: 'Not plugged in',

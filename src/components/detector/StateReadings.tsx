@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import {
   getBatteryCaption,
   getFailedUnlocksText,
+  getProximityTrialText,
   NOT_COUNTING_TEXT,
-  PROXIMITY_TRIAL_TEXT,
 } from '../../content/readingText';
 import { useLiveReading } from '../../hooks/useLiveReading';
 import { useServices, useStoreState } from '../../hooks/useServices';
@@ -12,12 +12,13 @@ import { MissingReading } from './MissingReading';
 
 export function ProximityReading(): ReactElement {
   const { hasProximityReadNear } = useStoreState('hints');
+  const isProximityOn = useStoreState('detectors').proximity.state !== 'off';
   const reading = useLiveReading('proximity', useServices().liveReadings.observeProximity);
   if (!reading) {
     return <MissingReading sensorId="proximity" />;
   }
   if (!hasProximityReadNear) {
-    return <SummaryRow icon="back-hand" tone="primary" {...PROXIMITY_TRIAL_TEXT} />;
+    return <SummaryRow icon="back-hand" tone="primary" {...getProximityTrialText(isProximityOn)} />;
   }
   const caption = 'The sensor is at the top of the screen';
   return reading.isNear ? (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors, useDisplay } from '../../hooks/useDisplay';
+import { useColors, useDisplay, useIsLargeText } from '../../hooks/useDisplay';
 import { SPACING } from '../../theme/spacing';
 import { AppText } from '../common/AppText';
 import { CircleView } from '../common/CircleView';
@@ -9,10 +9,11 @@ import { CircleView } from '../common/CircleView';
 export function StepList({ steps }: { steps: readonly string[] }): ReactElement {
   const { foreground, tint } = useColors().tones.primary;
   const circleSize = 16 + 12 * useDisplay().fontScale;
+  const isLargeText = useIsLargeText();
   return (
     <>
       {steps.map((step, index) => (
-        <View key={step} style={styles.step}>
+        <View key={step} style={[styles.step, isLargeText && styles.tallStep]}>
           <CircleView size={circleSize} color={tint}>
             <AppText variant="badge" color={foreground}>
               {index + 1}
@@ -27,5 +28,6 @@ export function StepList({ steps }: { steps: readonly string[] }): ReactElement 
 
 const styles = StyleSheet.create({
   step: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  tallStep: { alignItems: 'flex-start' },
   text: { flex: 1 },
 });
