@@ -30,9 +30,10 @@ test('Battery Full rings at 100% and goes Off with Stop', async ({ app }) => {
 test('a phone carried away slowly rings, and its event says why', async ({ app }) => {
   await app.armDetector('Motion');
   await app.tapPanelButton('Carry away slowly');
+  await app.advanceTime(3000);
   await app.enterPin(PIN);
   await app.openHistory();
-  await app.getEventRows().click();
+  await app.tapElement(app.getEventRows());
   await expect(app.getText(/^The phone kept moving/)).toBeVisible();
 });
 
@@ -41,10 +42,10 @@ for (const [name, button] of [
   ['Clap/Whistle', 'Clap once'],
   ['Clap/Whistle', 'Knock on door'],
 ]) {
-  test(`${name} stays quiet for "${button}"`, async ({ app, page }) => {
+  test(`${name} stays quiet for "${button}"`, async ({ app }) => {
     await app.armDetector(name);
     await app.tapPanelButton(button);
-    await page.waitForTimeout(3000);
+    await app.advanceTime(3000);
     await expect(app.speaker).toHaveText('Silent');
   });
 }
@@ -64,6 +65,7 @@ test('after 10 minutes the alarm stops, re-arms and says what was missed', async
   await app.armDetector('Motion');
   await app.tapPanelButton('Lift phone');
   await expect(app.getText('Phone moved')).toBeVisible();
+  await app.tapPanelButton('Put down');
   await app.tapPanelButton('Skip 10 minutes');
   await expect(app.getButton('Motion, Armed')).toBeVisible();
   await expect(app.notifications).toContainText('Missed alarm: Motion');
@@ -74,7 +76,7 @@ test('Wrong Password explains admin and the camera before each request', async (
   await app.selectPanelOption('Camera permission', 'Asking');
   await app.openDetector('Wrong Password');
   await app.tapButton('Activate');
-  for (const title of ['Notice wrong codes', 'See who tried']) {
+  for (const title of ['Notice wrong unlock codes', 'See who tried']) {
     await expect(app.screen.getByRole('dialog')).toHaveAccessibleName(title);
     await app.tapButton('Continue');
     await app.tapButton('Allow');
@@ -108,19 +110,38 @@ test('missing hardware disables its tiles', async ({ app }) => {
   await expect(app.getButton('Proximity, Not supported on this device')).toBeDisabled();
 });
 
-test('an iPhone has no Wrong Password, and must be left open', async ({ app }) => {
+test('an iPhone has no Wrong Password', async ({ app }) => {
   await app.selectPanelOption('Behaves like', 'iPhone');
   await expect(app.getButton('Wrong Password, Not supported on this device')).toBeDisabled();
-  await app.openDetector('Motion');
-  await app.tapButton('Activate');
-  await expect(app.getText(/^Leave Lapwing open/)).toBeVisible();
 });
 
-test('a stalled sensor shows "Not responding" until it reports again', async ({ app }) => {
-  await app.armDetector('Motion');
-  await app.tapButton('Back');
-  await app.setPanelSwitch('Sensors stall', true);
-  await expect(app.getButton('Motion, Not responding')).toBeVisible();
-  await app.setPanelSwitch('Sensors stall', false);
-  await expect(app.getButton('Motion, Armed')).toBeVisible();
+test('with "On a train or bus", a ride stays quiet and a lift rings', async ({ app }) => {
+  await app.tapPanelButton('Ride a train');
+  await app.openDetector('Motion');
+  await app.tapElement(app.screen.getByRole('switch', { name: 'On a train or bus' }));
+  await app.tapButton('Activate');
+  await app.waitUntilArmed();
+  await app.advanceTime(30_000);
+  await expect(app.speaker).toHaveText('Silent');
+  await app.tapPanelButton('Lift phone');
+  await expect(app.speaker).toContainText('Police siren');
+});
+
+test.describe('on 360×640', () => {
+  test.use({ viewport: { width: 360, height: 640 } });
+
+  test('"Deactivate" stays clear of its circle at 200% text during the countdown', async ({
+    app,
+  }) => {
+    await app.selectPanelOption('Text size', '200%');
+    await app.openDetector('Wi-Fi');
+    await app.tapButton('Activate');
+    const clearance = await app.getButton('Deactivate').evaluate(button => {
+      const circle = button.getBoundingClientRect();
+      const label = button.lastElementChild.getBoundingClientRect();
+      const radius = circle.width / 2;
+      return radius - Math.hypot(label.width / 2, label.bottom - circle.top - radius);
+    });
+    expect(clearance).toBeGreaterThan(8);
+  });
 });

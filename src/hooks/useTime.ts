@@ -20,7 +20,7 @@ export function useRemainingSeconds(countdown: Countdown | undefined): number | 
   const requestRender = useRenderRequest();
   useEffect(
     () => countdown && startInterval(clock, COUNTDOWN_TICK_MS, requestRender),
-    [clock, countdown],
+    [clock, countdown, requestRender],
   );
   if (!countdown) {
     return null;

@@ -82,6 +82,15 @@ describe('"On a train or bus"', () => {
   });
 });
 
+test('Activate asks for the PIN after a wrong one, and then arms', async () => {
+  const app = await startTestApp();
+  await app.enterPin(WRONG_PIN);
+  await tapActivate(await openDetector('Wi-Fi', app));
+  expect(app.getDetectorState('wifi')).toBe('off');
+  await enterPin(app, PIN);
+  expect(app.getDetectorState('wifi')).toBe('arming');
+});
+
 test('an armed Motion screen says to enter the PIN before lifting', async () => {
   await openDetector('Motion', await startArmedApp(['motion']));
   expect(screen.getByText('Enter your PIN before you lift the phone.')).toBeOnTheScreen();
