@@ -31,6 +31,15 @@ export const FAULT_TEXT: Record<FaultKind, FaultText> = {
     label: 'May be stopped',
     reason: 'Your phone refused to keep Lapwing running in the background',
   },
+  phone_call: {
+    label: 'In a call',
+    reason: 'Your iPhone pauses Lapwing in the background during a call',
+  },
+  check_failed: {
+    label: 'Can’t check',
+    reason: 'Lapwing can’t check your phone’s settings',
+    advice: 'Lapwing keeps trying.',
+  },
   foreground_needed: {
     label: 'Paused',
     reason: 'Your phone keeps the sensor off until you open Lapwing',

@@ -6,12 +6,17 @@ import type { DetectorStatuses } from '../models/detectorStatus';
 import { LOW_BATTERY_PERCENT } from '../models/power';
 import { DETECTOR_TEXT, PRECONDITION_TEXT } from './detectorText';
 import { getEventHeadline } from './eventText';
-import { formatTime } from './format';
+import { formatTime, type TimeFormatter } from './format';
 import { getFaultSummary, getWatchSummary } from './watchSummary';
 
 export const APP_STOPPED_TEXT: NotificationText = {
   title: 'Lapwing has stopped watching',
   body: 'Open Lapwing to keep watch again.',
+};
+
+export const PAUSED_BY_CALL_TEXT: NotificationText = {
+  title: APP_STOPPED_TEXT.title,
+  body: 'A call has paused it. If this is still here after the call, open Lapwing.',
 };
 
 export const STATE_UNKNOWN_TEXT: NotificationText = {
@@ -26,17 +31,18 @@ export const LOW_BATTERY_TEXT: NotificationText = {
 
 export function getServiceText(
   statuses: DetectorStatuses,
-  uses24HourClock: boolean,
+  formatFaultTime: TimeFormatter,
+  isInVehicle: boolean,
 ): NotificationText {
-  const { title, body } = getWatchSummary(statuses, time => formatTime(time, uses24HourClock));
+  const { title, body } = getWatchSummary(statuses, formatFaultTime, isInVehicle);
   return { title, body };
 }
 
 export function getFaultText(
   statuses: DetectorStatuses,
-  uses24HourClock: boolean,
+  formatFaultTime: TimeFormatter,
 ): NotificationText {
-  const { title, body } = getFaultSummary(statuses, time => formatTime(time, uses24HourClock));
+  const { title, body } = getFaultSummary(statuses, formatFaultTime);
   return { title, body: `${body}. Tap to open Lapwing.` };
 }
 

@@ -1,11 +1,7 @@
-import type { PowerReading } from '../device/sensors';
+import { isFullyCharged } from '../models/power';
 import { POWER_CONFIRM_MS } from './chargerDetector';
 import type { DetectorDefinition } from './detectorDefinition';
 import { defineStateDetector } from './stateDetector';
-
-function isFullyCharged({ isFull, levelPercent }: PowerReading): boolean {
-  return isFull || levelPercent >= 100;
-}
 
 const chargeDetector = defineStateDetector({
   sensorId: 'power',

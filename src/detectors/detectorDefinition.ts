@@ -19,6 +19,7 @@ export interface DetectorEnvironment {
 }
 
 export interface MonitorContext extends DetectorEnvironment {
+  bootId: string | null;
   getDetector(): Detector;
   /** Ignored unless the detector is armed. */
   saveBaseline(baseline: Baseline): void;

@@ -1,8 +1,8 @@
 import type { UnlockAttempt } from '../device/sensors';
+import { MAX_LIVE_AGE_MS } from '../models/alarmEvent';
+import { hasRebooted } from '../models/boot';
 import type { DetectorDefinition, DetectorMonitor, MonitorContext } from './detectorDefinition';
 
-/** An older attempt was queued while the app was down, so someone else may hold the phone now. */
-const MAX_LIVE_AGE_MS = 10_000;
 /** An older attempt is recorded without ringing. */
 const MAX_RINGING_AGE_MS = 10 * 60_000;
 
@@ -13,10 +13,16 @@ export const wrongPasswordDetector: DetectorDefinition = {
 };
 
 function startMonitor(context: MonitorContext): DetectorMonitor {
-  const { clock, failCounter, getDetector } = context;
+  const { bootId, clock, failCounter, getDetector } = context;
 
   function resetCounter(): void {
     failCounter.setState({ count: 0, lastFailAt: null });
+  }
+
+  /** Its alarm ended just before the kill, or the owner has unlocked the phone after a reboot. */
+  function isRestoredCountObsolete(): boolean {
+    const counter = failCounter.getState();
+    return counter.count >= getDetector().threshold || hasRebooted(counter.bootId, bootId);
   }
 
   function isOlderThan({ epochMs }: UnlockAttempt, maxAgeMs: number): boolean {
@@ -38,7 +44,7 @@ function startMonitor(context: MonitorContext): DetectorMonitor {
     const { state, threshold } = getDetector();
     const previousCount = failCounter.getState().count;
     const count = previousCount + failures.length;
-    failCounter.setState({ count, lastFailAt: lastFailure.epochMs });
+    failCounter.setState({ count, lastFailAt: lastFailure.epochMs, bootId });
     if (state === 'armed' && count < threshold) {
       return;
     }
@@ -84,8 +90,7 @@ function startMonitor(context: MonitorContext): DetectorMonitor {
   const unsubscribe = context.sensors.unlockAttempts.subscribe(handleAttempts);
   return {
     handleArmed(reason) {
-      // A restored count at the threshold belongs to an alarm that ended just before the kill.
-      if (reason !== 'restore' || failCounter.getState().count >= getDetector().threshold) {
+      if (reason !== 'restore' || isRestoredCountObsolete()) {
         resetCounter();
       }
     },

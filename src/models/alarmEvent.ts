@@ -7,6 +7,8 @@ import { SOUND_CAUSES } from './sound';
 
 export const ALARM_TIMEOUT_MS = 10 * 60 * 1000;
 export const MAX_EVENT_COUNT = 1000;
+/** An older unlock attempt was queued while the app was down, so the holder may have changed. */
+export const MAX_LIVE_AGE_MS = 10_000;
 
 const OUTCOMES = ['stopped_pin', 'find_stopped', 'auto_timeout'] as const;
 type Outcome = (typeof OUTCOMES)[number];

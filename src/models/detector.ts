@@ -47,7 +47,7 @@ const detectorSchema = v.object({
   ),
   /** Null while an armed detector waits for a reading that can serve as its baseline. */
   baseline: v.fallback(v.nullable(baselineSchema), null),
-  /** The boot of the phone in which `baseline` was taken. */
+  /** The boot of the phone in which it was activated or last restored. */
   bootId: v.fallback(v.nullable(v.string()), null),
   /** True if it was armed by a timeout or a reboot, and not by the owner's countdown. */
   isRearmed: v.fallback(v.boolean(), false),

@@ -17,12 +17,16 @@ export const FAULT_KINDS = [
   'background_restricted',
   'do_not_disturb',
   'service_refused',
+  // iOS suspends a background app during a call.
+  'phone_call',
   // The system allows the sensor only once the app is opened.
   'foreground_needed',
   'microphone_busy',
   'sensor_unresponsive',
   'volume_zero',
   'system_volume_zero',
+  // A permission or the volume cannot be read, so the other faults cannot be ruled out.
+  'check_failed',
   ...WAITING_FAULTS,
 ] as const;
 /** Why a detector that is on could not fire now, or would not be heard. */

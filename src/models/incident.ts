@@ -17,14 +17,17 @@ const commonEntries = {
   isSeen: v.fallback(v.boolean(), false),
 };
 
+export const gapSchema = v.object({
+  ...commonEntries,
+  kind: v.literal('gap'),
+  reason: v.picklist(GAP_REASONS),
+  detectorIds: v.fallback(v.array(v.picklist(DETECTOR_IDS)), []),
+});
+export type Gap = v.InferOutput<typeof gapSchema>;
+
 /** A History entry that is not an alarm: a period without watching, or a run of wrong PINs. */
 export const incidentSchema = v.variant('kind', [
-  v.object({
-    ...commonEntries,
-    kind: v.literal('gap'),
-    reason: v.picklist(GAP_REASONS),
-    detectorIds: v.fallback(v.array(v.picklist(DETECTOR_IDS)), []),
-  }),
+  gapSchema,
   v.object({ ...commonEntries, kind: v.literal('wrong_pins'), wrongPinCount: v.number() }),
 ]);
 export type Incident = v.InferOutput<typeof incidentSchema>;

@@ -23,6 +23,9 @@ export const PERMISSION_IDS = [
 ] as const;
 export type PermissionId = (typeof PERMISSION_IDS)[number];
 
+/** The permissions without which no alarm works. */
+export const ESSENTIAL_PERMISSION_IDS = ['background', 'doNotDisturb'] as const;
+
 /** The permissions without which some detector does not arm. */
 export type RequiredPermissionId = 'microphone' | 'admin' | 'screenLock' | 'guidedAccess';
 

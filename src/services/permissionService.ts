@@ -3,14 +3,14 @@ import { DETECTOR_IDS } from '../models/detector';
 import { DETECTOR_TRAITS } from '../models/detectorTraits';
 import { PERMISSION_IDS, type PermissionId, type PermissionStatus } from '../models/permission';
 import { updateStore } from '../stores/stores';
-import { applyTimeout } from '../utils/timers';
+import { createRetryingCall } from '../utils/retry';
 import { guardCommand } from './pin/appLockService';
-import type { ServiceContext } from './serviceContext';
+import { createMonitoredRetryOptions, type ServiceContext } from './serviceContext';
 
 const CHECK_TIMEOUT_MS = 2000;
 
 export interface PermissionService {
-  /** Checks `ids`, or every permission. A check that fails leaves the last known status. */
+  /** Checks `ids`, or every permission. A failed check keeps the last status and is retried. */
   refreshPermissions(ids?: readonly PermissionId[]): Promise<void>;
   /** Shows the system prompt. Resolves with whether the permission is granted afterwards. */
   requestPermission(id: PermissionId): Promise<boolean>;
@@ -25,7 +25,7 @@ export interface PermissionService {
 
 export function createPermissionService(context: ServiceContext): PermissionService {
   const { stores, engine, errorLog } = context;
-  const { clock, permissions } = context.device;
+  const { permissions } = context.device;
   const openPromptIds = new Set<PermissionId>();
   /** The sequence number of the check that set each status. A later answer may be older. */
   const appliedSequenceNumbers = new Map<PermissionId, number>();
@@ -73,14 +73,17 @@ export function createPermissionService(context: ServiceContext): PermissionServ
     setStatus(id, await permissions.checkPermission(id), sequenceNumber);
   }
 
-  async function refreshPermissions(ids: readonly PermissionId[] = PERMISSION_IDS): Promise<void> {
-    await Promise.all(
-      ids.map(id =>
-        applyTimeout(clock, CHECK_TIMEOUT_MS, checkPermission(id)).catch(error =>
-          errorLog.logError('permission check', error),
-        ),
-      ),
+  const permissionChecks = PERMISSION_IDS.map(id => {
+    const options = createMonitoredRetryOptions(context, 'permission check', id);
+    const runCheck = createRetryingCall({ ...options, timeoutMs: CHECK_TIMEOUT_MS }, () =>
+      checkPermission(id),
     );
+    return { id, runCheck };
+  });
+
+  async function refreshPermissions(ids: readonly PermissionId[] = PERMISSION_IDS): Promise<void> {
+    const checks = permissionChecks.filter(({ id }) => ids.includes(id));
+    await Promise.all(checks.map(({ runCheck }) => runCheck()));
   }
 
   async function requestPermission(id: PermissionId): Promise<boolean> {

@@ -1,6 +1,7 @@
 import type { Device } from '../device/device';
 import type { LaunchInfo } from '../device/system';
-import { createStores, type Stores } from '../stores/stores';
+import type { MonitoredCall } from '../stores/runtimeStores';
+import { createStores, updateStore, type Stores } from '../stores/stores';
 import type { RetryOptions } from '../utils/retry';
 import { createAlarmEngine, type AlarmEngine } from './alarm/alarmEngine';
 import { containDeviceErrors, containSubscriberErrors } from './errors/containErrors';
@@ -38,4 +39,16 @@ export function createRetryOptions(
   source: string,
 ): RetryOptions {
   return { clock: device.clock, onError: error => errorLog.logError(source, error) };
+}
+
+/** Like createRetryOptions, and also keeps the entry of `call` in the `failingCalls` store. */
+export function createMonitoredRetryOptions(
+  context: ServiceContext,
+  source: string,
+  call: MonitoredCall,
+): RetryOptions {
+  return {
+    ...createRetryOptions(context, source),
+    onResult: isSuccessful => updateStore(context.stores.failingCalls, { [call]: !isSuccessful }),
+  };
 }

@@ -36,6 +36,7 @@ import { createSettingsService, type SettingsService } from './settingsService';
 import { createConditionMonitor, type ConditionMonitor } from './status/conditionMonitor';
 import { createFaultNoticeEffect } from './status/faultNoticeEffect';
 import { createGapEffect } from './status/gapEffect';
+import { createGapRecorder } from './status/gapRecorder';
 import { createHeartbeatEffect } from './status/heartbeatEffect';
 import { createStatusEffect } from './status/statusEffect';
 
@@ -70,6 +71,7 @@ export function startServices(device: Device): Services {
   const sound = createSoundService(context);
   const environment = createDetectorEnvironment(context, sound);
   const conditions = createConditionMonitor(context, environment.sensors, permissions);
+  const recordGapPeriod = createGapRecorder(context);
   const camera = createCameraService(context);
   const photoDeletion = createPhotoDeletion(context);
   const photoCapture = createPhotoCapture(context, camera, photoDeletion);
@@ -85,7 +87,7 @@ export function startServices(device: Device): Services {
     photoCapture: photoCapture.effect,
     torch: createTorchEffect(context, camera),
 
-    heartbeat: createHeartbeatEffect(context),
+    heartbeat: createHeartbeatEffect(context, recordGapPeriod),
     vehicleMode: createVehicleModeEffect(context),
     ...createMonitorEffects(context, environment),
     countdown: createCountdownEffect(context, environment),
@@ -94,7 +96,7 @@ export function startServices(device: Device): Services {
 
     // The statuses are worked out before the effects that report them.
     status: createStatusEffect(context),
-    gap: createGapEffect(context),
+    gap: createGapEffect(context, recordGapPeriod),
     faultNotice: createFaultNoticeEffect(context),
     wakeLock: createWakeLockEffect(context),
     lockScreen: createLockScreenEffect(context),
@@ -136,6 +138,7 @@ function refreshEffectsOnChange({ device, stores, engine }: ServiceContext): voi
     stores.armingFailures,
     stores.capabilities,
     stores.conditions,
+    stores.failingCalls,
     stores.faultNotice,
     stores.foregroundService,
     stores.permissions,

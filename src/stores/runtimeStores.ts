@@ -31,9 +31,8 @@ export interface PhoneConditions extends AudioStatus {
   chargeLimitPercent: number | null;
 }
 
-export interface ForegroundServiceState extends BackgroundAccess {
-  status: 'stopped' | 'running' | 'refused';
-}
+/** The device calls that a status depends on. A permission id stands for its check. */
+export type MonitoredCall = PermissionId | 'audioStatus' | 'foregroundService' | 'wakeLock';
 
 export type FaultNoticePhase = 'none' | 'pending' | 'due';
 
@@ -62,7 +61,10 @@ export interface RuntimeStores {
   permissions: StoreApi<Partial<Record<PermissionId, PermissionStatus>>>;
   conditions: StoreApi<PhoneConditions>;
   unhealthySensors: StoreApi<Partial<Record<keyof Sensors, boolean>>>;
-  foregroundService: StoreApi<ForegroundServiceState>;
+  /** True from a call's failure until it succeeds again. */
+  failingCalls: StoreApi<Partial<Record<MonitoredCall, boolean>>>;
+  /** `access` is null until the service has started. */
+  foregroundService: StoreApi<{ access: BackgroundAccess | null }>;
   statuses: StoreApi<DetectorStatuses>;
   /** 'pending': a fault is being timed. 'due': its notification is shown. */
   faultNotice: StoreApi<{ phase: FaultNoticePhase }>;
@@ -93,11 +95,8 @@ export function createRuntimeStores(recordNames: readonly RecordName[]): Runtime
       chargeLimitPercent: null,
     })),
     unhealthySensors: createStore(() => ({})),
-    foregroundService: createStore<ForegroundServiceState>(() => ({
-      status: 'stopped',
-      hasCamera: false,
-      hasMicrophone: false,
-    })),
+    failingCalls: createStore(() => ({})),
+    foregroundService: createStore<{ access: BackgroundAccess | null }>(() => ({ access: null })),
     statuses: createStore<DetectorStatuses>(() => Object.fromEntries(offStatuses)),
     faultNotice: createStore<{ phase: FaultNoticePhase }>(() => ({ phase: 'none' })),
     activeAlarm: createStore<ActiveAlarm>(() => ({

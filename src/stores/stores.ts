@@ -1,5 +1,4 @@
 import type { ExtractState, StoreApi } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
 import { createRecordStores, type RecordName, type RecordStores } from './recordStores';
 import { createRuntimeStores, type RuntimeStores } from './runtimeStores';
 
@@ -18,7 +17,8 @@ export function updateStore<State extends object>(
   changes: Partial<State>,
 ): void {
   const state = store.getState();
-  if (!shallow(state, { ...state, ...changes })) {
+  const fields = Object.keys(changes) as (keyof State)[];
+  if (fields.some(field => changes[field] !== state[field])) {
     store.setState(changes);
   }
 }

@@ -1,66 +1,84 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import type { CancelTimer, Clock } from '../device/clock';
 import { ignoreError } from './promises';
-import { applyTimeout, TimeoutError } from './timers';
+import { applyTimeout } from './timers';
 
-const CALL_TIMEOUT_MS = 5000;
+const DEFAULT_TIMEOUT_MS = 5000;
 const RETRY_DELAY_MS = 2000;
 
 export interface RetryOptions {
   clock: Clock;
+  timeoutMs?: number;
   onError(error: unknown): void;
+  /** Called as calls succeed or fail, but never for a call older than one already reported. */
+  onResult?(isSuccessful: boolean): void;
+}
+
+/**
+ * Returns a function that calls `operation`, and resolves once that call has settled or timed out.
+ * A call that throws, rejects or times out is retried until it succeeds or a newer call starts.
+ */
+export function createRetryingCall<Argument = void>(
+  { clock, timeoutMs = DEFAULT_TIMEOUT_MS, onError, onResult }: RetryOptions,
+  operation: (argument: Argument) => Promise<void> | void,
+): (argument: Argument) => Promise<void> {
+  let latestCallNumber = 0;
+  let reportedCallNumber = 0;
+  let cancelRetry: CancelTimer | null = null;
+
+  function reportResult(callNumber: number, isSuccessful: boolean): void {
+    if (callNumber >= reportedCallNumber) {
+      reportedCallNumber = callNumber;
+      onResult?.(isSuccessful);
+    }
+  }
+
+  function handleLateSuccess(callNumber: number): void {
+    if (callNumber === latestCallNumber) {
+      cancelRetry?.();
+      reportResult(callNumber, true);
+    }
+  }
+
+  async function callOperation(argument: Argument): Promise<void> {
+    const callNumber = ++latestCallNumber;
+    cancelRetry?.();
+    let call: Promise<void> | void | undefined;
+    try {
+      call = operation(argument);
+      if (call) {
+        await applyTimeout(clock, timeoutMs, call);
+      }
+      reportResult(callNumber, true);
+    } catch (error) {
+      onError(error);
+      reportResult(callNumber, false);
+      if (callNumber === latestCallNumber) {
+        cancelRetry = clock.startTimer(RETRY_DELAY_MS, () => callOperation(argument));
+      }
+      call?.then(() => handleLateSuccess(callNumber), ignoreError);
+    }
+  }
+
+  return callOperation;
 }
 
 /** Calls `operation` now, and again after each throw, rejection or timeout until it succeeds. */
 export function retryUntilDone(options: RetryOptions, operation: () => Promise<void> | void): void {
-  createRetryingSetter(options, operation)(undefined);
+  createRetryingCall(options, operation)();
 }
 
-/**
- * Returns a setter that calls `applyValue` for the first value and for each one that differs from
- * the last. A call that throws, rejects or times out is retried until a newer value replaces it.
- */
+/** Like createRetryingCall, but skips a value that is shallowly equal to the previous one. */
 export function createRetryingSetter<Value>(
-  { clock, onError }: RetryOptions,
+  options: RetryOptions,
   applyValue: (value: Value) => Promise<void> | void,
 ): (value: Value) => void {
-  let latestUpdate: { value: Value } | null = null;
-  let cancelRetry: CancelTimer | null = null;
-
-  async function applyUpdate(value: Value): Promise<void> {
-    const update = { value };
-    latestUpdate = update;
-    cancelRetry?.();
-    let call: Promise<void> | void = undefined;
-    try {
-      call = applyValue(value);
-      if (call) {
-        await applyTimeout(clock, CALL_TIMEOUT_MS, call);
-      }
-    } catch (error) {
-      onError(error);
-      if (update === latestUpdate) {
-        cancelRetry = clock.startTimer(RETRY_DELAY_MS, () => applyUpdate(value));
-      }
-      if (error instanceof TimeoutError) {
-        call?.then(() => handleLateSuccess(value), ignoreError);
-      }
-    }
-  }
-
-  /** A late call either makes its retry unnecessary, or has overwritten a newer value. */
-  function handleLateSuccess(value: Value): void {
-    if (latestUpdate && !shallow(latestUpdate.value, value)) {
-      applyUpdate(latestUpdate.value);
-    } else {
-      cancelRetry?.();
-      latestUpdate = { value };
-    }
-  }
-
+  const callApplyValue = createRetryingCall(options, applyValue);
+  let previous: { value: Value } | null = null;
   return value => {
-    if (latestUpdate === null || !shallow(latestUpdate.value, value)) {
-      applyUpdate(value);
+    if (previous === null || !shallow(previous.value, value)) {
+      previous = { value };
+      callApplyValue(value);
     }
   };
 }

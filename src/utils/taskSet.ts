@@ -4,15 +4,15 @@ type StopTask = () => void;
 export function createTaskSet<Key>(startTask: (key: Key) => StopTask): (keys: Key[]) => void {
   const runningTasks = new Map<Key, StopTask>();
   return keys => {
-    for (const key of keys) {
-      if (!runningTasks.has(key)) {
-        runningTasks.set(key, startTask(key));
-      }
-    }
     for (const [key, stopTask] of runningTasks) {
       if (!keys.includes(key)) {
         runningTasks.delete(key);
         stopTask();
+      }
+    }
+    for (const key of keys) {
+      if (!runningTasks.has(key)) {
+        runningTasks.set(key, startTask(key));
       }
     }
   };

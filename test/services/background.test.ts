@@ -1,4 +1,4 @@
-import { createLiftSignal } from '../signals/motionSignals';
+import { createLiftSignal, createSlowCarrySignal } from '../signals/motionSignals';
 import { createWhistle } from '../signals/soundSignals';
 import { startArmedApp, startRingingApp } from '../support/scenarios';
 import { MINUTE_MS, PIN, startTestApp } from '../support/testApp';
@@ -58,6 +58,43 @@ describe('on Android', () => {
     await app.unlockScreen();
     await app.advanceTime(10_000);
     expect(app.getDetectorState('motion')).toBe('armed');
+  });
+
+  test('a reboot before Motion has a baseline makes it wait for the phone to lie still', async () => {
+    const app = await startTestApp();
+    app.phone.playMotion(createSlowCarrySignal());
+    await app.armDetectors('motion');
+    await app.rebootPhone();
+    await app.unlockScreen();
+    await app.advanceTime(10_000);
+    expect(app.getOutputs().foregroundService?.body).toBe('Waiting for the phone to lie still');
+  });
+
+  test('the unlock after a reboot resets the count of wrong codes', async () => {
+    const app = await startArmedApp(['wrong_password']);
+    app.phone.attemptUnlock(false);
+    await app.advanceTime(0);
+    await app.rebootPhone();
+    await app.unlockScreen();
+    app.phone.attemptUnlock(false);
+    expect(app.getDetectorState('wrong_password')).toBe('armed');
+  });
+
+  test('an alarm that resumes on a locked phone shows the app again', async () => {
+    const app = await startRingingApp();
+    await app.lockScreen();
+    await app.killApp();
+    await app.advanceTime(2000);
+    expect(app.phone.state.getState().isForeground).toBe(true);
+  });
+
+  test('the service is not stopped while the detectors cannot be read', async () => {
+    const app = await startArmedApp(['wifi']);
+    app.setPhone({ failingReads: ['detectors'] });
+    app.launchProcess();
+    const stopForegroundService = jest.spyOn(app.device.notifier, 'stopForegroundService');
+    await app.advanceTime(10_000);
+    expect(stopForegroundService).not.toHaveBeenCalled();
   });
 
   test('a microphone that cannot resume in the background gets a notice', async () => {

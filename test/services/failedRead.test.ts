@@ -1,5 +1,12 @@
-import { startAppWithEvents, startRingingApp, triggerCharger } from '../support/scenarios';
-import { PIN, startTestApp, WRONG_PIN } from '../support/testApp';
+import { createLiftSignal, createRestSignal } from '../signals/motionSignals';
+import {
+  startAppWithEvents,
+  startArmedApp,
+  startRingingApp,
+  triggerCharger,
+  triggerWrongPassword,
+} from '../support/scenarios';
+import { MINUTE_MS, PIN, startTestApp, WRONG_PIN } from '../support/testApp';
 
 describe('a failed read', () => {
   async function restartWithFailingRead(app, name) {
@@ -103,9 +110,48 @@ describe('a failed read', () => {
     app.services.arming.setAttemptThreshold(4);
     await app.advanceTime(0);
     await restartWithFailingRead(app, 'detectors');
+    await app.enterPin(PIN);
     await app.armDetectors('wrong_password');
     await app.changePhone({ failingReads: [] });
     expect(app.services.stores.detectors.getState().wrong_password.threshold).toBe(4);
+  });
+
+  test('of the detectors does not let a failed countdown disarm Pocket', async () => {
+    const app = await startArmedApp(['pocket'], { phone: { isSensorCovered: true } });
+    await restartWithFailingRead(app, 'detectors');
+    await app.activateDetector('pocket');
+    app.setPhone({ failingReads: [], isSensorCovered: false });
+    await app.advanceTime(10_000);
+    expect(app.getDetectorState('pocket')).toBe('triggered');
+  });
+
+  test('of the detectors lets the owner activate one after entering the PIN', async () => {
+    const app = await startTestApp({ phone: { failingReads: ['detectors'] } });
+    expect(await app.waitFor(app.services.arming.activateDetector('wifi'))).toBe('pin_required');
+    await app.enterPin(PIN);
+    expect(await app.waitFor(app.services.arming.activateDetector('wifi'))).toBe('started');
+  });
+
+  test('of the history keeps the wrong codes that were counted meanwhile', async () => {
+    const app = await startTestApp();
+    await triggerWrongPassword(app);
+    await restartWithFailingRead(app, 'events');
+    app.phone.attemptUnlock(false);
+    await app.changePhone({ failingReads: [] });
+    expect(app.getEvents()).toMatchObject([{ failedAttempts: 3 }]);
+  });
+
+  test('of the history lets Motion watch again after a timeout that its record missed', async () => {
+    const app = await startArmedApp(['motion']);
+    app.setPhone({ failingWrites: ['detectors'] });
+    app.phone.playMotion(createLiftSignal());
+    await app.advanceTime(2000);
+    app.phone.playMotion(createRestSignal());
+    await app.skipTime(10 * MINUTE_MS);
+    await restartWithFailingRead(app, 'events');
+    app.setPhone({ failingReads: [] });
+    await app.advanceTime(10_000);
+    expect(app.getOutputs().foregroundService?.title).toBe('Keeping watch');
   });
 
   test('of the wrong PIN count does not undo a reset by the correct PIN', async () => {

@@ -87,3 +87,12 @@ test('a restart in the background that cannot read the detectors says so', async
   await app.advanceTime(2000);
   expect(getTitles(app)).toEqual(['Lapwing can’t tell what was armed']);
 });
+
+test('a battery that was low at an earlier arming posts nothing at the next', async () => {
+  const app = await startArmedApp(['wifi'], { phone: { batteryPercent: 10 } });
+  await app.waitFor(app.services.stop.turnOffWithPin(['wifi'], PIN));
+  await app.changePhone({ batteryPercent: 90 });
+  const showNotification = jest.spyOn(app.device.notifier, 'showNotification');
+  await app.armDetectors('wifi');
+  expect(showNotification).not.toHaveBeenCalled();
+});

@@ -146,3 +146,12 @@ describe.each([
     expect(app.getOutputs().cameraSessions).toEqual([]);
   });
 });
+
+test('a photo whose save answers after its timeout is not saved again', async () => {
+  const app = await startTestApp();
+  const saveFile = jest.spyOn(app.device.photoDirectory, 'saveFile');
+  app.phone.setCallFault('photoDirectory.saveFile', { mode: 'late', delayMs: 20_000 });
+  await triggerWrongPassword(app);
+  await app.advanceTime(30_000);
+  expect(saveFile).toHaveBeenCalledTimes(1);
+});

@@ -1,5 +1,6 @@
 import { createLiftSignal } from '../signals/motionSignals';
-import { restartAfter, startRingingApp } from '../support/scenarios';
+import { createWhistle } from '../signals/soundSignals';
+import { restartAfter, startArmedApp, startRingingApp } from '../support/scenarios';
 import { MINUTE_MS, PIN, startTestApp } from '../support/testApp';
 
 describe('after a kill', () => {
@@ -119,4 +120,17 @@ describe('a kill between two writes', () => {
     await app.restartApp();
     expect(app.getPlayingSounds()).toEqual(['siren']);
   });
+});
+
+test('a find event whose end was never stored does not turn Clap/Whistle on again', async () => {
+  const app = await startArmedApp(['clap_find']);
+  app.phone.playAudio(createWhistle());
+  await app.advanceTime(2000);
+  app.setPhone({ failingWrites: ['events'] });
+  await app.waitFor(app.services.stop.turnOffWithPin(['clap_find'], PIN));
+  await app.restartApp();
+  expect([app.getEvents()[0].endReason, app.getDetectorState('clap_find')]).toEqual([
+    'interrupted',
+    'off',
+  ]);
 });

@@ -135,3 +135,24 @@ describe('the delay after a downtime', () => {
     expect(await measureSilenceMs(app)).toBe(0);
   });
 });
+
+test('a suspension during the trigger delay does not count as ringing', async () => {
+  const app = await startRingingApp({
+    phone: { platform: 'ios' },
+    preferences: { triggerDelaySec: 10 },
+  });
+  await app.lockScreen();
+  app.setPhone({ isInCall: true });
+  await app.advanceTime(11 * MINUTE_MS);
+  app.setPhone({ isInCall: false });
+  await app.advanceTime(10_000);
+  expect(app.getPlayingSounds()).toEqual(['siren']);
+});
+
+test('a live wrong code after a downtime does not use up the downtime delay', async () => {
+  const app = await startArmedApp(['wrong_password']);
+  await restartAfter(app, 2 * MINUTE_MS);
+  app.phone.attemptUnlock(false);
+  app.phone.attemptUnlock(false);
+  expect(app.getEvents()).toMatchObject([{ hadDowntimeDelay: false }]);
+});

@@ -79,6 +79,14 @@ describe('the migration from format 1', () => {
     expect(app.getEvents()).toMatchObject([{ endReason, ringDurationMs, isSeen: true }]);
   });
 
+  test('shows a detector that has no baseline as waiting', async () => {
+    const app = await startTestApp();
+    const data = { charger: { state: 'armed', armedAt: 0, baseline: null } };
+    app.writeStoredText('detectors', JSON.stringify({ version: 1, data }));
+    await app.restartApp();
+    expect(app.getOutputs().foregroundService?.body).toBe('Waiting for the charger');
+  });
+
   test('is written back in the current format', async () => {
     const app = await startAppWithFixture(format1);
     expect(JSON.parse(app.readStoredText('settings')).version).toBe(FORMAT_VERSION);

@@ -15,6 +15,8 @@ export interface SharedSensor<Reading> extends Source<Reading> {
   getLatestReading(): Reading | null;
   /** Has the current state emitted again. A polled sensor is read anew, asynchronously. */
   requestReading(): void;
+  /** Reopens an unhealthy sensor now, instead of at its next health check. */
+  retryIfUnhealthy(): void;
 }
 
 export type SharedSensors = { [Id in SensorId]: SharedSensor<Readings[Id]> };
@@ -99,6 +101,11 @@ function createSharedSensor<Reading>(
         connection?.reopen();
       } else if (latestReading !== null) {
         emitReading(latestReading);
+      }
+    },
+    retryIfUnhealthy() {
+      if (connection?.isHealthy() === false) {
+        connection.reopen();
       }
     },
     subscribe(listener) {

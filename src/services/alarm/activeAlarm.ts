@@ -27,17 +27,22 @@ export function startSoundDelay(state: AlarmState, soundDelay: SoundDelay | null
 /** Adds the time for which the sound was requested to each active event, and ends a due delay. */
 export function countRingTime(state: AlarmState, monotonicMs: number): AlarmState {
   const { openEvents, soundDelay, countedUntilMs } = state.activeAlarm;
-  const elapsedMs = Math.round(monotonicMs - (soundDelay?.endMonotonicMs ?? countedUntilMs));
-  if (openEvents.length === 0 || elapsedMs < 0) {
+  if (soundDelay) {
+    // A suspension can make this call late, and the sound is requested only after it.
+    const isDue = monotonicMs >= soundDelay.endMonotonicMs;
+    return isDue ? updateActiveAlarm(state, { soundDelay: null }) : state;
+  }
+  if (openEvents.length === 0) {
     return state;
   }
+  const elapsedMs = Math.round(monotonicMs - countedUntilMs);
   const changes = getOpenEvents(state)
     .filter(event => isActiveEvent(state, event))
     .map(event => {
       const ringDurationMs = Math.min((event.ringDurationMs ?? 0) + elapsedMs, ALARM_TIMEOUT_MS);
       return [event.id, { ringDurationMs }] as const;
     });
-  return updateActiveAlarm(updateEvents(state, new Map(changes)), { soundDelay: null });
+  return updateEvents(state, new Map(changes));
 }
 
 /** Makes the open events the active ones, and copies each to its detector's record. */

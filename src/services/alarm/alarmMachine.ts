@@ -27,10 +27,10 @@ import { restoreState, type RestoreOptions } from './restoreState';
 export type EventAnnotation = Partial<Pick<AlarmEvent, 'photoId' | 'note' | 'isSeen'>>;
 
 type DetectorInput = { detectorId: DetectorId } & (
-  | { type: 'activate' }
+  | { type: 'activate'; bootId: string | null }
   | { type: 'arm' }
   | { type: 'deactivate' }
-  | { type: 'setBaseline'; baseline: Baseline; bootId: string | null }
+  | { type: 'setBaseline'; baseline: Baseline }
   | { type: 'setThreshold'; threshold: number }
   | { type: 'trigger'; eventId: string; details: TriggerDetails; soundDelay: SoundDelay | null }
   | { type: 'addFailedAttempts'; count: number }
@@ -92,13 +92,13 @@ function applyDetectorInput(state: AlarmState, input: DetectorInput, nowMs: numb
 
   switch (input.type) {
     case 'activate':
-      return updateDetector(state, detectorId, { state: 'arming' });
+      return updateDetector(state, detectorId, { state: 'arming', bootId: input.bootId });
     case 'arm':
       return updateDetector(state, detectorId, { state: 'armed', armedAt: nowMs });
     case 'deactivate':
       return turnDetectorOff(state, detectorId);
     case 'setBaseline':
-      return updateDetector(state, detectorId, { baseline: input.baseline, bootId: input.bootId });
+      return updateDetector(state, detectorId, { baseline: input.baseline });
     case 'setThreshold':
       return updateDetector(state, detectorId, { threshold: input.threshold });
     case 'trigger': {

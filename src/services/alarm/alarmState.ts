@@ -19,7 +19,6 @@ const OFF_FIELDS = {
   state: 'off',
   armedAt: null,
   baseline: null,
-  bootId: null,
   isRearmed: false,
   openEvent: null,
 } as const;

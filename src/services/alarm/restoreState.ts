@@ -5,6 +5,7 @@ import {
   mergeRingProgress,
   type AlarmEvent,
 } from '../../models/alarmEvent';
+import { hasRebooted } from '../../models/boot';
 import type { SoundDelay } from '../../models/countdown';
 import { DETECTOR_IDS, getActiveDetectorIds, type DetectorId } from '../../models/detector';
 import { MIN_GAP_MS } from '../../models/incident';
@@ -17,6 +18,7 @@ import {
   isActiveEvent,
   rearmDetector,
   turnDetectorOff,
+  updateDetector,
   updateEvent,
   type AlarmState,
 } from './alarmState';
@@ -37,9 +39,13 @@ export function restoreState(
   options: RestoreOptions,
   nowMs: number,
 ): AlarmState {
-  let state = DETECTOR_IDS.reduce(reconcileDetector, loadedState);
-  state = DETECTOR_IDS.reduce((next, id) => rearmAfterReboot(next, id, options.bootId), state);
+  let state = DETECTOR_IDS.reduce(restoreOpenEvent, loadedState);
   state = closeUnresumableEvents(state, options.downSince ?? 0);
+  state = DETECTOR_IDS.reduce(applyMissedOutcome, state);
+  state = getActiveDetectorIds(state.detectors).reduce(
+    (next, id) => applyBootId(next, id, options.bootId),
+    state,
+  );
   state = resumeEvents(state, options, nowMs);
   if (options.isPinMissing) {
     state = closeEvents(state, getOpenEvents(state), 'pin_lost', nowMs);
@@ -48,19 +54,31 @@ export function restoreState(
   return { ...state, events: applyHistoryLimit(state.events) };
 }
 
-/** Applies a closed event that the detector's record missed, or recreates a missing open one. */
-function reconcileDetector(state: AlarmState, detectorId: DetectorId): AlarmState {
+/** Completes the events from the detector's copy. Either record can have missed the latest writes. */
+function restoreOpenEvent(state: AlarmState, detectorId: DetectorId): AlarmState {
+  const { armedAt, openEvent } = state.detectors[detectorId];
+  if (!openEvent) {
+    return state;
+  }
+  const event = state.events.find(({ id }) => id === openEvent.id);
+  if (!event) {
+    const rebuiltEvent = createOpenEvent({ ...openEvent, detectorId, armedAt });
+    return { ...state, events: [rebuiltEvent, ...state.events] };
+  }
+  return isOpenEvent(event)
+    ? updateEvent(state, event.id, mergeRingProgress(event, openEvent))
+    : state;
+}
+
+/** Applies the closed event, if there is one, that ended the arming in the detector's record. */
+function applyMissedOutcome(state: AlarmState, detectorId: DetectorId): AlarmState {
   const { state: detectorState, armedAt, openEvent } = state.detectors[detectorId];
   if (detectorState === 'off' || detectorState === 'arming') {
     return state;
   }
   const ownEvents = state.events.filter(event => event.detectorId === detectorId);
-  const storedOpenEvent = ownEvents.find(isOpenEvent);
-  if (storedOpenEvent) {
-    // Either record can have missed the latest writes.
-    return openEvent?.id === storedOpenEvent.id
-      ? updateEvent(state, openEvent.id, mergeRingProgress(storedOpenEvent, openEvent))
-      : state;
+  if (ownEvents.some(isOpenEvent)) {
+    return state;
   }
   const closedEvent = ownEvents.find(event =>
     openEvent ? event.id === openEvent.id : armedAt !== null && event.armedAt === armedAt,
@@ -68,23 +86,22 @@ function reconcileDetector(state: AlarmState, detectorId: DetectorId): AlarmStat
   if (closedEvent) {
     return applyEventOutcome(state, closedEvent);
   }
-  if (openEvent) {
-    const rebuiltEvent = createOpenEvent({ ...openEvent, detectorId, armedAt });
-    return { ...state, events: [rebuiltEvent, ...state.events] };
-  }
   return detectorState === 'triggered' ? rearmDetector(state, detectorId, armedAt) : state;
 }
 
 /** After a reboot the owner has just unlocked the phone, so an older baseline would ring falsely. */
-function rearmAfterReboot(state: AlarmState, id: DetectorId, bootId: string | null): AlarmState {
+function applyBootId(state: AlarmState, id: DetectorId, bootId: string | null): AlarmState {
   const detector = state.detectors[id];
-  const hasRebooted = bootId !== null && detector.bootId !== null && detector.bootId !== bootId;
-  return hasRebooted && detector.state === 'armed'
-    ? rearmDetector(state, id, detector.armedAt)
-    : state;
+  const nextState = detector.bootId === bootId ? state : updateDetector(state, id, { bootId });
+  return detector.state === 'armed' && hasRebooted(detector.bootId, bootId)
+    ? rearmDetector(nextState, id, detector.armedAt)
+    : nextState;
 }
 
-/** A detector keeps one open event: the active one, or else its newest theft event. */
+/**
+ * A detector keeps one open event: the active one, or else its newest theft event. The detectors
+ * are left as they are, since such an event can belong to an earlier arming.
+ */
 function closeUnresumableEvents(state: AlarmState, endedAt: number): AlarmState {
   const openEvents = getOpenEvents(state);
   const candidates = [
@@ -94,7 +111,7 @@ function closeUnresumableEvents(state: AlarmState, endedAt: number): AlarmState 
   const unresumableEvents = openEvents.filter(
     event => event !== candidates.find(({ detectorId }) => detectorId === event.detectorId),
   );
-  return closeEvents(state, unresumableEvents, 'interrupted', endedAt);
+  return { ...state, events: closeEvents(state, unresumableEvents, 'interrupted', endedAt).events };
 }
 
 function resumeEvents(state: AlarmState, options: RestoreOptions, nowMs: number): AlarmState {

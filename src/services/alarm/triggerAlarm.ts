@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import type { TriggerDetails } from '../../models/alarmEvent';
+import { MAX_LIVE_AGE_MS, type TriggerDetails } from '../../models/alarmEvent';
 import { createCountdown, type SoundDelay } from '../../models/countdown';
 import type { DetectorId } from '../../models/detector';
 import { DETECTOR_TRAITS } from '../../models/detectorTraits';
@@ -29,13 +29,14 @@ function chooseSoundDelay(
   detectorId: DetectorId,
   { triggeredAt = clock.getEpochMs() }: TriggerDetails,
 ): SoundDelay | null {
-  const { needsPin, usesTriggerDelay } = DETECTOR_TRAITS[detectorId];
+  const { usesTriggerDelay } = DETECTOR_TRAITS[detectorId];
+  const ageMs = clock.getEpochMs() - triggeredAt;
+  if (!usesTriggerDelay && ageMs <= MAX_LIVE_AGE_MS) {
+    return null;
+  }
   const monotonicMs = clock.getMonotonicMs();
   const { endMonotonicMs = -Infinity } = stores.downtime.getState();
-  const followsDowntime =
-    monotonicMs - endMonotonicMs < DOWNTIME_DELAY_MS ||
-    clock.getEpochMs() - triggeredAt > MIN_GAP_MS;
-  if (needsPin && followsDowntime) {
+  if (monotonicMs - endMonotonicMs < DOWNTIME_DELAY_MS || ageMs > MIN_GAP_MS) {
     return createDowntimeDelay(monotonicMs);
   }
   const durationMs = stores.settings.getState().triggerDelaySec * 1000;

@@ -18,8 +18,8 @@ import { checkPreconditions } from './preconditions';
 const PRECONDITION_POLL_INTERVAL_MS = 500;
 
 /**
- * 'refused': `armingFailures` holds the reason. 'pin_required': the owner may have forgotten the
- * PIN, so it must be verified first. 'ignored': the detector is on, or a later call took over.
+ * 'refused': `armingFailures` holds the reason. 'pin_required': verify the PIN, then call it again.
+ * 'ignored': the detector is on, or a later call took over.
  */
 export type ActivationResult = 'started' | 'refused' | 'pin_required' | 'ignored';
 
@@ -41,7 +41,7 @@ export function createArmingService(
   permissions: PermissionService,
   pinService: PinService,
 ): ArmingService {
-  const { device, stores, engine } = context;
+  const { device, launchInfo, stores, engine } = context;
   const latestActivations = new Map<DetectorId, symbol>();
 
   function dismissFailure(id: DetectorId): void {
@@ -70,7 +70,7 @@ export function createArmingService(
     if (isObsolete()) {
       return 'ignored';
     }
-    engine.dispatch({ type: 'activate', detectorId: id });
+    engine.dispatch({ type: 'activate', detectorId: id, bootId: launchInfo.bootId });
     return 'started';
   }
 

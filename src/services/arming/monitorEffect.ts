@@ -7,16 +7,23 @@ import type {
 } from '../../detectors/detectorDefinition';
 import { DETECTOR_DEFINITIONS } from '../../detectors/detectorRegistry';
 import { createClosedEvent } from '../../models/alarmEvent';
-import { DETECTOR_IDS, type DetectorId, type DetectorState } from '../../models/detector';
+import {
+  DETECTOR_IDS,
+  type Detector,
+  type DetectorId,
+  type DetectorState,
+} from '../../models/detector';
 import type { Effect } from '../alarm/alarmEngine';
 import { triggerAlarm } from '../alarm/triggerAlarm';
 import type { ServiceContext } from '../serviceContext';
 import { abortDetector } from './preconditions';
 
 /** By the state that the detector was in before. Only a restore goes from off to armed. */
-const ARM_REASONS: Record<Exclude<DetectorState, 'armed'>, ArmReason> = {
+const ARM_REASONS: Record<DetectorState, ArmReason> = {
   off: 'restore',
   arming: 'countdownEnd',
+  // Events that are read late can show that its alarm has ended.
+  armed: 'alarmEnd',
   triggered: 'alarmEnd',
 };
 
@@ -36,20 +43,20 @@ export function createMonitorEffects(
 /** Keeps the detector's monitor running while it is not Off. */
 function createMonitorEffect(id: DetectorId, monitorContext: MonitorContext): Effect {
   let monitor: DetectorMonitor | null = null;
-  let monitoredState: DetectorState = 'off';
+  let previous: Pick<Detector, 'state' | 'armedAt'> = { state: 'off', armedAt: null };
 
   return ({ state: { detectors } }) => {
-    const { state } = detectors[id];
+    const { state, armedAt } = detectors[id];
     if (state === 'off') {
       monitor?.stop();
       monitor = null;
     } else {
       monitor ??= DETECTOR_DEFINITIONS[id].startMonitor(monitorContext);
-      if (state === 'armed' && monitoredState !== 'armed') {
-        monitor.handleArmed?.(ARM_REASONS[monitoredState]);
+      if (state === 'armed' && (previous.state !== 'armed' || previous.armedAt !== armedAt)) {
+        monitor.handleArmed?.(ARM_REASONS[previous.state]);
       }
     }
-    monitoredState = state;
+    previous = detectors[id];
   };
 }
 
@@ -62,9 +69,9 @@ function createMonitorContext(
   const { dispatch } = context.engine;
   return {
     ...environment,
+    bootId: launchInfo.bootId,
     getDetector: () => stores.detectors.getState()[detectorId],
-    saveBaseline: baseline =>
-      dispatch({ type: 'setBaseline', detectorId, baseline, bootId: launchInfo.bootId }),
+    saveBaseline: baseline => dispatch({ type: 'setBaseline', detectorId, baseline }),
     triggerAlarm: details => triggerAlarm(context, detectorId, details),
     abortDetector: reason => abortDetector(context, detectorId, reason),
     endAlarm: endReason => dispatch({ type: 'endDismissibleAlarm', detectorId, endReason }),

@@ -1,14 +1,16 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import { getServiceText } from '../../content/notificationText';
 import type { ForegroundServiceRequest } from '../../device/notifier';
 import type { Source } from '../../device/source';
 import { getActiveDetectorIds, type Detectors } from '../../models/detector';
 import { hasActiveDetector } from '../../models/detectorTraits';
 import { isPermissionMissing } from '../../models/permission';
-import { updateStore } from '../../stores/stores';
+import { areRecordsRead, updateStore } from '../../stores/stores';
 import { createRetryingSetter } from '../../utils/retry';
 import type { Effect } from '../alarm/alarmEngine';
 import { isCameraNeeded } from '../photos/cameraService';
-import type { ServiceContext } from '../serviceContext';
+import { createMonitoredRetryOptions, type ServiceContext } from '../serviceContext';
+import { createTimeFormatter } from './timeFormatter';
 
 /** A new `checkCount` has an unchanged request applied again. */
 type ServiceUpdate = (ForegroundServiceRequest & { checkCount: number }) | null;
@@ -18,18 +20,19 @@ type ServiceUpdate = (ForegroundServiceRequest & { checkCount: number }) | null;
  * because the system can stop it, and allows more types once the app is visible.
  */
 export function createForegroundServiceEffect(
-  { device, stores, engine, errorLog }: ServiceContext,
+  context: ServiceContext,
   checks: Source<void>,
 ): Effect {
-  const { clock, notifier, system } = device;
-  const stoppedState = stores.foregroundService.getInitialState();
+  const { device, stores, engine } = context;
+  const { notifier } = device;
+  const formatTime = createTimeFormatter(device);
   let checkCount = 0;
   let isRequested = false;
 
   async function applyUpdate(update: ServiceUpdate): Promise<void> {
     isRequested = update !== null;
     if (update === null) {
-      updateStore(stores.foregroundService, stoppedState);
+      updateStore(stores.foregroundService, { access: null });
       await notifier.stopForegroundService();
       return;
     }
@@ -40,25 +43,17 @@ export function createForegroundServiceEffect(
       needsCamera,
       needsMicrophone,
     });
-    if (isRequested) {
-      updateStore(stores.foregroundService, { ...access, status: 'running' });
-    }
-  }
-
-  function handleError(error: unknown): void {
-    errorLog.logError('foreground service', error);
-    if (isRequested) {
-      updateStore(stores.foregroundService, { ...stoppedState, status: 'refused' });
+    if (isRequested && !shallow(access, stores.foregroundService.getState().access)) {
+      stores.foregroundService.setState({ access });
     }
   }
 
   function createUpdate(detectors: Detectors): ServiceUpdate {
-    const { uses24HourClock } = system.displayPreferences.getValue();
     const usesMicrophone = hasActiveDetector(detectors, traits =>
       traits.requiredPermissions.includes('microphone'),
     );
     return {
-      ...getServiceText(stores.statuses.getState(), uses24HourClock),
+      ...getServiceText(stores.statuses.getState(), formatTime, stores.vehicleMode.getState().isOn),
       needsCamera: isCameraNeeded(stores),
       needsMicrophone:
         usesMicrophone && !isPermissionMissing(stores.permissions.getState().microphone),
@@ -66,12 +61,21 @@ export function createForegroundServiceEffect(
     };
   }
 
-  const setService = createRetryingSetter({ clock, onError: handleError }, applyUpdate);
+  const setService = createRetryingSetter(
+    createMonitoredRetryOptions(context, 'foreground service', 'foregroundService'),
+    applyUpdate,
+  );
   checks.subscribe(() => {
     checkCount += 1;
     engine.requestRefresh();
   });
 
-  return ({ state: { detectors } }) =>
-    setService(getActiveDetectorIds(detectors).length > 0 ? createUpdate(detectors) : null);
+  return ({ state: { detectors } }) => {
+    if (getActiveDetectorIds(detectors).length > 0) {
+      setService(createUpdate(detectors));
+    } else if (isRequested || areRecordsRead(stores, 'detectors')) {
+      // Until the stored state is known, the service that restarted the process keeps running.
+      setService(null);
+    }
+  };
 }

@@ -14,16 +14,15 @@ import { createRetryingSetter } from '../../utils/retry';
 import type { Effect } from '../alarm/alarmEngine';
 import type { AlarmState } from '../alarm/alarmState';
 import { createRetryOptions, type ServiceContext } from '../serviceContext';
+import { createTimeFormatter } from './timeFormatter';
 
 type TextSetter = (text: NotificationText | null) => void;
 
-/**
- * Derives every notification from the state, so that each goes when it stops being true. The first
- * run also removes those that a killed process left.
- */
+/** Derives every notification from the state, so that each goes when it stops being true. */
 export function createNotificationEffect(context: ServiceContext): Effect {
   const { stores } = context;
   const { notifier, system } = context.device;
+  const formatTime = createTimeFormatter(context.device);
   const settersById = new Map<string, TextSetter>();
 
   function setNotification(
@@ -37,6 +36,8 @@ export function createNotificationEffect(context: ServiceContext): Effect {
         value ? notifier.showNotification({ id, kind, ...value }) : notifier.cancelNotification(id),
       );
       settersById.set(id, setText);
+      // Removes what a killed process left. Android opens the app only for a new notification.
+      setText(null);
     }
     setText(text);
   }
@@ -49,9 +50,9 @@ export function createNotificationEffect(context: ServiceContext): Effect {
     }
   }
 
-  function updateWarnings({ detectors }: AlarmState, uses24HourClock: boolean): void {
+  function updateWarnings({ detectors }: AlarmState): void {
     const isFaultDue = stores.faultNotice.getState().phase === 'due';
-    const faultText = isFaultDue ? getFaultText(stores.statuses.getState(), uses24HourClock) : null;
+    const faultText = isFaultDue ? getFaultText(stores.statuses.getState(), formatTime) : null;
     setNotification('not-watching', 'warning', faultText);
 
     const isStateUnknown = !areRecordsRead(stores, 'detectors') && !system.isForeground.getValue();
@@ -76,7 +77,8 @@ export function createNotificationEffect(context: ServiceContext): Effect {
     }
   }
 
-  function updateMissedAlarms({ events }: AlarmState, uses24HourClock: boolean): void {
+  function updateMissedAlarms({ events }: AlarmState): void {
+    const { uses24HourClock } = system.displayPreferences.getValue();
     const missedEvents = events.filter(
       ({ endReason, isSeen }) =>
         !isSeen && (endReason === 'timeout' || endReason === 'reported_late'),
@@ -89,9 +91,8 @@ export function createNotificationEffect(context: ServiceContext): Effect {
   }
 
   return ({ state }) => {
-    const { uses24HourClock } = system.displayPreferences.getValue();
     updateAlarms(state);
-    updateWarnings(state, uses24HourClock);
-    updateMissedAlarms(state, uses24HourClock);
+    updateWarnings(state);
+    updateMissedAlarms(state);
   };
 }

@@ -1,13 +1,17 @@
 import { isWakeLockNeeded } from '../../models/detectorTraits';
 import { createRetryingSetter } from '../../utils/retry';
 import type { Effect } from '../alarm/alarmEngine';
-import { createRetryOptions, type ServiceContext } from '../serviceContext';
+import {
+  createMonitoredRetryOptions,
+  createRetryOptions,
+  type ServiceContext,
+} from '../serviceContext';
 
 /** Holds the wake lock while a sensor or a timer must run with the screen off. */
 export function createWakeLockEffect(context: ServiceContext): Effect {
   const { device, stores } = context;
   const setWakeLock = createRetryingSetter(
-    createRetryOptions(context, 'wake lock'),
+    createMonitoredRetryOptions(context, 'wake lock', 'wakeLock'),
     device.system.setWakeLock,
   );
   return ({ state }) =>

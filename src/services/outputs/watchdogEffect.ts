@@ -1,7 +1,8 @@
-import { APP_STOPPED_TEXT } from '../../content/notificationText';
-import type { AppNotification } from '../../device/notifier';
+import { APP_STOPPED_TEXT, PAUSED_BY_CALL_TEXT } from '../../content/notificationText';
+import type { NotificationText } from '../../device/notifier';
 import type { RestartPolicy } from '../../device/system';
 import { getActiveDetectorIds } from '../../models/detector';
+import { getFaultKinds } from '../../models/detectorStatus';
 import { areRecordsRead } from '../../stores/stores';
 import { createRetryingSetter } from '../../utils/retry';
 import { createTaskToggle } from '../../utils/taskSet';
@@ -15,7 +16,7 @@ const RESTART_POLICY: RestartPolicy = {
   notice: APP_STOPPED_TEXT,
 };
 
-const NOTIFICATION: AppNotification = { id: 'watchdog', kind: 'warning', ...APP_STOPPED_TEXT };
+const NOTIFICATION_ID = 'watchdog';
 const NOTIFICATION_DELAY_MS = 30_000;
 const RESCHEDULE_INTERVAL_MS = 10_000;
 
@@ -46,23 +47,37 @@ function createRestartWatchdog(context: ServiceContext): SetWatchdog {
 /** iOS does not restart an app, so a notification is postponed for as long as the app runs. */
 function createNotificationWatchdog(context: ServiceContext): SetWatchdog {
   const { clock, notifier } = context.device;
-  const setScheduledAt = createRetryingSetter(
+  const setSchedule = createRetryingSetter(
     createRetryOptions(context, 'watchdog'),
-    (monotonicMs: number | null) =>
-      monotonicMs === null
-        ? notifier.cancelNotification(NOTIFICATION.id)
-        : notifier.scheduleNotification(NOTIFICATION, NOTIFICATION_DELAY_MS),
+    (schedule: { intervalIndex: number; text: NotificationText } | null) =>
+      schedule === null
+        ? notifier.cancelNotification(NOTIFICATION_ID)
+        : notifier.scheduleNotification(
+            { id: NOTIFICATION_ID, kind: 'warning', ...schedule.text },
+            NOTIFICATION_DELAY_MS,
+          ),
   );
-  const postponeNotification = (): void => setScheduledAt(clock.getMonotonicMs());
-  const setPostponing = createTaskToggle(() => {
-    postponeNotification();
-    return startInterval(clock, RESCHEDULE_INTERVAL_MS, postponeNotification);
-  });
+
+  /** Takes effect once per RESCHEDULE_INTERVAL_MS, and when the text changes. */
+  function postponeNotification(): void {
+    const isInCall = getFaultKinds(context.stores.statuses.getState()).includes('phone_call');
+    setSchedule({
+      intervalIndex: Math.floor(clock.getMonotonicMs() / RESCHEDULE_INTERVAL_MS),
+      text: isInCall ? PAUSED_BY_CALL_TEXT : APP_STOPPED_TEXT,
+    });
+  }
+
+  const setPostponing = createTaskToggle(() =>
+    startInterval(clock, RESCHEDULE_INTERVAL_MS, postponeNotification),
+  );
 
   return isEnabled => {
     setPostponing(isEnabled);
-    if (!isEnabled) {
-      setScheduledAt(null);
+    if (isEnabled) {
+      // After a suspension the effects run before the timer does.
+      postponeNotification();
+    } else {
+      setSchedule(null);
     }
   };
 }

@@ -8,7 +8,9 @@ export type StoredFields = Record<string, unknown>;
 type Migration = (fields: StoredFields) => StoredFields;
 
 /** Entry N converts format N + 1 to format N + 2. A record without a migration is unchanged. */
-const MIGRATIONS: readonly Partial<Record<RecordName, Migration>>[] = [{ events: addEventEnding }];
+const MIGRATIONS: readonly Partial<Record<RecordName, Migration>>[] = [
+  { events: addEventEnding, detectors: addRearmedFlags },
+];
 
 export const FORMAT_VERSION = MIGRATIONS.length + 1;
 
@@ -38,4 +40,13 @@ function addEventEnding(event: StoredFields): StoredFields {
     auto_timeout: ringDurationMs === ALARM_TIMEOUT_MS ? 'timeout' : 'interrupted',
   };
   return { ringDurationMs, endReason: endReasons[String(outcome)], isSeen: true, ...event };
+}
+
+/** In format 1, an armed detector without a baseline was waiting for one after a timeout. */
+function addRearmedFlags(detectors: StoredFields): StoredFields {
+  const entries = Object.entries(detectors).map(([id, value]) => {
+    const detector: StoredFields = Object(value);
+    return [id, { isRearmed: detector.state === 'armed' && !detector.baseline, ...detector }];
+  });
+  return Object.fromEntries(entries);
 }

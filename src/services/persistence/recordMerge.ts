@@ -66,5 +66,6 @@ export function mergeEvents(stored: AlarmEvent, rebuilt: AlarmEvent): AlarmEvent
     wasInterrupted: true,
     interruptedMs: stored.interruptedMs + rebuilt.interruptedMs,
     wrongPinCount: stored.wrongPinCount + rebuilt.wrongPinCount,
+    failedAttempts: stored.failedAttempts && stored.failedAttempts + (rebuilt.failedAttempts ?? 0),
   };
 }

@@ -99,8 +99,12 @@ export function createCameraService(context: ServiceContext): CameraService {
 
   return {
     preloadLibrary,
-    isAccessible: () =>
-      system.isForeground.getValue() || stores.foregroundService.getState().hasCamera,
+    isAccessible() {
+      const hasServiceAccess =
+        stores.foregroundService.getState().access?.hasCamera === true &&
+        !stores.failingCalls.getState().foregroundService;
+      return system.isForeground.getValue() || hasServiceAccess;
+    },
     takePicture() {
       pendingPictureCount += 1;
       updateTorch();

@@ -29,6 +29,7 @@ export function createPhotoCapture(
 ): PhotoCapture {
   const { clock, photoDirectory, system } = device;
   const capturingIds = new Set<string>();
+  const saveAttemptedIds = new Set<string>();
 
   function findEvent(eventId: string): AlarmEvent | undefined {
     return stores.events.getState().items.find(({ id }) => id === eventId);
@@ -46,7 +47,12 @@ export function createPhotoCapture(
   /** Links the photo as soon as its file is saved, also after SAVE_TIMEOUT_MS. */
   async function savePhoto(event: AlarmEvent, temporaryPath: string): Promise<void> {
     const photo = { ...createPhotoRecord(event), takenAt: clock.getEpochMs() };
-    await photoDirectory.saveFile(temporaryPath, photo.filePath);
+    // A save that timed out may have written the file, and a second one would replace or remove it.
+    const files = saveAttemptedIds.has(event.id) ? await photoDirectory.listFiles() : [];
+    saveAttemptedIds.add(event.id);
+    if (!files.some(({ fileName }) => fileName === photo.filePath)) {
+      await photoDirectory.saveFile(temporaryPath, photo.filePath);
+    }
     if (findEventAwaitingPhoto(event.id)) {
       stores.photos.setState(({ items }) => ({ items: [photo, ...items] }));
       annotateEvent(event.id, { photoId: photo.id, note: null });

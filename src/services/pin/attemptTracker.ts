@@ -9,11 +9,16 @@ import { createPinLockout } from './pinLockout';
 const MAX_WRONG_COUNT = 5;
 const IDLE_RESET_MS = 10 * 60_000;
 const CONFIRMATION_INTERVAL_MS = 30 * 24 * 60 * 60_000;
+/** Long enough for the activation that follows a PIN prompt to check its preconditions. */
+const RECENT_PIN_MS = 3000;
 
 /** Counts the attempts at every PIN prompt. */
 export interface AttemptTracker {
   isLockedOut(): boolean;
-  /** True if the last attempt was wrong, or none was correct for CONFIRMATION_INTERVAL_MS. */
+  /**
+   * True if activating a theft detector needs the PIN: the owner may have forgotten it, or the
+   * detectors' stored state is unknown and activating one could replace its armed state.
+   */
   isConfirmationNeeded(): boolean;
   /** Counts an attempt as wrong before it is hashed, so that killing the app cannot undo it. */
   beginAttempt(): void;
@@ -32,7 +37,7 @@ export function createAttemptTracker(
   const { pinAttempts } = stores;
   const lockout = createPinLockout(context);
   let lastAttemptMonotonicMs: number | null = null;
-  let hasAcceptedPin = false;
+  let lastCorrectMonotonicMs: number | null = null;
   let hasCheckedStorage = false;
 
   /** Only an attempt of an earlier process is timed on the wall clock. */
@@ -40,6 +45,17 @@ export function createAttemptTracker(
     return lastAttemptMonotonicMs === null
       ? clock.getEpochMs() - (pinAttempts.getState().lastAttemptAt ?? clock.getEpochMs())
       : clock.getMonotonicMs() - lastAttemptMonotonicMs;
+  }
+
+  function mayHaveForgottenPin(): boolean {
+    const { wrongCount, streakCount, lastCorrectAt } = pinAttempts.getState();
+    const unusedMs = lastCorrectAt === null ? 0 : clock.getEpochMs() - lastCorrectAt;
+    const wasLastAttemptWrong = wrongCount > 0 || streakCount > 0;
+    return lockout.isActive() || wasLastAttemptWrong || unusedMs >= CONFIRMATION_INTERVAL_MS;
+  }
+
+  function hasRecentCorrectPin(): boolean {
+    return clock.getMonotonicMs() - (lastCorrectMonotonicMs ?? -Infinity) <= RECENT_PIN_MS;
   }
 
   function enforceLimit(): void {
@@ -71,19 +87,15 @@ export function createAttemptTracker(
 
   /** If the count cannot be read or written, the previous process may have been locked out. */
   async function lockOutUnlessStorable(): Promise<void> {
-    if (!(await persistence.saveRecord('pinAttempts')) && !hasAcceptedPin) {
+    if (!(await persistence.saveRecord('pinAttempts')) && lastCorrectMonotonicMs === null) {
       lockout.startLockout();
     }
   }
 
   return {
     isLockedOut: lockout.isActive,
-    isConfirmationNeeded() {
-      const { wrongCount, streakCount, lastCorrectAt } = pinAttempts.getState();
-      const unusedMs = lastCorrectAt === null ? 0 : clock.getEpochMs() - lastCorrectAt;
-      const wasLastAttemptWrong = wrongCount > 0 || streakCount > 0;
-      return lockout.isActive() || wasLastAttemptWrong || unusedMs >= CONFIRMATION_INTERVAL_MS;
-    },
+    isConfirmationNeeded: () =>
+      mayHaveForgottenPin() || (!areRecordsRead(stores, 'detectors') && !hasRecentCorrectPin()),
     beginAttempt() {
       const previousCount = getIdleMs() >= IDLE_RESET_MS ? 0 : pinAttempts.getState().wrongCount;
       pinAttempts.setState({ wrongCount: previousCount + 1, lastAttemptAt: clock.getEpochMs() });
@@ -95,7 +107,7 @@ export function createAttemptTracker(
       enforceLimit();
     },
     recordCorrectPin() {
-      hasAcceptedPin = true;
+      lastCorrectMonotonicMs = clock.getMonotonicMs();
       pinAttempts.setState({
         wrongCount: 0,
         streakCount: 0,

@@ -5,12 +5,14 @@ import { isWakeLockNeeded } from '../../models/detectorTraits';
 import { FAULT_PERMISSION_IDS } from '../../models/fault';
 import { PERMISSION_IDS, type PermissionId } from '../../models/permission';
 import { LOW_BATTERY_PERCENT, MIN_CHARGE_LIMIT_PERCENT } from '../../models/power';
+import type { PhoneConditions } from '../../stores/runtimeStores';
 import { updateStore } from '../../stores/stores';
+import { createRetryingCall } from '../../utils/retry';
 import { createTaskToggle } from '../../utils/taskSet';
 import { applyTimeout, startInterval } from '../../utils/timers';
 import type { Effect } from '../alarm/alarmEngine';
 import type { PermissionService } from '../permissionService';
-import type { ServiceContext } from '../serviceContext';
+import { createMonitoredRetryOptions, type ServiceContext } from '../serviceContext';
 
 /** Half of the 10 s within which the status must name a fault. */
 const CHECK_INTERVAL_MS = 5000;
@@ -26,22 +28,35 @@ export interface ConditionMonitor {
 }
 
 export function createConditionMonitor(
-  { device: { clock, system }, stores, errorLog }: ServiceContext,
+  context: ServiceContext,
   sensors: SharedSensors,
   permissions: PermissionService,
 ): ConditionMonitor {
+  const { stores } = context;
+  const { clock, system } = context.device;
   const checkListeners = new Set<() => void>();
   let observerCount = 0;
 
-  async function checkAudio(): Promise<void> {
-    const audioStatus = await applyTimeout(clock, CHECK_INTERVAL_MS, system.getAudioStatus());
-    updateStore(stores.conditions, audioStatus);
+  function isMonitoring(): boolean {
+    return observerCount > 0 || getActiveDetectorIds(stores.detectors.getState()).length > 0;
   }
+
+  /** Resets the store while nothing keeps it current, so that no outdated warning is shown later. */
+  function updateConditions(changes: Partial<PhoneConditions> = {}): void {
+    updateStore(stores.conditions, isMonitoring() ? changes : stores.conditions.getInitialState());
+  }
+
+  const checkAudio = createRetryingCall(
+    createMonitoredRetryOptions(context, 'audio status', 'audioStatus'),
+    // An answer that arrives after the next check has started is outdated.
+    async () =>
+      updateConditions(await applyTimeout(clock, CHECK_INTERVAL_MS, system.getAudioStatus())),
+  );
 
   async function checkPower(): Promise<void> {
     const power = await readSensor(sensors.power, clock);
     const isAtLimit = power?.isChargingPaused && power.levelPercent >= MIN_CHARGE_LIMIT_PERCENT;
-    updateStore(stores.conditions, {
+    updateConditions({
       isBatteryLow:
         power !== null && !power.isPluggedIn && power.levelPercent < LOW_BATTERY_PERCENT,
       chargeLimitPercent: isAtLimit ? power.levelPercent : null,
@@ -50,8 +65,8 @@ export function createConditionMonitor(
 
   function checkConditions(permissionIds: readonly PermissionId[]): void {
     permissions.refreshPermissions(permissionIds);
-    if (observerCount > 0 || getActiveDetectorIds(stores.detectors.getState()).length > 0) {
-      checkAudio().catch(error => errorLog.logError('audio status', error));
+    if (isMonitoring()) {
+      checkAudio();
       checkPower();
       checkListeners.forEach(notifyListener => notifyListener());
     }
@@ -68,16 +83,26 @@ export function createConditionMonitor(
     return () => {
       observerCount -= 1;
       setPolling(observerCount > 0);
+      updateConditions();
     };
   }
 
-  system.conditionChanges.subscribe(() => checkConditions(PERMISSION_IDS));
-  system.isForeground.subscribe(() => checkConditions(PERMISSION_IDS));
+  /** The change may have lifted whatever was stopping a sensor. */
+  function handleSystemChange(): void {
+    Object.values(sensors).forEach(sensor => sensor.retryIfUnhealthy());
+    checkConditions(PERMISSION_IDS);
+  }
+
+  system.conditionChanges.subscribe(handleSystemChange);
+  system.isForeground.subscribe(handleSystemChange);
   const setObserving = createTaskToggle(observeConditions);
 
   return {
     observeConditions,
-    effect: ({ state }) => setObserving(isWakeLockNeeded(state.detectors)),
+    effect({ state }) {
+      setObserving(isWakeLockNeeded(state.detectors));
+      updateConditions();
+    },
     checks: {
       subscribe(listener) {
         checkListeners.add(listener);

@@ -4,7 +4,11 @@ import type { Detector, DetectorId } from '../../models/detector';
 import type { DetectorStatus } from '../../models/detectorStatus';
 import { DETECTOR_TRAITS, isForegroundOnly } from '../../models/detectorTraits';
 import { PERMISSION_FAULTS, type FaultKind } from '../../models/fault';
-import { isPermissionMissing, type RequiredPermissionId } from '../../models/permission';
+import {
+  ESSENTIAL_PERMISSION_IDS,
+  isPermissionMissing,
+  type RequiredPermissionId,
+} from '../../models/permission';
 import type { StoreStates } from '../../stores/stores';
 
 /** Everything outside a detector's own record that its status depends on. */
@@ -12,6 +16,7 @@ export type StatusInputs = Pick<
   StoreStates,
   | 'capabilities'
   | 'conditions'
+  | 'failingCalls'
   | 'foregroundService'
   | 'permissions'
   | 'settings'
@@ -47,7 +52,8 @@ export function findFault(
     findBackgroundFault(id, inputs) ??
     findSensorFault(id, inputs) ??
     (isWaiting ? DETECTOR_TRAITS[id].waitingFault : null) ??
-    findAudibilityFault(inputs)
+    findAudibilityFault(inputs) ??
+    findCheckFault(id, inputs)
   );
 }
 
@@ -62,14 +68,14 @@ export function findPermissionFault(
 }
 
 function findBackgroundFault(id: DetectorId, inputs: StatusInputs): FaultKind | null {
-  const { foregroundService: service, permissions, platform, isForeground } = inputs;
+  const { conditions, failingCalls, permissions, platform, isForeground } = inputs;
   if (isPermissionMissing(permissions.background)) {
     return 'background_restricted';
   }
-  if (service.status === 'refused') {
-    return 'service_refused';
+  if (failingCalls.foregroundService || failingCalls.wakeLock) {
+    return platform === 'ios' && conditions.isMicrophoneBusy ? 'phone_call' : 'service_refused';
   }
-  const lacksMicrophone = service.status === 'running' && !service.hasMicrophone;
+  const lacksMicrophone = inputs.foregroundService.access?.hasMicrophone === false;
   const needsForeground = isForegroundOnly(id, platform) || (usesMicrophone(id) && lacksMicrophone);
   return needsForeground && !isForeground ? 'foreground_needed' : null;
 }
@@ -78,8 +84,15 @@ function findSensorFault(id: DetectorId, inputs: StatusInputs): FaultKind | null
   if (!inputs.unhealthySensors[DETECTOR_DEFINITIONS[id].sensorId]) {
     return null;
   }
-  return usesMicrophone(id) && inputs.conditions.isMicrophoneBusy
-    ? 'microphone_busy'
+  if (!usesMicrophone(id)) {
+    return 'sensor_unresponsive';
+  }
+  if (inputs.conditions.isMicrophoneBusy) {
+    return 'microphone_busy';
+  }
+  // iOS does not start a recording in the background.
+  return inputs.platform === 'ios' && !inputs.isForeground
+    ? 'foreground_needed'
     : 'sensor_unresponsive';
 }
 
@@ -95,6 +108,16 @@ function findAudibilityFault({
     return 'do_not_disturb';
   }
   return conditions.mediaVolumePercent === 0 ? 'system_volume_zero' : null;
+}
+
+function findCheckFault(id: DetectorId, inputs: StatusInputs): FaultKind | null {
+  const { failingCalls, permissions, platform } = inputs;
+  const { requiredPermissions } = DETECTOR_TRAITS[id];
+  const isPermissionUnknown = [...requiredPermissions, ...ESSENTIAL_PERMISSION_IDS].some(
+    permissionId => failingCalls[permissionId] && permissions[permissionId] !== 'unavailable',
+  );
+  const isVolumeUnknown = platform === 'ios' && failingCalls.audioStatus;
+  return isPermissionUnknown || isVolumeUnknown ? 'check_failed' : null;
 }
 
 function usesMicrophone(id: DetectorId): boolean {

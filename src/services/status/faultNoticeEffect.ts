@@ -7,7 +7,10 @@ import type { Effect } from '../alarm/alarmEngine';
 import type { ServiceContext } from '../serviceContext';
 
 const NOTICE_DELAY_MS = 30_000;
-/** These do not end by themselves, and the process may be frozen before the delay has passed. */
+/**
+ * These do not end by themselves, and Android may freeze the process before the delay has passed.
+ * On iOS the watchdog notification reports a frozen process.
+ */
 const IMMEDIATE_FAULTS: readonly FaultKind[] = [
   'service_refused',
   'background_restricted',
@@ -31,7 +34,8 @@ export function createFaultNoticeEffect({ device, stores }: ServiceContext): Eff
     if (device.system.isForeground.getValue()) {
       return 'none';
     }
-    return faultKinds.some(kind => IMMEDIATE_FAULTS.includes(kind)) ? 'due' : 'pending';
+    const isImmediate = faultKinds.some(kind => IMMEDIATE_FAULTS.includes(kind));
+    return isImmediate && device.system.platform === 'android' ? 'due' : 'pending';
   }
 
   return () => {

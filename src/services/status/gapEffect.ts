@@ -1,48 +1,30 @@
-import { v4 as createUuid } from 'uuid';
 import { getDetectorIdsWithFault, getFaultKinds } from '../../models/detectorStatus';
 import { isReportableFault, type FaultKind } from '../../models/fault';
-import { MIN_GAP_MS } from '../../models/incident';
 import { createTaskSet } from '../../utils/taskSet';
 import { startInterval } from '../../utils/timers';
 import type { Effect } from '../alarm/alarmEngine';
-import { saveIncident } from '../history/incidents';
 import type { ServiceContext } from '../serviceContext';
+import type { RecordGapPeriod } from './gapRecorder';
+import { HEARTBEAT_INTERVAL_MS } from './heartbeatEffect';
 
-/** Records each fault that lasts MIN_GAP_MS as a gap, and extends the gap until the fault ends. */
-export function createGapEffect({ device: { clock }, stores }: ServiceContext): Effect {
+/** Records each fault as part of a gap: at its start, periodically in case of a kill, and at its end. */
+export function createGapEffect(
+  { device: { clock }, stores }: ServiceContext,
+  recordGapPeriod: RecordGapPeriod,
+): Effect {
   const setFaultKinds = createTaskSet((reason: FaultKind) => {
-    const id = createUuid();
-    const startedAt = clock.getEpochMs();
-    const startMonotonicMs = clock.getMonotonicMs();
-    const detectorIds = new Set(getDetectorIdsWithFault(stores.statuses.getState(), reason));
-    let wasSaved = false;
+    const startMs = clock.getMonotonicMs();
 
-    function saveGap(): void {
-      const durationMs = Math.round(clock.getMonotonicMs() - startMonotonicMs);
-      const savedGap = stores.incidents.getState().items.find(incident => incident.id === id);
-      const wasDeleted = wasSaved && !savedGap;
-      if (durationMs < MIN_GAP_MS || wasDeleted) {
-        return;
-      }
-      for (const detectorId of getDetectorIdsWithFault(stores.statuses.getState(), reason)) {
-        detectorIds.add(detectorId);
-      }
-      wasSaved = true;
-      saveIncident(stores, {
-        id,
-        kind: 'gap',
-        reason,
-        detectorIds: [...detectorIds],
-        startedAt,
-        endedAt: startedAt + durationMs,
-        isSeen: savedGap?.isSeen ?? false,
-      });
+    function recordFault(isContinued: boolean): void {
+      const detectorIds = getDetectorIdsWithFault(stores.statuses.getState(), reason);
+      recordGapPeriod({ reason, detectorIds, startMs, endMs: clock.getMonotonicMs(), isContinued });
     }
 
-    const cancelInterval = startInterval(clock, MIN_GAP_MS, saveGap);
+    recordFault(false);
+    const cancelInterval = startInterval(clock, HEARTBEAT_INTERVAL_MS, () => recordFault(true));
     return () => {
       cancelInterval();
-      saveGap();
+      recordFault(true);
     };
   });
 

@@ -1,4 +1,3 @@
-import { v4 as createUuid } from 'uuid';
 import { getActiveDetectorIds } from '../../models/detector';
 import { isWakeLockNeeded } from '../../models/detectorTraits';
 import { MIN_GAP_MS } from '../../models/incident';
@@ -6,10 +5,10 @@ import { areRecordsRead, updateStore } from '../../stores/stores';
 import { createTaskToggle } from '../../utils/taskSet';
 import { startInterval } from '../../utils/timers';
 import type { Effect } from '../alarm/alarmEngine';
-import { saveIncident } from '../history/incidents';
 import type { ServiceContext } from '../serviceContext';
+import type { RecordGapPeriod } from './gapRecorder';
 
-const HEARTBEAT_INTERVAL_MS = 10_000;
+export const HEARTBEAT_INTERVAL_MS = 10_000;
 
 /** The epoch time at which the app last ran with a detector on. Null if none was, or if unknown. */
 export function getDownSince({ stores, launchInfo }: ServiceContext): number | null {
@@ -22,7 +21,10 @@ export function getDownSince({ stores, launchInfo }: ServiceContext): number | n
 }
 
 /** Stores a heartbeat, and records the time for which the app was dead or suspended. */
-export function createHeartbeatEffect(context: ServiceContext): Effect {
+export function createHeartbeatEffect(
+  context: ServiceContext,
+  recordGapPeriod: RecordGapPeriod,
+): Effect {
   const { stores } = context;
   const { clock, system } = context.device;
   /** The monotonic time at which the detectors' record was read, so that watching resumed. */
@@ -34,30 +36,29 @@ export function createHeartbeatEffect(context: ServiceContext): Effect {
   /** Both times are monotonic. */
   function recordDowntime(startMs: number, endMs: number): void {
     const detectorIds = getActiveDetectorIds(stores.detectors.getState());
-    if (endMs - startMs <= MIN_GAP_MS || detectorIds.length === 0) {
+    if (detectorIds.length === 0) {
       return;
     }
-    stores.downtime.setState({ endMonotonicMs: endMs });
-    saveIncident(stores, {
-      id: createUuid(),
-      kind: 'gap',
-      reason: 'app_not_running',
-      detectorIds,
-      startedAt: Math.round(startMs + getEpochOffsetMs()),
-      endedAt: Math.round(endMs + getEpochOffsetMs()),
-      isSeen: false,
-    });
+    recordGapPeriod({ reason: 'app_not_running', detectorIds, startMs, endMs, isContinued: false });
+    if (endMs - startMs > MIN_GAP_MS) {
+      stores.downtime.setState({ endMonotonicMs: endMs });
+    }
   }
 
-  function getEpochOffsetMs(): number {
-    return clock.getEpochMs() - clock.getMonotonicMs();
+  /** The time of the last heartbeat, if the one after it has been missed. */
+  function getSuspensionStartMs(): number | null {
+    const ageMs = clock.getMonotonicMs() - (backgroundBeatMs ?? Infinity);
+    return ageMs > 2 * HEARTBEAT_INTERVAL_MS ? backgroundBeatMs : null;
   }
 
   function storeHeartbeat(): void {
     const monotonicMs = clock.getMonotonicMs();
     const detectors = stores.detectors.getState();
     const isPeriodic = isWakeLockNeeded(detectors);
-    recordDowntime(backgroundBeatMs ?? monotonicMs, monotonicMs);
+    const suspensionStartMs = getSuspensionStartMs();
+    if (suspensionStartMs !== null) {
+      recordDowntime(suspensionStartMs, monotonicMs);
+    }
     backgroundBeatMs = isPeriodic && !system.isForeground.getValue() ? monotonicMs : null;
     if (hasCheckedPreviousProcess) {
       const isAnyDetectorOn = getActiveDetectorIds(detectors).length > 0;
@@ -75,7 +76,7 @@ export function createHeartbeatEffect(context: ServiceContext): Effect {
       hasCheckedPreviousProcess = true;
       const downSince = getDownSince(context);
       if (downSince !== null) {
-        recordDowntime(downSince - getEpochOffsetMs(), restoredMs);
+        recordDowntime(downSince - clock.getEpochMs() + clock.getMonotonicMs(), restoredMs);
       }
     }
   }
@@ -86,7 +87,7 @@ export function createHeartbeatEffect(context: ServiceContext): Effect {
   system.isForeground.subscribe(storeHeartbeat);
 
   return ({ input, state }) => {
-    if (input.type !== 'refresh') {
+    if (input.type !== 'refresh' || getSuspensionStartMs() !== null) {
       checkPreviousProcess();
       storeHeartbeat();
     }

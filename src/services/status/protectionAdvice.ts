@@ -1,13 +1,15 @@
-import { isPermissionMissing, type PermissionId } from '../../models/permission';
+import {
+  ESSENTIAL_PERMISSION_IDS,
+  isPermissionMissing,
+  type PermissionId,
+} from '../../models/permission';
 import type { StoreStates } from '../../stores/stores';
 
-/** Without these an alarm does not work. */
-const ESSENTIAL_IDS = ['background', 'doNotDisturb'] as const;
 /** These make it harder for the system, or a thief, to stop the app. */
 const RECOMMENDED_IDS = ['admin', 'batteryExemption', 'powerManager'] as const;
 
 export interface ProtectionAdvice {
-  permissionId: (typeof ESSENTIAL_IDS | typeof RECOMMENDED_IDS)[number];
+  permissionId: (typeof ESSENTIAL_PERMISSION_IDS | typeof RECOMMENDED_IDS)[number];
   isDismissible: boolean;
 }
 
@@ -17,7 +19,7 @@ export function getProtectionAdvice({
   hints,
 }: Pick<StoreStates, 'permissions' | 'hints'>): ProtectionAdvice | null {
   const isMissing = (id: PermissionId): boolean => isPermissionMissing(permissions[id]);
-  const essentialId = ESSENTIAL_IDS.find(isMissing);
+  const essentialId = ESSENTIAL_PERMISSION_IDS.find(isMissing);
   if (essentialId) {
     return { permissionId: essentialId, isDismissible: false };
   }
