@@ -1,30 +1,16 @@
 import fc, { type Arbitrary } from 'fast-check';
-import { DETECTOR_IDS } from '../../src/models/detector';
+import { DETECTOR_IDS, type DetectorId } from '../../src/models/detector';
 import { SOUND_IDS } from '../../src/models/settings';
+import { CALL_FAULT_MODES, DEVICE_CALL_NAMES } from '../fakes/callFaults';
 import type { PhoneState } from '../fakes/phoneState';
+import { ACCELEROMETER_FAULTS, MICROPHONE_FAULTS } from '../fakes/readingFaults';
 import { MINUTE_MS } from '../support/testApp';
-import type { PhoneAction, UserAction } from './actions';
-import { CORRECT_PIN, WRONG_PIN } from './simulation';
+import { NO_FAULTS } from './faults';
+import type { PhoneAction, PhoneControl } from './phoneActions';
+import { ARMABLE_STATE, type Setup } from './simulation';
+import type { GuardedAction, UserAction } from './userActions';
 
-export interface Step {
-  /** If set, the process is killed after that many more writes, in this step or a later one. */
-  killAfterWriteCount: number | null;
-  action: PhoneAction;
-  /** The time that passes after the action. */
-  delayMs: number;
-}
-
-export const NO_FAULTS: Partial<PhoneState> = {
-  failingReads: [],
-  failingWrites: [],
-  storageDelayMs: 0,
-  failingSounds: [],
-  stalledSensors: [],
-  photoFault: 'none',
-  areNotificationsFailing: false,
-};
-
-function chooseWeighted<Value>(...choices: [number, Arbitrary<Value>][]): Arbitrary<Value> {
+export function chooseWeighted<Value>(...choices: [number, Arbitrary<Value>][]): Arbitrary<Value> {
   return fc.oneof(...choices.map(([weight, arbitrary]) => ({ weight, arbitrary })));
 }
 
@@ -35,104 +21,178 @@ function defineAction<const Type extends string, Fields extends object = object>
   return fc.record<Fields>(fields).map(values => ({ type, ...(values as Fields) }));
 }
 
-const pin = fc.constantFrom(CORRECT_PIN, WRONG_PIN);
-const index = fc.nat(9);
-const keyFragments = fc.oneof(
-  fc.constant(['lapwing']),
-  fc.subarray(['events', 'photos', 'detectors', 'settings', 'failCounter', 'pinAttempts']),
+/** Their sample streams cost more CPU time than all the rest, so they are activated less often. */
+const STREAMING_IDS: DetectorId[] = ['motion', 'clap_find'];
+const NON_STREAMING_IDS = DETECTOR_IDS.filter(id => !STREAMING_IDS.includes(id));
+
+const detectorId = fc.constantFrom(...DETECTOR_IDS);
+export const detectorIds = chooseWeighted<readonly DetectorId[]>(
+  [3, fc.tuple(detectorId)],
+  // Alone, it runs without a wake lock or a timer.
+  [2, fc.constant(['wrong_password'])],
+  [4, fc.subarray(NON_STREAMING_IDS, { minLength: 1 })],
+  [2, fc.subarray([...DETECTOR_IDS], { minLength: 1 })],
 );
 
-const userAction = chooseWeighted<UserAction>(
-  [8, defineAction('activate', { detectorIds: fc.subarray([...DETECTOR_IDS], { minLength: 1 }) })],
-  [10, defineAction('stopWithPin', { pin })],
-  [3, defineAction('deactivate', { pin, detectorId: fc.constantFrom(...DETECTOR_IDS) })],
-  [1, defineAction('changePin', { pin })],
-  [2, defineAction('stopWithoutPin')],
+const index = fc.nat(9);
+const purpose = fc.constantFrom('stopAlarm', 'turnOff', 'unlockApp', 'changePin');
+
+export const keyFragments = fc.oneof(
+  fc.tuple(fc.constantFrom('lapwing', 'events', 'detectors')),
+  fc.subarray([
+    'events',
+    'photos',
+    'photoDeletions',
+    'incidents',
+    'detectors',
+    'settings',
+    'failCounter',
+    'pinAttempts',
+    'vehicleMode',
+    'heartbeat',
+  ]),
+);
+
+const preferences = fc.record({
+  soundId: fc.constantFrom('siren', 'rooster'),
+  volume: chooseWeighted([9, fc.constantFrom(100, 40)], [1, fc.constant(0)]),
+  flash: fc.boolean(),
+  triggerDelaySec: fc.constantFrom(0, 3, 10),
+  photoOnEveryAlarm: fc.boolean(),
+});
+
+export const setup: Arbitrary<Setup> = fc.record({
+  platform: chooseWeighted<Setup['platform']>([2, fc.constant('android')], [1, fc.constant('ios')]),
+  permissions: fc.record({ batteryExemption: fc.constantFrom('granted', 'blocked') }),
+  preferences,
+});
+
+export const guardedAction = chooseWeighted<GuardedAction>(
+  [2, defineAction('setPreferences', { changes: preferences })],
   [1, defineAction('setThreshold', { threshold: fc.integer({ min: 1, max: 3 }) })],
-  [
-    2,
-    defineAction('setPreferences', {
-      changes: fc.record({ soundId: fc.constantFrom('siren', 'rooster'), flash: fc.boolean() }),
-    }),
-  ],
-  [2, defineAction('startPreview', { soundId: fc.constantFrom(...SOUND_IDS) })],
-  [1, defineAction('stopPreview')],
+  [2, defineAction('setVehicleMode', { isOn: fc.boolean() })],
   [2, defineAction('deleteEvent', { index })],
   [2, defineAction('deletePhoto', { index })],
+  [1, defineAction('deleteIncident', { index })],
   [1, defineAction('clearHistory')],
+  [1, defineAction('markAllSeen')],
+  [1, defineAction('revokeAdmin')],
 );
 
-const sensorChanges: Arbitrary<Partial<PhoneState>> = fc.oneof(
-  fc.record({ isChargerPluggedIn: fc.boolean() }),
-  fc.record({ isHeadsetPluggedIn: fc.boolean() }),
-  fc.record({ isSensorCovered: fc.boolean() }),
-  fc.record({ isWifiConnected: fc.boolean(), ssid: fc.constantFrom('Home', 'Cafe') }),
-  fc.record({ batteryPercent: fc.constantFrom(64, 100) }),
-  fc.record({ isForeground: fc.boolean() }),
+const attemptCount = fc.integer({ min: 1, max: 6 });
+
+const userAction = chooseWeighted<UserAction>(
+  [6, defineAction('activate', { detectorIds })],
+  [5, defineAction('enterCorrectPin', { purpose, detectorIds })],
+  [3, defineAction('enterWrongPins', { purpose, detectorIds, attemptCount })],
+  [2, defineAction('turnOffWithoutPin', { detectorIds })],
+  [2, defineAction('stopWithoutPin')],
+  [8, guardedAction],
+  [1, defineAction('lockApp')],
+  [1, defineAction('startPreview', { soundId: fc.constantFrom(...SOUND_IDS) })],
+  [1, defineAction('stopPreview')],
+);
+
+const environmentChanges: Arbitrary<Partial<PhoneState>> = fc.oneof(
+  fc.constant(ARMABLE_STATE),
+  fc.record({ isChargerPluggedIn: fc.boolean(), batteryPercent: fc.constantFrom(64, 10) }),
+  fc.record({ isChargingPaused: fc.boolean(), batteryPercent: fc.constant(80) }),
+  fc.record({ ssid: fc.constantFrom('Home', 'Cafe') }),
+  fc.record({ isInCall: fc.boolean() }),
+  fc.record({ mediaVolumePercent: fc.constantFrom(80, 0), isMediaVolumeFixed: fc.boolean() }),
 );
 
 const faultChanges: Arbitrary<Partial<PhoneState>> = fc.oneof(
-  { weight: 2, arbitrary: fc.record({ failingReads: keyFragments }) },
+  fc.record({ failingReads: keyFragments }),
   { weight: 2, arbitrary: fc.record({ failingWrites: keyFragments }) },
   fc.record({ storageDelayMs: fc.constantFrom(20, 300, 6000) }),
   fc.record({ failingSounds: fc.subarray(['siren' as const, 'rooster' as const]) }),
   fc.record({ photoFault: fc.constantFrom('hang', 'error', 'diskFull') }),
-  fc.record({ areNotificationsFailing: fc.constant(true) }),
+  fc.constantFrom({ areNotificationsFailing: true }, { isServiceRefused: true }),
   fc.record({
-    stalledSensors: fc.tuple(fc.constantFrom('accelerometer', 'microphone', 'proximity', 'power')),
+    accelerometerFault: fc.constantFrom(...ACCELEROMETER_FAULTS),
+    microphoneFault: fc.constantFrom(...MICROPHONE_FAULTS),
+  }),
+  fc.record({
+    stalledSensors: fc.subarray<PhoneState['stalledSensors'][number]>([
+      'accelerometer',
+      'microphone',
+      'proximity',
+      'power',
+      'headset',
+      'wifi',
+      'unlockAttempts',
+    ]),
   }),
 );
 
-const phoneAction = chooseWeighted<PhoneAction>(
-  [20, defineAction('useApp', { action: userAction })],
-  [8, defineAction('setPhone', { changes: sensorChanges })],
-  [6, defineAction('setPhone', { changes: faultChanges })],
-  [4, defineAction('setPhone', { changes: fc.constant(NO_FAULTS) })],
-  [5, defineAction('failUnlocks', { attemptCount: fc.integer({ min: 1, max: 3 }) })],
-  [1, defineAction('unlock')],
-  [2, defineAction('lift')],
+export const callFault = defineAction('setCallFault', {
+  name: fc.oneof(
+    { weight: 3, arbitrary: fc.constantFrom(...DEVICE_CALL_NAMES) },
+    // The status and the sound depend on these.
+    fc.constantFrom(
+      'notifier.startForegroundService',
+      'permissions.checkPermission',
+      'speaker.playSound',
+    ),
+  ),
+  fault: fc.record({
+    mode: fc.constantFrom(...CALL_FAULT_MODES),
+    isOnce: fc.boolean(),
+    // Under every timeout, over most, and over all but the speaker's longest.
+    delayMs: fc.constantFrom(700, 6000, 13_000),
+  }),
+}).filter(
+  // A subscription that never starts is indistinguishable from a phone that nobody unlocks.
+  ({ name, fault }) => name !== 'sensors.unlockAttempts' || ['throw', 'late'].includes(fault.mode),
+);
+
+const control = chooseWeighted<PhoneControl>(
+  [4, fc.constantFrom('lockScreen', 'killApp')],
+  [3, fc.constantFrom('unlockScreen', 'leaveApp', 'openApp')],
+  [2, fc.constantFrom('forceStopApp', 'updateApp', 'rebootPhone')],
+);
+
+export const phoneAction = chooseWeighted<PhoneAction>(
+  [18, defineAction('useApp', { action: userAction })],
+  [14, defineAction('usePhone', { control })],
+  [6, defineAction('applyStimulus', { detectorId })],
+  [4, defineAction('probeDetectors', { detectorIds: fc.subarray([...DETECTOR_IDS]) })],
+  [2, defineAction('failUnlock')],
   [1, defineAction('putDown')],
-  [2, defineAction('whistle')],
-  [1, defineAction('kill')],
-  [3, defineAction('restart')],
-  [3, defineAction('restartWithFailingReads', { keyFragments })],
-  [2, defineAction('skipTime', { durationMs: fc.constantFrom(4 * MINUTE_MS, 10 * MINUTE_MS) })],
+  [5, defineAction('setPhone', { changes: environmentChanges })],
+  [6, defineAction('setPhone', { changes: faultChanges })],
+  [8, callFault],
+  [4, defineAction('setPhone', { changes: fc.constant(NO_FAULTS) })],
+  [3, defineAction('killAfterWrites', { writeCount: fc.integer({ min: 1, max: 6 }) })],
+  [1, defineAction('truncateRecord', { name: fc.constantFrom('events', 'photos') })],
   [
-    2,
-    defineAction('shiftWallClock', {
-      offsetMs: fc.integer({ min: -60 * MINUTE_MS, max: 60 * MINUTE_MS }),
+    4,
+    defineAction('skipTime', {
+      durationMs: fc.constantFrom(4, 9.5, 10, 61).map(minutes => minutes * MINUTE_MS),
     }),
   ],
   [
-    1,
+    2,
+    defineAction('shiftWallClock', {
+      offsetMs: fc.constantFrom(11, -11, 60, -60).map(minutes => minutes * MINUTE_MS),
+    }),
+  ],
+  [
+    4,
     defineAction('setPermission', {
-      id: fc.constantFrom('camera', 'microphone', 'admin', 'notifications'),
+      id: fc.constantFrom(
+        'notifications',
+        'camera',
+        'microphone',
+        'location',
+        'admin',
+        'screenLock',
+        'background',
+        'doNotDisturb',
+        'guidedAccess',
+      ),
       status: fc.constantFrom('granted', 'blocked'),
     }),
   ],
 );
-
-const step: Arbitrary<Step> = fc.record({
-  killAfterWriteCount: chooseWeighted<number | null>(
-    [7, fc.constant(null)],
-    [1, fc.integer({ min: 1, max: 6 })],
-  ),
-  action: phoneAction,
-  // Inside a PIN check, a confirmation and a capture, then past a retry and past the countdown.
-  delayMs: fc.constantFrom(0, 20, 150, 600, 2600, 5100),
-});
-
-/** Starts by arming some detectors, so that short sequences reach an alarm too. */
-export const sequence: Arbitrary<Step[]> = fc
-  .tuple(
-    fc.oneof(fc.subarray([...DETECTOR_IDS]), fc.constant([...DETECTOR_IDS])),
-    fc.array(step, { maxLength: 50, size: 'max' }),
-  )
-  .map(([detectorIds, steps]) => [
-    {
-      killAfterWriteCount: null,
-      action: { type: 'useApp', action: { type: 'activate', detectorIds } },
-      delayMs: 5100,
-    },
-    ...steps,
-  ]);

@@ -1,130 +1,184 @@
 import { hashSync } from 'bcryptjs';
+import assert from 'node:assert/strict';
 import type { AlarmEvent } from '../../src/models/alarmEvent';
+import type { Detectors } from '../../src/models/detector';
+import type { Preferences } from '../../src/models/settings';
 import { encodeRecord } from '../../src/services/persistence/recordFormat';
+import { startServices } from '../../src/services/startServices';
+import type { RecordName } from '../../src/stores/recordStores';
+import { createFakeDevice } from '../fakes/fakeDevice';
+import type { FakeProcess } from '../fakes/fakeProcess';
 import type { PhoneState } from '../fakes/phoneState';
 import { TestApp } from '../support/testApp';
+import { Authorization } from './authorization';
+import { SUBSYSTEMS, type Subsystem } from './faults';
 
 /** Six digits each, so that neither can equal a whole timestamp or a whole group of a UUID. */
-export const CORRECT_PIN = '482916';
+export const CORRECT_PIN = '982916';
 export const WRONG_PIN = '730551';
 const PIN_HASH = hashSync(CORRECT_PIN, 4);
 
-/** How long the services may take to retry. A storage call can first take 5 s to time out. */
-const RECOVERY_TIMES_MS = { storage: 7500, speaker: 1000, notifier: 2000 };
+const CHECK_INTERVAL_MS = 1000;
+const LAUNCH_TIMEOUT_MS = 10_000;
 
-const FAULT_PREDICATES = {
-  storage: (phone: PhoneState) =>
-    phone.failingReads.length > 0 || phone.failingWrites.length > 0 || phone.storageDelayMs > 0,
-  speaker: (phone: PhoneState) => phone.failingSounds.includes('siren'),
-  notifier: (phone: PhoneState) => phone.areNotificationsFailing,
+/** In this state the preconditions of every detector hold. */
+export const ARMABLE_STATE: Partial<PhoneState> = {
+  isChargerPluggedIn: true,
+  isChargingPaused: false,
+  batteryPercent: 64,
+  isHeadsetPluggedIn: true,
+  isSensorCovered: true,
+  isWifiConnected: true,
 };
-type Subsystem = keyof typeof FAULT_PREDICATES;
 
-type CallKind = 'activation' | 'correctPin' | 'wrongPin';
+export interface Setup {
+  platform: PhoneState['platform'];
+  permissions: Partial<PhoneState['permissions']>;
+  preferences: Partial<Preferences>;
+}
 
 /** One invariant. Each hook throws if it does not hold. */
 export interface Invariant {
   /** Called for each new process, before it has read storage. */
   observeProcess?(): void;
-  /** Called after each step that leaves the app running. */
-  checkStep?(): void;
+  /** Called after each action and every CHECK_INTERVAL_MS, whatever the state of the process. */
+  checkPhone?(): void;
+  /** Like checkPhone, but only while the process is ready and not suspended. */
+  checkApp?(): void;
   /** Called once every fault is cleared and the owner has turned everything off. */
   checkEnd?(): void;
 }
 
-/** The app under test, and what the invariants need to know about the steps so far. */
-export class Simulation {
-  readonly app = new TestApp({
-    phone: { isChargerPluggedIn: true, isHeadsetPluggedIn: true, isSensorCovered: true },
-  });
-  readonly deletedEventIds = new Set<string>();
-  readonly deletedPhotoEventIds = new Set<string>();
-  /** Every event that the stored history has held at some time. */
-  readonly storedEventIds = new Set<string>();
-  private readonly pendingCalls = new Map<Promise<unknown>, CallKind>();
-  private readonly lastFaultTimesMs = new Map<string, number>();
-  private readonly invariants: Invariant[];
-  private readonly deferredErrors: unknown[] = [];
-  private skippedMs = 0;
+export type InvariantFactory = (simulation: Simulation) => Invariant;
 
-  constructor(invariantFactories: ((simulation: Simulation) => Invariant)[]) {
-    const { app } = this;
+/** Runs the app on a fake phone, and checks the invariants as time advances. */
+export class Simulation {
+  readonly app: TestApp;
+  readonly authorization: Authorization;
+  /** Excludes skipped time, in which no timer runs. */
+  elapsedMs = 0;
+  /** The part of `elapsedMs` in which a process was ready and not suspended. Never overcounted. */
+  runTimeMs = 0;
+  pendingActivationCount = 0;
+  /** The system kills the process right after this many more changes to the disk. */
+  writeCountUntilKill = Infinity;
+  private readonly invariants: Invariant[];
+  private readonly lastFaultTimesMs = new Map<string, number>();
+  private readonly deferredErrors: unknown[] = [];
+  /** By message, the run time since which an `assertWithin` has failed at every check. */
+  private violationStartsMs = new Map<string, number>();
+  private previousViolationStartsMs = new Map<string, number>();
+
+  constructor({ platform, permissions, preferences }: Setup, factories: InvariantFactory[]) {
+    const app = new TestApp({ phone: { ...ARMABLE_STATE, platform }, permissions });
     app.process.kill();
-    app.writeStoredText('settings', encodeRecord({ pinHash: PIN_HASH, onboarded: true }));
-    app.phone.state.subscribe((_phone, previousPhone) => {
-      for (const [subsystem, isFaulty] of Object.entries(FAULT_PREDICATES)) {
-        if (isFaulty(previousPhone)) {
-          this.lastFaultTimesMs.set(subsystem, this.getRunTimeMs());
-        }
+    app.writeStoredText(
+      'settings',
+      encodeRecord({ ...preferences, pinHash: PIN_HASH, onboarded: true }),
+    );
+    app.phone.installApp(process => this.startApp(process));
+    this.app = app;
+    this.authorization = new Authorization(app);
+    this.invariants = factories.map(createInvariant => createInvariant(this));
+    app.phone.state.subscribe((_phone, previousPhone) => this.recordFaults(previousPhone));
+    app.phone.disk.subscribe(() => {
+      this.writeCountUntilKill -= 1;
+      if (this.writeCountUntilKill === 0) {
+        app.phone.killApp();
       }
     });
-    app.phone.disk.subscribe(() =>
-      this.readStoredEvents().forEach(({ id }) => this.storedEventIds.add(id)),
-    );
-    this.invariants = invariantFactories.map(createInvariant => createInvariant(this));
   }
 
-  isRunning(): boolean {
+  getPhone(): PhoneState {
+    return this.app.phone.state.getState();
+  }
+
+  isReady(): boolean {
     return this.app.process.isAlive() && this.app.services.stores.startup.getState().isReady;
   }
 
-  /** Starts the app unless it is running, and again if a scheduled kill interrupts the start. */
-  async openApp(): Promise<void> {
-    while (!this.isRunning()) {
-      if (!this.app.process.isAlive()) {
-        this.pendingCalls.clear();
-        this.app.launchProcess();
-        this.invariants.forEach(invariant => invariant.observeProcess?.());
-      }
-      await this.app.advanceTime(this.app.phone.state.getState().storageDelayMs);
+  isRunning(): boolean {
+    return this.isReady() && !this.app.process.isSuspended();
+  }
+
+  isRecordRead(name: RecordName): boolean {
+    return !this.app.services.stores.storageStatus.getState().unreadRecords.includes(name);
+  }
+
+  /** True if each of `subsystems` has had no fault for its recovery time. */
+  isHealthy(...subsystems: Subsystem[]): boolean {
+    return subsystems.every(subsystem => {
+      const { isFaulty, recoveryMs } = SUBSYSTEMS[subsystem];
+      const lastFaultMs = this.lastFaultTimesMs.get(subsystem) ?? -Infinity;
+      return this.runTimeMs - lastFaultMs >= recoveryMs && !isFaulty(this.getPhone());
+    });
+  }
+
+  getOpenEvents(): AlarmEvent[] {
+    return this.app.getEvents().filter(event => event.outcome === null);
+  }
+
+  /** Empty if the stored text is damaged. */
+  readStoredEvents(): AlarmEvent[] {
+    try {
+      return JSON.parse(this.app.readStoredText('events')).data.items;
+    } catch {
+      return [];
     }
   }
 
-  readStoredEvents(): AlarmEvent[] {
-    const text = this.app.readStoredText('events');
-    return text ? JSON.parse(text).data.items : [];
+  readStoredDetectors(): Partial<Detectors> {
+    const text = this.app.readStoredText('detectors');
+    return text ? JSON.parse(text).data : {};
   }
 
-  /** An open event cannot be deleted. */
-  recordDeletion(events: readonly AlarmEvent[]): void {
-    events
-      .filter(event => event.outcome !== null)
-      .forEach(({ id }) => this.deletedEventIds.add(id));
+  /** Brings the app to the foreground, and again if a scheduled kill interrupts its launch. */
+  async openApp(): Promise<void> {
+    let startMs = this.elapsedMs;
+    while (!this.isReady() || !this.getPhone().isForeground) {
+      if (this.app.process.isAlive() && this.getPhone().isForeground) {
+        assert.ok(this.elapsedMs - startMs < LAUNCH_TIMEOUT_MS, 'App did not become ready');
+        await this.advanceTime(CHECK_INTERVAL_MS);
+      } else {
+        this.app.phone.openApp();
+        startMs = this.elapsedMs;
+        await this.advanceTime(0);
+      }
+    }
   }
 
-  trackCall(kind: CallKind, call: Promise<unknown>): void {
-    this.pendingCalls.set(call, kind);
-    call.then(
-      () => this.pendingCalls.delete(call),
-      error => this.deferredErrors.push(error),
-    );
+  async advanceTime(durationMs: number): Promise<void> {
+    let remainingMs = durationMs;
+    do {
+      const intervalMs = Math.min(remainingMs, CHECK_INTERVAL_MS);
+      const runningProcess = this.isRunning() ? this.app.process : null;
+      await this.app.advanceTime(intervalMs);
+      remainingMs -= intervalMs;
+      this.elapsedMs += intervalMs;
+      this.runTimeMs += this.isRunning() && this.app.process === runningProcess ? intervalMs : 0;
+      this.checkInvariants();
+    } while (remainingMs > 0);
   }
 
-  hasPendingCall(kind: CallKind): boolean {
-    return [...this.pendingCalls.values()].includes(kind);
+  /** Resolves with whether `predicate` became true within `timeoutMs`. */
+  async advanceTimeUntil(predicate: () => boolean, timeoutMs: number): Promise<boolean> {
+    const endMs = this.elapsedMs + timeoutMs;
+    while (!predicate() && this.elapsedMs < endMs) {
+      await this.advanceTime(CHECK_INTERVAL_MS);
+    }
+    return predicate();
   }
 
-  skipTime(durationMs: number): Promise<void> {
-    this.skippedMs += durationMs;
-    return this.app.skipTime(durationMs);
+  /** Throws once `condition` has been false at every check for over `deadlineMs` of run time. */
+  assertWithin(deadlineMs: number, condition: boolean, message: string): void {
+    if (!condition) {
+      const startMs = this.previousViolationStartsMs.get(message) ?? this.runTimeMs;
+      this.violationStartsMs.set(message, startMs);
+      assert.ok(this.runTimeMs - startMs <= deadlineMs, `${message} after ${deadlineMs} ms`);
+    }
   }
 
-  /** Excludes skipped time, in which no retry runs. */
-  private getRunTimeMs(): number {
-    return this.app.phone.clock.getMonotonicMs() - this.skippedMs;
-  }
-
-  /** True if `subsystem` has had no fault for its recovery time. */
-  isHealthy(subsystem: Subsystem): boolean {
-    const { state } = this.app.phone;
-    const lastFaultMs = this.lastFaultTimesMs.get(subsystem) ?? -Infinity;
-    return (
-      !FAULT_PREDICATES[subsystem](state.getState()) &&
-      this.getRunTimeMs() - lastFaultMs >= RECOVERY_TIMES_MS[subsystem]
-    );
-  }
-
-  /** Defers what `listener` throws to checkStep, because the services could catch it. */
+  /** Defers what `listener` throws to the next check, because the services would catch it. */
   deferErrors<Args extends unknown[]>(listener: (...args: Args) => void): (...args: Args) => void {
     return (...args) => {
       try {
@@ -135,17 +189,53 @@ export class Simulation {
     };
   }
 
-  checkStep(): void {
-    if (this.deferredErrors.length > 0) {
-      throw this.deferredErrors[0];
-    }
-    if (this.isRunning()) {
-      this.invariants.forEach(invariant => invariant.checkStep?.());
-    }
+  /** Subscribes to a store of the current process for as long as that process is alive. */
+  observeStore<State>(
+    store: { subscribe(listener: (state: State, previousState: State) => void): unknown },
+    listener: (state: State, previousState: State) => void,
+  ): void {
+    const { process } = this.app;
+    store.subscribe(
+      this.deferErrors((state, previousState) => {
+        if (process.isAlive()) {
+          listener(state, previousState);
+        }
+      }),
+    );
   }
 
   checkEnd(): void {
-    this.checkStep();
     this.invariants.forEach(invariant => invariant.checkEnd?.());
+  }
+
+  private checkInvariants(): void {
+    if (this.deferredErrors.length > 0) {
+      throw this.deferredErrors[0];
+    }
+    this.previousViolationStartsMs = this.violationStartsMs;
+    this.violationStartsMs = new Map();
+    this.invariants.forEach(invariant => invariant.checkPhone?.());
+    if (this.isRunning()) {
+      this.invariants.forEach(invariant => invariant.checkApp?.());
+    }
+  }
+
+  private recordFaults(phone: PhoneState): void {
+    for (const [subsystem, { isFaulty }] of Object.entries(SUBSYSTEMS)) {
+      if (isFaulty(phone)) {
+        // `runTimeMs` advances only at the end of the current interval.
+        this.lastFaultTimesMs.set(subsystem, this.runTimeMs + CHECK_INTERVAL_MS);
+      }
+    }
+  }
+
+  private startApp(process: FakeProcess): void {
+    const device = createFakeDevice(process);
+    Object.assign(this.app, { process, device, services: startServices(device) });
+    process.uncaughtErrors.subscribe(error => this.deferredErrors.push(error));
+    this.pendingActivationCount = 0;
+    this.violationStartsMs.clear();
+    this.authorization.handleProcessStart();
+    this.invariants.forEach(invariant => invariant.observeProcess?.());
   }
 }

@@ -1,94 +1,119 @@
 import assert from 'node:assert/strict';
 import type { AlarmEvent } from '../../../src/models/alarmEvent';
-import { MINUTE_MS } from '../../support/testApp';
+import type { DetectorId } from '../../../src/models/detector';
+import { observeAlarmSoundRequests } from '../alarmSoundRequests';
+import { ALARM_TIMEOUT_MS, isTheftEvent } from '../rules';
 import type { Invariant, Simulation } from '../simulation';
 
-// Restated rather than imported, so that a wrong change to the models fails the test.
-const TIMEOUT_MS = 10 * MINUTE_MS;
-const NON_THEFT_DETECTOR_IDS = ['battery_full', 'clap_find'];
+/** The ring time is stored "every few seconds", so a kill or a suspension may add this much. */
+const RING_TIME_TOLERANCE_MS = 5000;
 
 interface Alarm {
-  event: AlarmEvent;
-  /** Monotonic. Null from a kill until the alarm rings again. */
-  deadlineMs: number | null;
+  detectorId: DetectorId;
+  /** How long its sound has been requested, over all processes. */
+  ringMs: number;
+  /** The part of `ringMs` that the current process must know of. */
+  knownRingMs: number;
+  /** The part of `ringMs` that storage must hold. */
+  storedRingMs: number;
 }
 
-/** A theft alarm sounds until the correct PIN or its timeout, also across a kill. */
+/** A theft alarm ends only by the correct PIN or after 10 minutes of ringing, also across a kill. */
 export function createAlarmEndInvariant(simulation: Simulation): Invariant {
-  const { app } = simulation;
-  const { clock } = app.phone;
-  const alarms = new Map<string, Alarm>();
+  const { app, authorization } = simulation;
+  const alarmsByEventId = new Map<string, Alarm>();
   /** An alarm may ring again if a kill lost the write of its end. It may then end at any time. */
   const endedEventIds = new Set<string>();
+  /** The theft events that are open in the current process. */
+  let openEventIds: string[] = [];
+  /** Monotonic. Null while no sound is requested. */
+  let countedUntilMs: number | null = null;
 
-  function getOpenTheftEvents(): AlarmEvent[] {
-    return app
-      .getEvents()
-      .filter(
-        event => event.outcome === null && !NON_THEFT_DETECTOR_IDS.includes(event.detectorId),
-      );
+  function countRingTime(): void {
+    if (countedUntilMs === null) {
+      return;
+    }
+    const nowMs = app.phone.clock.getMonotonicMs();
+    for (const [eventId, alarm] of alarmsByEventId) {
+      const ringMs = openEventIds.includes(eventId) ? nowMs - countedUntilMs : 0;
+      alarm.ringMs += ringMs;
+      alarm.knownRingMs += ringMs;
+    }
+    countedUntilMs = app.process.isAlive() ? nowMs : null;
   }
 
-  /** Only the wall clock carries over from one process to the next. */
-  function getRemainingMs({ event, deadlineMs }: Alarm): number {
-    return deadlineMs === null
-      ? TIMEOUT_MS - Math.max(0, clock.getEpochMs() - event.triggeredAt)
-      : deadlineMs - clock.getMonotonicMs();
-  }
-
-  function isEndAllowed(alarm: Alarm, { outcome, detectorId }: AlarmEvent): boolean {
+  function isEndAllowed({ ringMs }: Alarm, { outcome, detectorId }: AlarmEvent): boolean {
     if (outcome === 'stopped_pin') {
-      return simulation.hasPendingCall('correctPin');
+      return authorization.hasPendingPinCall();
     }
     // The detector fired again while this event was unreadable, and the newer alarm rings on.
-    const isSuperseded = getOpenTheftEvents().some(event => event.detectorId === detectorId);
-    return outcome === 'auto_timeout' && (getRemainingMs(alarm) <= 0 || isSuperseded);
+    const isSuperseded = simulation.getOpenEvents().some(event => event.detectorId === detectorId);
+    return outcome === 'auto_timeout' && (ringMs >= ALARM_TIMEOUT_MS || isSuperseded);
   }
 
-  function trackAlarms(): void {
-    for (const event of getOpenTheftEvents().filter(({ id }) => !endedEventIds.has(id))) {
-      const alarm = alarms.get(event.id) ?? { event, deadlineMs: null };
-      alarm.deadlineMs ??= clock.getMonotonicMs() + getRemainingMs(alarm);
-      alarms.set(event.id, alarm);
+  function handleEventsChange(): void {
+    countRingTime();
+    const openEvents = simulation.getOpenEvents();
+    const openTheftEvents = openEvents.filter(isTheftEvent);
+    openEventIds = openTheftEvents.map(({ id }) => id);
+    countedUntilMs = openEvents.length > 0 ? countedUntilMs : null;
+    for (const { id, detectorId } of openTheftEvents) {
+      if (!alarmsByEventId.has(id) && !endedEventIds.has(id)) {
+        alarmsByEventId.set(id, { detectorId, ringMs: 0, knownRingMs: 0, storedRingMs: 0 });
+      }
     }
     for (const event of app.getEvents()) {
-      const alarm = alarms.get(event.id);
+      const alarm = alarmsByEventId.get(event.id);
       if (alarm && event.outcome !== null) {
         assert.ok(
           isEndAllowed(alarm, event),
-          `${event.detectorId} alarm ended as ${event.outcome} without the PIN or a timeout`,
+          `${event.detectorId} alarm ended: endReason=${event.endReason}, ringMs=${alarm.ringMs}`,
         );
-        alarms.delete(event.id);
+        alarmsByEventId.delete(event.id);
         endedEventIds.add(event.id);
       }
     }
   }
 
+  function isAlarmStored(eventId: string, { detectorId }: Alarm): boolean {
+    return (
+      simulation.readStoredEvents().some(({ id }) => id === eventId) ||
+      simulation.readStoredDetectors()[detectorId]?.openEvent?.id === eventId
+    );
+  }
+
   return {
     observeProcess() {
-      for (const [eventId, alarm] of alarms) {
-        alarm.deadlineMs = null;
-        if (!simulation.storedEventIds.has(eventId)) {
-          alarms.delete(eventId);
+      openEventIds = [];
+      for (const [eventId, alarm] of alarmsByEventId) {
+        alarm.knownRingMs = alarm.storedRingMs;
+        if (!isAlarmStored(eventId, alarm)) {
+          alarmsByEventId.delete(eventId);
+          endedEventIds.add(eventId);
         }
       }
-      app.services.stores.events.subscribe(simulation.deferErrors(trackAlarms));
+      simulation.observeStore(app.services.stores.events, handleEventsChange);
+      observeAlarmSoundRequests(simulation, () => {
+        countedUntilMs ??= app.phone.clock.getMonotonicMs();
+      });
+      // A kill resets the outputs.
+      app.process.outputs.subscribe(countRingTime);
     },
-    checkStep() {
-      trackAlarms();
-      const openEvents = getOpenTheftEvents();
-      for (const [eventId, alarm] of alarms) {
-        const { detectorId } = alarm.event;
-        if (alarm.deadlineMs !== null || simulation.isHealthy('storage')) {
-          assert.ok(
-            openEvents.some(({ id }) => id === eventId),
-            `${detectorId} alarm is missing`,
-          );
-          assert.ok(getRemainingMs(alarm) > 0, `${detectorId} alarm outlasted its timeout`);
+    checkApp() {
+      countRingTime();
+      const isStorageHealthy = simulation.isHealthy('storage');
+      for (const [eventId, alarm] of alarmsByEventId) {
+        const isOpen = openEventIds.includes(eventId);
+        assert.ok(isOpen || !isStorageHealthy, `${alarm.detectorId} alarm is missing`);
+        simulation.assertWithin(
+          RING_TIME_TOLERANCE_MS,
+          !isOpen || alarm.knownRingMs < ALARM_TIMEOUT_MS,
+          `${alarm.detectorId} alarm is past its timeout`,
+        );
+        if (isStorageHealthy) {
+          const ringMs = Math.min(alarm.knownRingMs, ALARM_TIMEOUT_MS);
+          alarm.storedRingMs = ringMs - RING_TIME_TOLERANCE_MS;
         }
-      }
-      if (openEvents.length > 0 && simulation.isHealthy('speaker')) {
-        assert.ok(app.getOutputs().playbacks[0]?.isLooping, 'Theft alarm is open but silent');
       }
     },
   };

@@ -8,9 +8,9 @@ export function createEventPerTriggerInvariant(simulation: Simulation): Invarian
   const triggeredEventIds = new Set<string>();
 
   function getOpenEventIds(detectorId: DetectorId): string[] {
-    return app
-      .getEvents()
-      .filter(event => event.detectorId === detectorId && event.outcome === null)
+    return simulation
+      .getOpenEvents()
+      .filter(event => event.detectorId === detectorId)
       .map(event => event.id);
   }
 
@@ -25,9 +25,17 @@ export function createEventPerTriggerInvariant(simulation: Simulation): Invarian
   }
 
   return {
-    observeProcess: () =>
-      app.services.stores.detectors.subscribe(simulation.deferErrors(recordTriggers)),
-    checkStep() {
+    observeProcess() {
+      const { detectors, events } = app.services.stores;
+      simulation.observeStore(detectors, recordTriggers);
+      // Wrong unlock codes that are learned late get an event without a trigger.
+      simulation.observeStore(events, ({ items }) =>
+        items
+          .filter(({ endReason }) => endReason === 'reported_late')
+          .forEach(({ id }) => triggeredEventIds.add(id)),
+      );
+    },
+    checkApp() {
       const eventIds = app.getEvents().map(event => event.id);
       assert.equal(new Set(eventIds).size, eventIds.length, 'History has duplicate event ids');
       assert.ok(

@@ -1,39 +1,53 @@
 import assert from 'node:assert/strict';
+import type { Disk } from '../../fakes/phoneState';
 import type { Invariant, Simulation } from '../simulation';
 
-/** A saved photo stays with its event until deleted. Events, records and files match one to one. */
-export function createPhotoRetentionInvariant(simulation: Simulation): Invariant {
-  const { app, deletedEventIds, deletedPhotoEventIds } = simulation;
-  const photographedEventIds = new Set<string>();
+function getEventId(fileName: string): string {
+  return fileName.split('.')[0];
+}
 
-  // The content of each photo is the id of the event that it was taken for.
-  app.phone.options.captureImage = async () =>
-    app.getEvents().find(event => event.detectorId === 'wrong_password')?.id ?? 'deleted-event';
-  app.phone.disk.subscribe(({ files }) =>
-    Object.values(files).forEach(eventId => photographedEventIds.add(eventId)),
-  );
+/**
+ * A photo file stays unchanged, and reachable from History, until the owner deletes it. It then
+ * leaves the disk. No sequence is long enough to reach History's limit.
+ */
+export function createPhotoRetentionInvariant(simulation: Simulation): Invariant {
+  const { app } = simulation;
+  const { deletedPhotoEventIds } = simulation.authorization;
+  let captureCount = 0;
+
+  function checkFileChanges({ files }: Disk, previousDisk: Disk): void {
+    for (const [fileName, content] of Object.entries(previousDisk.files)) {
+      assert.ok(
+        files[fileName] === content || deletedPhotoEventIds.has(getEventId(fileName)),
+        'A photo file was removed or replaced without a deletion',
+      );
+    }
+  }
+
+  app.phone.options.captureImage = async () => `photo-${++captureCount}`;
+  app.phone.disk.subscribe(simulation.deferErrors(checkFileChanges));
 
   return {
-    checkStep() {
-      if (!simulation.isHealthy('storage')) {
+    checkApp() {
+      if (!simulation.isHealthy('storage', 'photoDirectory')) {
         return;
       }
       const { files } = app.phone.disk.getState();
-      for (const { id, photoId } of app.getEvents()) {
-        const isDeleted = deletedEventIds.has(id) || deletedPhotoEventIds.has(id);
-        if (photoId === null) {
-          assert.ok(isDeleted || !photographedEventIds.has(id), `Photo of event ${id} is lost`);
-        } else {
-          const photo = app.getPhotos().find(candidate => candidate.id === photoId);
-          assert.ok(photo?.eventId === id, `Photo of event ${id} has no record`);
-          // A kill can undo a deletion's writes, but not the removal of the file.
-          assert.ok(isDeleted || files[photo.filePath] === id, `Photo of event ${id} has no file`);
-        }
+      const photos = app.getPhotos();
+      const photoEvents = app.getEvents().filter(event => event.photoId !== null);
+      for (const { id, photoId } of photoEvents) {
+        const photo = photos.find(candidate => candidate.id === photoId);
+        assert.ok(photo?.eventId === id, 'The photo of an event has no record');
+        // A kill can undo a deletion's writes, but not the removal of the file.
+        assert.ok(photo.filePath in files || deletedPhotoEventIds.has(id), 'A photo has no file');
       }
-      const photoCount = app.getEvents().filter(event => event.photoId !== null).length;
-      assert.equal(app.getPhotos().length, photoCount, 'Photo record is orphaned');
-      const namedFileCount = app.getPhotos().filter(photo => photo.filePath in files).length;
-      assert.equal(app.getFileNames().length, namedFileCount, 'Photo file is orphaned');
+      assert.equal(photos.length, photoEvents.length, 'A photo record has no event');
+      for (const fileName of Object.keys(files)) {
+        assert.ok(
+          photos.some(({ filePath }) => filePath === fileName),
+          'A photo file has no record',
+        );
+      }
     },
   };
 }
