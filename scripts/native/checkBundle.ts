@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import * as v from 'valibot';
+import { getBundlePath } from './outputPaths';
 import { runHermesCompiler, runReactNative, type Platform } from './toolchain';
 
 const DEVELOPMENT_SOURCE_PATTERN =
@@ -18,7 +19,7 @@ function readSourcePaths(sourceMapPath: string): string[] {
 
 /** Builds the release bundle with the options that Gradle and Xcode use. */
 export function checkBundle(platform: Platform, outputDirectory: string): string {
-  const bundlePath = path.join(outputDirectory, 'index.bundle');
+  const bundlePath = getBundlePath(platform);
   const sourceMapPath = `${bundlePath}.map`;
   const bytecodePath = `${bundlePath}.hbc`;
   runReactNative([

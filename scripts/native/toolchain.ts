@@ -19,6 +19,10 @@ export function runReactNative(args: string[]): string {
   return runCommand(process.execPath, ['node_modules/react-native/cli.js', ...args]);
 }
 
+export function runJest(args: string[]): string {
+  return runCommand(process.execPath, ['node_modules/jest/bin/jest.js', ...args]);
+}
+
 export function runHermesCompiler(args: string[]): void {
   const hermescPath = HERMESC_PATHS[process.platform];
   if (!hermescPath) {

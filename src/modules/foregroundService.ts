@@ -86,16 +86,16 @@ export function createForegroundService(
   async function waitForTeardown(): Promise<void> {
     const remainingMs = teardownEndMs - clock.getMonotonicMs();
     if (remainingMs > 0) {
-      await waitForDelay(clock, remainingMs);
+      await applyNativeTimeout(waitForDelay(clock, remainingMs));
     }
   }
 
   async function waitForServices(): Promise<void> {
     for (let elapsedMs = 0; !(await areServicesRunning()); elapsedMs += START_POLL_INTERVAL_MS) {
       if (elapsedMs >= START_TIMEOUT_MS) {
-        throw new Error(`The foreground service is not running after ${START_TIMEOUT_MS} ms`);
+        throw new Error(`Foreground service is not running: timeoutMs=${START_TIMEOUT_MS}`);
       }
-      await waitForDelay(clock, START_POLL_INTERVAL_MS);
+      await applyNativeTimeout(waitForDelay(clock, START_POLL_INTERVAL_MS));
     }
   }
 

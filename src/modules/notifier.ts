@@ -1,6 +1,6 @@
 import type { Notifier } from '../device/notifier';
 import type { ObservableValue } from '../device/system';
-import { createTaskQueue } from '../utils/promises';
+import { createTaskQueue, type EnqueueTask } from '../utils/promises';
 import type { AudioSession } from './audioSession';
 import type { BackgroundService } from './backgroundService';
 import { createForegroundService } from './foregroundService';
@@ -31,16 +31,23 @@ export function createNotifier(
   audioSession: AudioSession,
   isForeground: ObservableValue<boolean>,
 ): Notifier {
-  // Showing takes several native calls, so without the queue a cancel could overtake it. The
-  // service has its own queue, so that a slow start does not delay an alarm's notification.
-  const enqueueTask = createTaskQueue();
+  const queuesById = new Map<string, EnqueueTask>();
   const backgroundService = createBackgroundService(audioSession, isForeground);
 
+  // Showing takes several native calls, so without a queue a cancel could overtake it. Each id has
+  // its own, so that a call that hangs does not delay an alarm's notification.
+  function enqueueTask(id: string, task: () => Promise<void>): Promise<void> {
+    const enqueueForId = queuesById.get(id) ?? createTaskQueue();
+    queuesById.set(id, enqueueForId);
+    return enqueueForId(task);
+  }
+
   return {
-    showNotification: notification => enqueueTask(() => showNotification(notification)),
+    showNotification: notification =>
+      enqueueTask(notification.id, () => showNotification(notification)),
     scheduleNotification: (notification, delayMs) =>
-      enqueueTask(() => scheduleNotification(notification, delayMs)),
-    cancelNotification: id => enqueueTask(() => cancelNotification(id)),
+      enqueueTask(notification.id, () => scheduleNotification(notification, delayMs)),
+    cancelNotification: id => enqueueTask(id, () => cancelNotification(id)),
     startForegroundService: backgroundService.startService,
     stopForegroundService: backgroundService.stopService,
     serviceNotificationPresses,

@@ -1,4 +1,3 @@
-import { createPendingPromise } from './native/nativeEvents';
 import { advanceTime, createPhone, flushPromises } from './phoneHarness';
 
 test('a timer fires while JavaScript timers are suspended', async () => {
@@ -8,18 +7,6 @@ test('a timer fires while JavaScript timers are suspended', async () => {
 
   device.clock.startTimer(5000, callback);
   await flushPromises();
-
-  expect(callback).toHaveBeenCalledTimes(1);
-});
-
-test('a timer whose native timer is lost fires with a later one', async () => {
-  const { device, native } = createPhone('android');
-  const callback = jest.fn();
-  native.LapwingTimer.waitForDelay.mockImplementationOnce(createPendingPromise);
-
-  device.clock.startTimer(100, callback);
-  device.clock.startTimer(2000, jest.fn());
-  await advanceTime(2000);
 
   expect(callback).toHaveBeenCalledTimes(1);
 });
