@@ -7,7 +7,7 @@ import {
   type PlatformName,
 } from '../../modules/native/nativeFakes';
 
-/** A new V8 context has these, and Hermes does not. */
+/** A new V8 context has these, and the app cannot rely on Hermes for them. */
 const V8_ONLY_GLOBALS = [
   'Atomics',
   'FinalizationRegistry',
@@ -34,6 +34,10 @@ function createCoreModules(loggedErrors: string[]) {
       },
     },
     NativeMicrotasksCxx: { queueMicrotask: invokeAsync },
+    NativeReactNativeFeatureFlagsCxx: {
+      enableIntersectionObserverByDefault: () => false,
+      enableMutationObserverByDefault: () => false,
+    },
     PlatformConstants: { getConstants: () => ({ Version: 36, osVersion: '26.0' }) },
     RNGetRandomValues: {
       getRandomBase64: (byteCount: number) => randomBytes(byteCount).toString('base64'),
