@@ -1,4 +1,4 @@
-import { advanceTime, createPhone, flushPromises } from './phoneHarness';
+import { createPhone, flushPromises } from './phoneHarness';
 
 test('a timer fires while JavaScript timers are suspended', async () => {
   const { device, native } = createPhone('android');
