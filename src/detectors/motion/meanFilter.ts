@@ -5,6 +5,8 @@ import { getAverageVector, getDistance } from './vectors';
 export const MEAN_WINDOW_MS = 100;
 /** Above Android's slowest standard interval of 200 ms, so a throttled sensor is still judged. */
 export const MAX_SAMPLE_INTERVAL_MS = 250;
+/** The spread that hand tremor adds to the samples of one mean. */
+export const TREMOR_SPREAD_MPS2 = 0.3;
 
 /** The mean of one window of samples. */
 export interface Mean extends Vector {

@@ -5,11 +5,22 @@ export const HISTORY_DURATION_MS = 3000;
 /** The means of the last HISTORY_DURATION_MS, oldest first. */
 export type MeanHistory = readonly Mean[];
 
-export function appendMean(history: MeanHistory, mean: Mean): MeanHistory {
-  return getLatestMeans([...history, mean], HISTORY_DURATION_MS);
+interface Timestamped {
+  timeMs: number;
 }
 
-/** Returns the means of the `durationMs` that end with the newest of `means`. */
-export function getLatestMeans(means: readonly Mean[], durationMs: number): Mean[] {
-  return means.filter(mean => means[means.length - 1].timeMs - mean.timeMs < durationMs);
+export function appendToHistory<Entry extends Timestamped>(
+  history: readonly Entry[],
+  entry: Entry,
+): Entry[] {
+  return getLatestEntries([...history, entry], HISTORY_DURATION_MS);
+}
+
+/** Returns the entries of the last `durationMs`. `entries` must be in time order and not empty. */
+export function getLatestEntries<Entry extends Timestamped>(
+  entries: readonly Entry[],
+  durationMs: number,
+): Entry[] {
+  const endMs = entries[entries.length - 1].timeMs;
+  return entries.slice(entries.findIndex(entry => endMs - entry.timeMs < durationMs));
 }

@@ -1,10 +1,13 @@
 import type { AccelerometerSample } from '../../device/sensors';
 import { getMotionThresholdMps2, type MotionCause, type Vector } from '../../models/motion';
+import { createBackgroundEstimator, type BackgroundEstimator } from './background';
 import { BASELINE_WINDOW_MS, computeBaseline, isSteady } from './baseline';
 import { buildDeviationTrace } from './deviationTrace';
-import { createMeanFilter, MEAN_WINDOW_MS, type Mean } from './meanFilter';
-import { appendMean, type MeanHistory } from './meanHistory';
-import { createTriggerCheck, type TriggerCheck } from './triggerCheck';
+import { getMotionLimits } from './limits';
+import { createMeanFilter, type Mean } from './meanFilter';
+import { appendToHistory, getLatestEntries, type MeanHistory } from './meanHistory';
+import { classifyMovement, measureMovement } from './movement';
+import { findTriggerCause, type ClassifiedMovement } from './triggerCheck';
 
 const BASELINE_TIMEOUT_MS = 5000;
 
@@ -41,15 +44,17 @@ export interface MotionRule {
 
 interface BaselineSearch {
   timeoutMs: number;
-  /** Null until the first mean, since samples are the rule's only source of time. */
-  startMs: number | null;
+  /** Excludes gaps, so a jump in the timestamps does not end the search. */
+  elapsedMs: number;
 }
 
 interface ArmedState {
   baseline: Vector | null;
   /** Null once `baseline` is final. */
   search: BaselineSearch | null;
-  checkTrigger: TriggerCheck;
+  background: BackgroundEstimator;
+  /** The last 3 s since the first baseline, oldest first. */
+  movements: ClassifiedMovement[];
 }
 
 export function createMotionRule({
@@ -58,58 +63,74 @@ export function createMotionRule({
   onTrigger,
 }: MotionRuleOptions): MotionRule {
   let history: MeanHistory = [];
-  let state: ArmedState | null = null;
+  let armedState: ArmedState | null = null;
 
   function handleMean(mean: Mean): void {
-    history = appendMean(history, mean);
-    if (!state) {
-      return;
-    }
-    const { baseline, search, checkTrigger } = state;
+    const previousTimeMs = history[history.length - 1]?.timeMs ?? -Infinity;
+    history = appendToHistory(history, mean);
 
-    if (baseline) {
-      const cause = checkTrigger(history, baseline, isInVehicle());
-      if (cause) {
-        state = null;
-        onTrigger({
-          cause,
-          trace: buildDeviationTrace(history, baseline),
-          traceThreshold: getMotionThresholdMps2(isInVehicle()),
-        });
+    if (armedState?.baseline) {
+      const trigger = checkTrigger(armedState, armedState.baseline);
+      if (trigger) {
+        armedState = null;
+        onTrigger(trigger);
         return;
       }
     }
 
-    if (search) {
-      search.startMs ??= mean.timeMs - MEAN_WINDOW_MS;
-      const elapsedMs = mean.timeMs - search.startMs;
-      const hasSteadySecond = elapsedMs >= BASELINE_WINDOW_MS && isSteady(history);
-      if (hasSteadySecond || elapsedMs >= search.timeoutMs) {
-        state.search = null;
-        state.baseline = computeBaseline(history);
-        onBaseline(state.baseline);
+    if (armedState?.search) {
+      const { search } = armedState;
+      search.elapsedMs += Math.min(mean.timeMs - previousTimeMs, mean.continuousMs);
+      const hasSteadySecond =
+        search.elapsedMs >= BASELINE_WINDOW_MS && isSteady(history, isInVehicle());
+      if (hasSteadySecond || search.elapsedMs >= search.timeoutMs) {
+        armedState.search = null;
+        setBaseline(armedState, hasSteadySecond);
       }
     }
   }
 
-  function enterArmedState(baseline: Vector | null, search: BaselineSearch | null): void {
-    state = { baseline, search, checkTrigger: createTriggerCheck() };
+  function checkTrigger(state: ArmedState, baseline: Vector): MotionTrigger | null {
+    const movement = measureMovement(history, baseline);
+    const backgroundMps2 = state.background.updateEstimate(movement.verticalMps2);
+    const limits = getMotionLimits(isInVehicle(), backgroundMps2);
+    const kinds = classifyMovement(movement, limits);
+    state.movements = appendToHistory(state.movements, { ...movement, kinds });
+
+    const cause = findTriggerCause(state.movements, limits);
+    if (!cause) {
+      return null;
+    }
+    const trace = buildDeviationTrace(history, baseline);
+    return { cause, trace, traceThreshold: limits.deviationMps2 };
+  }
+
+  function setBaseline(state: ArmedState, isSteadySecond: boolean): void {
+    // A second that is unsteady, or follows the first baseline, may be part of a theft.
+    if (isSteadySecond && !state.baseline) {
+      state.background.initializeFromMeans(getLatestEntries(history, BASELINE_WINDOW_MS));
+    }
+    state.baseline = computeBaseline(history);
+    onBaseline(state.baseline);
   }
 
   return {
     pushSample: createMeanFilter(handleMean),
     armAfterCountdown() {
-      const provisionalBaseline = isSteady(history) ? computeBaseline(history) : null;
-      enterArmedState(provisionalBaseline, { timeoutMs: BASELINE_TIMEOUT_MS, startMs: null });
-      if (provisionalBaseline) {
-        onBaseline(provisionalBaseline);
+      armedState = createArmedState(null, { timeoutMs: BASELINE_TIMEOUT_MS, elapsedMs: 0 });
+      if (isSteady(history, isInVehicle())) {
+        setBaseline(armedState, true);
       }
     },
     armWithBaseline(baseline) {
-      enterArmedState(baseline, null);
+      armedState = createArmedState(baseline, null);
     },
     armWhenStill() {
-      enterArmedState(null, { timeoutMs: Infinity, startMs: null });
+      armedState = createArmedState(null, { timeoutMs: Infinity, elapsedMs: 0 });
     },
   };
+}
+
+function createArmedState(baseline: Vector | null, search: BaselineSearch | null): ArmedState {
+  return { baseline, search, background: createBackgroundEstimator(), movements: [] };
 }

@@ -1,56 +1,70 @@
 import type { Vector } from '../../models/motion';
-import { getLatestMeans, type MeanHistory } from './meanHistory';
+import type { MotionLimits } from './limits';
+import { TREMOR_SPREAD_MPS2, type Mean } from './meanFilter';
+import { getLatestEntries, type MeanHistory } from './meanHistory';
 import { getDistance, getMagnitude, getMedianVector } from './vectors';
 
 const REFERENCE_WINDOW_MS = 2000;
 /** Several times the sensor noise that remains in a mean. */
 const NOISE_FLOOR_MPS2 = 0.15;
-/** About 3° of tilt, which the sway of someone who sits or stands still rarely exceeds. */
-const SWAY_LIMIT_MPS2 = 0.5;
-/** The spread that hand tremor adds to the samples of one mean. */
-const TREMOR_SPREAD_MPS2 = 0.3;
-/** Above the vertical shaking of a train or bus. */
-const VEHICLE_VERTICAL_LIMIT_MPS2 = 1.5;
+
+/** The measures of one mean. The reference is the per-axis median of the last 2 s. */
+export interface Movement extends Omit<Mean, keyof Vector> {
+  /** The distance from the baseline. */
+  deviationMps2: number;
+  /** The distance from the reference. */
+  distanceMps2: number;
+  /** The difference in magnitude from the reference. */
+  verticalMps2: number;
+  /** The least of the distances from the baseline, the reference and the previous mean. */
+  changeMps2: number;
+}
 
 export type MovementKind = 'vertical' | 'anyDirection';
 
-/** Returns the kinds of movement that the newest mean of `history` shows. */
-export function classifyMovement(
-  history: MeanHistory,
-  baseline: Vector,
-  isInVehicle: boolean,
-): MovementKind[] {
-  if (history.length < 2) {
-    return [];
-  }
-  const [previousMean, mean] = history.slice(-2);
-
-  // A phone at rest can be far from the reference: between rapid knocks, or just after a tilt.
-  const isAtBaseline = getDistance(mean, baseline) <= NOISE_FLOOR_MPS2;
-  const isUnchanged = getDistance(mean, previousMean) <= NOISE_FLOOR_MPS2;
-  if (isAtBaseline || isUnchanged) {
-    return [];
-  }
-
+/** Measures the newest mean of `history`, which must not be empty. */
+export function measureMovement(history: MeanHistory, baseline: Vector): Movement {
+  const mean = history[history.length - 1];
+  const previousMean = history[Math.max(history.length - 2, 0)];
   // The reference is a median because one large jolt would shift an average for the whole window.
-  const reference = getMedianVector(getLatestMeans(history, REFERENCE_WINDOW_MS));
+  const reference = getMedianVector(getLatestEntries(history, REFERENCE_WINDOW_MS));
+  const deviationMps2 = getDistance(mean, baseline);
   const distanceMps2 = getDistance(mean, reference);
+  return {
+    timeMs: mean.timeMs,
+    continuousMs: mean.continuousMs,
+    spreadMps2: mean.spreadMps2,
+    deviationMps2,
+    distanceMps2,
+    verticalMps2: Math.abs(getMagnitude(mean) - getMagnitude(reference)),
+    // A phone at rest can be far from the reference: between rapid knocks, or just after a tilt.
+    changeMps2: Math.min(deviationMps2, distanceMps2, getDistance(mean, previousMean)),
+  };
+}
 
-  // Vibration and knocks spread the samples further than they shift the mean.
-  if (mean.spreadMps2 > distanceMps2 + TREMOR_SPREAD_MPS2) {
+/** Returns the kinds of sustained movement that `movement` counts towards. */
+export function classifyMovement(movement: Movement, limits: MotionLimits): MovementKind[] {
+  if (movement.changeMps2 <= NOISE_FLOOR_MPS2 || isVibration(movement)) {
     return [];
   }
-
   const kinds: MovementKind[] = [];
-  // Tilt leaves the magnitude unchanged, so this test needs no allowance for sway.
-  if (
-    Math.abs(getMagnitude(mean) - getMagnitude(reference)) >
-    (isInVehicle ? VEHICLE_VERTICAL_LIMIT_MPS2 : NOISE_FLOOR_MPS2)
-  ) {
+  if (movement.verticalMps2 > limits.sustainedVerticalMps2) {
     kinds.push('vertical');
   }
-  if (!isInVehicle && distanceMps2 > SWAY_LIMIT_MPS2) {
+  if (movement.distanceMps2 > limits.sustainedDistanceMps2) {
     kinds.push('anyDirection');
   }
   return kinds;
+}
+
+/** Vibration and knocks spread the samples further than they shift the mean. */
+export function isVibration({ spreadMps2, distanceMps2 }: Movement): boolean {
+  return spreadMps2 > distanceMps2 + TREMOR_SPREAD_MPS2;
+}
+
+/** The same test on the sums over `movements`. With no allowance for tremor, light taps fail too. */
+export function isMostlyVibration(movements: readonly Movement[]): boolean {
+  return (
+    movements.reduce((sum, { spreadMps2, distanceMps2 }) => sum + spreadMps2 - distanceMps2, 0) > 0
+  );
 }

@@ -1,18 +1,18 @@
 import type { AccelerometerSample } from '../../device/sensors';
-import { getMotionThresholdMps2, type Vector } from '../../models/motion';
+import type { Vector } from '../../models/motion';
 import { computeBaseline } from './baseline';
+import { getMotionLimits } from './limits';
 import { createMeanFilter } from './meanFilter';
-import { appendMean, type MeanHistory } from './meanHistory';
+import { appendToHistory, type MeanHistory } from './meanHistory';
 import { createMotionRule } from './motionRule';
-import { classifyMovement } from './movement';
-import { getDistance } from './vectors';
+import { classifyMovement, measureMovement } from './movement';
 
 export interface MovementReading {
   /** The distance from the baseline, or from the last second's average until there is one. */
   deviationMps2: number;
   /** The deviation limit in force. */
   thresholdMps2: number;
-  /** True when an armed rule would count this reading towards a trigger. */
+  /** True when an armed rule in still surroundings would count this reading towards a trigger. */
   isMoving: boolean;
   /** True on the reading at which the trial rule fired. Always false while there is a baseline. */
   hasTriggered: boolean;
@@ -46,17 +46,17 @@ export function createMovementMeter(
   trialRule.armWhenStill();
 
   const pushToMeanFilter = createMeanFilter(mean => {
-    history = appendMean(history, mean);
+    history = appendToHistory(history, mean);
     const armedBaseline = getBaseline();
     const baseline = armedBaseline ?? trialBaseline ?? computeBaseline(history);
-    const deviationMps2 = getDistance(mean, baseline);
-    const thresholdMps2 = getMotionThresholdMps2(isInVehicle());
+    const movement = measureMovement(history, baseline);
+    const limits = getMotionLimits(isInVehicle(), 0);
     onReading({
-      deviationMps2,
-      thresholdMps2,
+      deviationMps2: movement.deviationMps2,
+      thresholdMps2: limits.deviationMps2,
       isMoving:
-        deviationMps2 > thresholdMps2 ||
-        classifyMovement(history, baseline, isInVehicle()).length > 0,
+        movement.deviationMps2 > limits.deviationMps2 ||
+        classifyMovement(movement, limits).length > 0,
       hasTriggered: hasTrialTriggered && armedBaseline === null,
     });
   });

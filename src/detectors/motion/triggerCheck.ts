@@ -1,61 +1,83 @@
-import { getMotionThresholdMps2, type MotionCause, type Vector } from '../../models/motion';
-import { MEAN_WINDOW_MS, type Mean } from './meanFilter';
-import { getLatestMeans, type MeanHistory } from './meanHistory';
-import { classifyMovement, type MovementKind } from './movement';
-import { getDistance } from './vectors';
+import type { MotionCause } from '../../models/motion';
+import type { MotionLimits } from './limits';
+import { MEAN_WINDOW_MS } from './meanFilter';
+import { getLatestEntries } from './meanHistory';
+import { isMostlyVibration, isVibration, type Movement, type MovementKind } from './movement';
 
 const HOLD_MS = 300;
-/** The least time from the first to the last moving mean, so a one-second nudge stays quiet. */
-const MIN_MOVEMENT_SPAN_MS = 1200;
 
+/** A jolt under 200 ms overlaps at most three windows. */
+const QUICK_MEAN_COUNT = 4;
+/** A lift builds up gradually, whereas a jolt is many times the sway or buzz that precedes it. */
+const QUICK_MAX_GROWTH_RATIO = 20;
+
+/** The least time from the first to the last moving mean, so a one-second nudge stays quiet. */
+const SUSTAINED_MIN_SPAN_MS = 1200;
 /** A kind of movement fires when its means add up to `minTotalMs` within `windowMs`. */
-const MOVEMENT_LIMITS: Record<MovementKind, { minTotalMs: number; windowMs: number }> = {
-  vertical: { minTotalMs: 1000, windowMs: 2000 },
+const SUSTAINED_DURATIONS: Record<MovementKind, { minTotalMs: number; windowMs: number }> = {
+  vertical: { minTotalMs: 900, windowMs: 2000 },
   // Longer, because a shift of posture looks the same as the first second of a slide.
   anyDirection: { minTotalMs: 1500, windowMs: 3000 },
 };
 
-/** Judges the newest mean of `history`. Must be called once for every mean. */
-export type TriggerCheck = (
-  history: MeanHistory,
-  baseline: Vector,
-  isInVehicle: boolean,
-) => MotionCause | null;
+export interface ClassifiedMovement extends Movement {
+  /** By the limits that were in force at `timeMs`. */
+  kinds: MovementKind[];
+}
 
-export function createTriggerCheck(): TriggerCheck {
-  let holdStartMs: number | null = null;
-  const movingMeans: Record<MovementKind, Mean[]> = { vertical: [], anyDirection: [] };
-
-  function checkLifted(mean: Mean, baseline: Vector, isInVehicle: boolean): boolean {
-    if (getDistance(mean, baseline) <= getMotionThresholdMps2(isInVehicle)) {
-      holdStartMs = null;
-      return false;
-    }
-    holdStartMs ??= mean.timeMs - MEAN_WINDOW_MS;
-    // Limiting the hold to continuousMs restarts it after a gap in the samples.
-    return Math.min(mean.timeMs - holdStartMs, mean.continuousMs) > HOLD_MS;
-  }
-
-  function checkKeptMoving(mean: Mean, kind: MovementKind): boolean {
-    const { minTotalMs, windowMs } = MOVEMENT_LIMITS[kind];
-    const means = getLatestMeans([...movingMeans[kind], mean], windowMs);
-    movingMeans[kind] = means;
-    return (
-      means.length * MEAN_WINDOW_MS >= minTotalMs &&
-      mean.timeMs - means[0].timeMs >= MIN_MOVEMENT_SPAN_MS
-    );
-  }
-
-  return (history, baseline, isInVehicle) => {
-    const mean = history[history.length - 1];
-    if (checkLifted(mean, baseline, isInVehicle)) {
+/** Judges the newest of `movements`, which holds the last 3 s, oldest first. */
+export function findTriggerCause(
+  movements: readonly ClassifiedMovement[],
+  limits: MotionLimits,
+): MotionCause | null {
+  const newest = movements[movements.length - 1];
+  if (newest.deviationMps2 > limits.deviationMps2) {
+    const movementsSinceGap = getLatestEntries(movements, newest.continuousMs);
+    if (isDeviationHeld(movementsSinceGap, limits) || isQuickLift(movementsSinceGap, limits)) {
       return 'lifted';
     }
-    for (const kind of classifyMovement(history, baseline, isInVehicle)) {
-      if (checkKeptMoving(mean, kind)) {
-        return 'kept_moving';
-      }
+  }
+  return newest.kinds.some(kind => isSustained(kind, movements)) ? 'kept_moving' : null;
+}
+
+function isDeviationHeld(movements: readonly Movement[], limits: MotionLimits): boolean {
+  const endMs = movements[movements.length - 1].timeMs;
+  for (const { timeMs, deviationMps2 } of [...movements].reverse()) {
+    if (deviationMps2 <= limits.deviationMps2) {
+      return false;
     }
-    return null;
-  };
+    if (endMs - timeMs + MEAN_WINDOW_MS > HOLD_MS) {
+      return true;
+    }
+  }
+  return false;
+}
+
+function isQuickLift(movements: readonly Movement[], limits: MotionLimits): boolean {
+  if (movements.length < QUICK_MEAN_COUNT) {
+    return false;
+  }
+  const latest = movements.slice(-QUICK_MEAN_COUNT);
+  const newest = latest[latest.length - 1];
+  const isOverLimit =
+    newest.distanceMps2 > limits.quickDistanceMps2 ||
+    newest.verticalMps2 > limits.quickVerticalMps2;
+  const isGradual = latest.every(
+    ({ changeMps2, distanceMps2 }) =>
+      changeMps2 > limits.quickChangeMps2 &&
+      distanceMps2 * QUICK_MAX_GROWTH_RATIO > newest.distanceMps2,
+  );
+  return isOverLimit && isGradual && !isVibration(newest) && !isMostlyVibration(latest);
+}
+
+function isSustained(kind: MovementKind, movements: readonly ClassifiedMovement[]): boolean {
+  const { minTotalMs, windowMs } = SUSTAINED_DURATIONS[kind];
+  const matches = getLatestEntries(movements, windowMs).filter(movement =>
+    movement.kinds.includes(kind),
+  );
+  return (
+    matches.length * MEAN_WINDOW_MS >= minTotalMs &&
+    matches[matches.length - 1].timeMs - matches[0].timeMs >= SUSTAINED_MIN_SPAN_MS &&
+    !isMostlyVibration(matches)
+  );
 }

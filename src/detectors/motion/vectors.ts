@@ -11,25 +11,20 @@ export function getDistance(first: Vector, second: Vector): number {
 
 /** `vectors` must not be empty. */
 export function getAverageVector(vectors: readonly Vector[]): Vector {
-  return aggregateAxes(vectors, getAverage);
+  const sum = { x: 0, y: 0, z: 0 };
+  for (const { x, y, z } of vectors) {
+    sum.x += x;
+    sum.y += y;
+    sum.z += z;
+  }
+  return { x: sum.x / vectors.length, y: sum.y / vectors.length, z: sum.z / vectors.length };
 }
 
 /** The median of each axis. `vectors` must not be empty. */
 export function getMedianVector(vectors: readonly Vector[]): Vector {
-  return aggregateAxes(vectors, getMedian);
-}
-
-function aggregateAxes(
-  vectors: readonly Vector[],
-  aggregate: (values: number[]) => number,
-): Vector {
   return {
-    x: aggregate(vectors.map(vector => vector.x)),
-    y: aggregate(vectors.map(vector => vector.y)),
-    z: aggregate(vectors.map(vector => vector.z)),
+    x: getMedian(vectors.map(vector => vector.x)),
+    y: getMedian(vectors.map(vector => vector.y)),
+    z: getMedian(vectors.map(vector => vector.z)),
   };
-}
-
-function getAverage(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
