@@ -1,5 +1,5 @@
 import type { AccelerometerSample } from '../../device/sensors';
-import { getMotionThresholdMps2, type MotionCause, type Vector } from '../../models/motion';
+import type { MotionCause, Vector } from '../../models/motion';
 import { createBackgroundEstimator, type BackgroundEstimator } from './background';
 import { BASELINE_WINDOW_MS, computeBaseline, isSteady } from './baseline';
 import { buildDeviationTrace } from './deviationTrace';
