@@ -6,6 +6,7 @@ import { getFaultReason } from './faultText';
 import { formatList, type TimeFormatter } from './format';
 
 const MAX_LISTED_NAME_COUNT = 3;
+const MAX_LISTED_REASON_COUNT = 2;
 /** With these the detectors still fire. */
 const AUDIBILITY_FAULTS: readonly FaultKind[] = [
   'volume_zero',
@@ -39,23 +40,13 @@ export function getWatchSummary(
   if (getFaultKinds(statuses).length > 0) {
     return getFaultSummary(statuses, formatTime);
   }
+  const armedSentence = describeArmedDetectors(armedIds, isInVehicle);
   if (armingIds.length > 0) {
-    const sentences = [
-      describeDetectors(armingIds, 'arming'),
-      describeDetectors(armedIds, 'armed'),
-    ];
-    return { state: 'arming', title: 'Getting ready', body: joinSentences(sentences) };
+    const body = joinSentences([describeDetectors(armingIds, 'arming'), armedSentence]);
+    return { state: 'arming', title: 'Getting ready', body };
   }
   if (armedIds.length > 0) {
-    const vehicleIds = armedIds.filter(id => isInVehicle && id === 'motion');
-    const sentences = [
-      describeDetectors(vehicleIds, 'armed for a train or bus'),
-      describeDetectors(
-        armedIds.filter(id => !vehicleIds.includes(id)),
-        'armed',
-      ),
-    ];
-    return { state: 'armed', title: 'Keeping watch', body: joinSentences(sentences) };
+    return { state: 'armed', title: 'Keeping watch', body: armedSentence };
   }
   return { state: 'off', title: 'Not watching', body: 'Nothing armed — tap a detector' };
 }
@@ -67,20 +58,14 @@ export function getFaultSummary(
 ): WatchSummary {
   const faultyIds = DETECTOR_IDS.filter(id => statuses[id].fault);
   const armedIds = getWorkingIds(statuses, 'armed');
-  const reasons = DETECTOR_IDS.flatMap(id => {
-    const { fault } = statuses[id];
-    return fault ? getFaultReason(id, fault, formatTime) : [];
-  });
+  const faultySentence = describeDetectors(faultyIds, 'not watching');
+  const reasons = describeReasons(statuses, formatTime);
   if (armedIds.length === 0) {
     const title = getFaultTitle(getFaultKinds(statuses));
-    return { state: 'fault', title, body: joinSentences(reasons) };
+    return { state: 'fault', title, body: reasons || faultySentence };
   }
-  const sentences = [
-    describeDetectors(faultyIds, 'not watching'),
-    ...reasons,
-    describeDetectors(armedIds, 'still armed'),
-  ];
-  return { state: 'fault', title: 'Partly watching', body: joinSentences(sentences) };
+  const body = joinSentences([faultySentence, reasons, describeDetectors(armedIds, 'still armed')]);
+  return { state: 'fault', title: 'Partly watching', body };
 }
 
 /** The title for detectors that each have one of `faultKinds`. */
@@ -91,6 +76,26 @@ export function getFaultTitle(faultKinds: readonly FaultKind[]): string {
 
 function getWorkingIds(statuses: DetectorStatuses, state: DetectorState): DetectorId[] {
   return DETECTOR_IDS.filter(id => statuses[id].state === state && !statuses[id].fault);
+}
+
+/** Empty beyond MAX_LISTED_REASON_COUNT distinct reasons, which are left to the tiles. */
+function describeReasons(statuses: DetectorStatuses, formatTime: TimeFormatter): string {
+  const reasons = DETECTOR_IDS.flatMap(id => {
+    const { fault } = statuses[id];
+    return fault ? getFaultReason(id, fault, formatTime) : [];
+  });
+  return new Set(reasons).size > MAX_LISTED_REASON_COUNT ? '' : joinSentences(reasons);
+}
+
+function describeArmedDetectors(ids: readonly DetectorId[], isInVehicle: boolean): string {
+  if (!isInVehicle || !ids.includes('motion')) {
+    return describeDetectors(ids, 'armed');
+  }
+  const otherIds = ids.filter(id => id !== 'motion');
+  return joinSentences([
+    'Motion is armed for a train or bus',
+    describeDetectors(otherIds, 'armed'),
+  ]);
 }
 
 /** "Motion and Charger are armed". Empty if `ids` is. */

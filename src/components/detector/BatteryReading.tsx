@@ -5,6 +5,7 @@ import type { PowerReading } from '../../device/sensors';
 import { useColors } from '../../hooks/useDisplay';
 import { useLiveReading } from '../../hooks/useLiveReading';
 import { useServices } from '../../hooks/useServices';
+import { isFullyCharged } from '../../models/power';
 import type { Tone } from '../../theme/colors';
 import { RADII } from '../../theme/spacing';
 import type { IconName } from '../common/Icon';
@@ -24,7 +25,7 @@ function getChargeState(reading: PowerReading): ChargeState {
   if (!reading.isPluggedIn) {
     return 'unplugged';
   }
-  if (reading.isFull || reading.levelPercent >= 100) {
+  if (isFullyCharged(reading)) {
     return 'full';
   }
   return reading.isChargingPaused ? 'paused' : 'charging';
