@@ -1,13 +1,15 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { useSyncExternalStore, type ReactElement } from 'react';
+import { useRef, useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useStore } from 'zustand';
+import { DoubleTapGuard } from './components/common/DoubleTapGuard';
 import { Logo } from './components/common/Logo';
 import { Toasts } from './components/common/Toasts';
 import { DisplayContext } from './hooks/useDisplay';
-import { ServicesContext } from './hooks/useServices';
+import { PinDraftContext } from './hooks/usePinDraft';
+import { ServicesContext, useServices, useStoreState } from './hooks/useServices';
 import { AppNavigator } from './navigation/AppNavigator';
+import { ErrorBoundary } from './screens/recovery/ErrorBoundary';
 import type { Services } from './services/startServices';
 import { BRAND } from './theme/colors';
 import { NAVIGATION_THEMES } from './theme/navigationThemes';
@@ -18,11 +20,21 @@ interface AppProps {
 
 /** The screens. The entry point supplies the running services and the safe-area context. */
 export function App({ services }: AppProps): ReactElement {
-  const { subscribe, getValue } = services.displayPreferences;
-  const display = useSyncExternalStore(subscribe, getValue);
-  const { isReady } = useStore(services.stores.startup);
+  return (
+    <ServicesContext value={services}>
+      <ErrorBoundary onError={error => services.errorLog.logError('screen', error)}>
+        <AppContent />
+      </ErrorBoundary>
+    </ServicesContext>
+  );
+}
 
-  if (!isReady) {
+function AppContent(): ReactElement {
+  const { subscribe, getValue } = useServices().displayPreferences;
+  const display = useSyncExternalStore(subscribe, getValue);
+  const pinDraftRef = useRef('');
+
+  if (!useStoreState('startup').isReady) {
     return (
       <View style={styles.launch}>
         <Logo size={120} />
@@ -30,19 +42,21 @@ export function App({ services }: AppProps): ReactElement {
     );
   }
   return (
-    <ServicesContext value={services}>
-      <DisplayContext value={display}>
+    <DisplayContext value={display}>
+      <PinDraftContext value={pinDraftRef}>
         <GestureHandlerRootView>
-          <NavigationContainer
-            theme={NAVIGATION_THEMES[display.colorScheme]}
-            documentTitle={{ enabled: false }}
-          >
-            <AppNavigator />
-          </NavigationContainer>
-          <Toasts />
+          <DoubleTapGuard>
+            <NavigationContainer
+              theme={NAVIGATION_THEMES[display.colorScheme]}
+              documentTitle={{ enabled: false }}
+            >
+              <AppNavigator />
+            </NavigationContainer>
+            <Toasts />
+          </DoubleTapGuard>
         </GestureHandlerRootView>
-      </DisplayContext>
-    </ServicesContext>
+      </PinDraftContext>
+    </DisplayContext>
   );
 }
 

@@ -1,6 +1,7 @@
 import { type AlarmEvent, type Cause, type EndReason, type PhotoNote } from '../models/alarmEvent';
+import { MIN_REPORTED_WRONG_PIN_COUNT } from '../models/pin';
 import { DETECTOR_TEXT } from './detectorText';
-import { formatCount } from './format';
+import { formatCount, formatDuration, formatList, type TimeFormatter } from './format';
 
 const CAUSE_HEADLINES: Partial<Record<Cause, string>> = {
   covered: 'Phone covered',
@@ -45,4 +46,49 @@ export function getOutcomeLabel({ outcome, endReason, detectorId }: AlarmEvent):
 
 export function formatFailedAttempts(count: number): string {
   return formatCount(count, 'failed attempt');
+}
+
+export function formatWrongPins(count: number): string {
+  return formatCount(count, 'wrong PIN');
+}
+
+/** The time and outcome, and a second line only if there is more to tell. */
+export function getEventCaption(event: AlarmEvent, formatTime: TimeFormatter): string {
+  const { failedAttempts, wrongPinCount, wasInterrupted, interruptedMs, note } = event;
+  const details = [
+    failedAttempts && formatFailedAttempts(failedAttempts),
+    wrongPinCount >= MIN_REPORTED_WRONG_PIN_COUNT && formatWrongPins(wrongPinCount),
+    wasInterrupted &&
+      (interruptedMs > 0 ? `Interrupted for ${formatDuration(interruptedMs)}` : 'Interrupted'),
+    note && note !== 'photo_deleted' && 'No photo',
+  ].filter(Boolean);
+  const firstLine = `${formatTime(event.triggeredAt)} · ${getOutcomeLabel(event)}`;
+  return details.length > 0 ? `${firstLine}\n${details.join(' · ')}` : firstLine;
+}
+
+export function getTheftAlarmSubtitle(
+  firstEvent: AlarmEvent,
+  laterEvents: readonly AlarmEvent[],
+  formatTime: TimeFormatter,
+): string {
+  const firstLine = `${getDetectorName(firstEvent)} · ${formatTime(firstEvent.triggeredAt)}`;
+  return laterEvents.length > 0
+    ? `${firstLine}\nAlso ${formatList(laterEvents.map(getDetectorName))}`
+    : firstLine;
+}
+
+/** One line for each of `events`. */
+export function getDismissibleAlarmSubtitle(
+  events: readonly AlarmEvent[],
+  formatTime: TimeFormatter,
+): string {
+  const lines = events.map(event => {
+    const source = event.cause ? getEventHeadline(event) : getDetectorName(event);
+    return `${source} · ${formatTime(event.triggeredAt)}`;
+  });
+  return lines.join('\n');
+}
+
+function getDetectorName(event: AlarmEvent): string {
+  return DETECTOR_TEXT[event.detectorId].name;
 }

@@ -1,12 +1,12 @@
-import { isOpenEvent, isTheftEvent, type AlarmEvent } from '../models/alarmEvent';
+import { isTheftEvent, type AlarmEvent } from '../models/alarmEvent';
 import { useServices, useStoreState } from './useServices';
 
-/** 'alarm' needs the PIN to stop and 'ringing' does not. 'pinLost': the stored hash was damaged. */
-type AppMode = 'alarm' | 'ringing' | 'onboarding' | 'pinLost' | 'main';
+/** Only 'theftAlarm' needs the PIN to stop. 'pinLost': the stored hash was damaged. */
+type AppMode = 'theftAlarm' | 'dismissibleAlarm' | 'onboarding' | 'pinLost' | 'main';
 
 /** Oldest first. */
 export function useOpenEvents(): AlarmEvent[] {
-  return useStoreState('events').items.filter(isOpenEvent).reverse();
+  return [...useStoreState('activeAlarm').openEvents].reverse();
 }
 
 export function useAppMode(): AppMode {
@@ -17,7 +17,7 @@ export function useAppMode(): AppMode {
   useStoreState('storageStatus');
 
   if (openEvents.length > 0) {
-    return openEvents.some(isTheftEvent) ? 'alarm' : 'ringing';
+    return openEvents.some(isTheftEvent) ? 'theftAlarm' : 'dismissibleAlarm';
   }
   if (pin.isPinMissing()) {
     return onboarded ? 'pinLost' : 'onboarding';

@@ -9,3 +9,8 @@ export function useIsAppLocked(): boolean {
     storageStatus: useStoreState('storageStatus'),
   });
 }
+
+/** True while the stored detectors cannot be read, so that any of them may be on. */
+export function useIsDetectorStateUnknown(): boolean {
+  return useStoreState('storageStatus').unreadRecords.includes('detectors');
+}

@@ -3,10 +3,9 @@ import { useRef, type ReactElement } from 'react';
 import { PinGate } from '../components/pin/PinGate';
 import { useAppMode } from '../hooks/useAppMode';
 import { useServices } from '../hooks/useServices';
+import { DEFAULT_STATUS_BAR_STYLE } from '../hooks/useStatusBarStyle';
 import { AlarmScreen } from '../screens/alarm/AlarmScreen';
 import { RingingScreen } from '../screens/alarm/RingingScreen';
-import { ChangeThresholdScreen } from '../screens/detector/ChangeThresholdScreen';
-import { DeactivateScreen } from '../screens/detector/DeactivateScreen';
 import { DetectorScreen } from '../screens/detector/DetectorScreen';
 import { EventDetailsScreen } from '../screens/history/EventDetailsScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
@@ -18,18 +17,20 @@ import { ConfirmActivationScreen } from '../screens/pin/ConfirmActivationScreen'
 import { ConfirmChangeScreen } from '../screens/pin/ConfirmChangeScreen';
 import { TurnOffScreen } from '../screens/pin/TurnOffScreen';
 import { ChangePinScreen } from '../screens/settings/ChangePinScreen';
+import { ErrorLogScreen } from '../screens/settings/ErrorLogScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { Routes } from './routes';
+import { useTurnOffRequest } from './useTurnOffRequest';
 
 const Stack = createNativeStackNavigator<Routes>();
 
 /** A PIN entered for a screen also holds for its child screens. Leaving them locks again. */
 const PARENT_ROUTES: Partial<Record<keyof Routes, keyof Routes>> = {
-  ChangeThreshold: 'Detector',
   ConfirmChange: 'Detector',
   EventDetails: 'History',
   PhotoViewer: 'History',
   ChangePin: 'Settings',
+  ErrorLog: 'Settings',
 };
 
 function renderBehindPin({ children }: { children: ReactElement }): ReactElement {
@@ -41,6 +42,7 @@ export function AppNavigator(): ReactElement {
   const { appLock } = useServices();
   const mode = useAppMode();
   const lastParentRoute = useRef<keyof Routes>(null);
+  useTurnOffRequest();
 
   function handleFocus(routeName: keyof Routes): void {
     const parentRoute = PARENT_ROUTES[routeName] ?? routeName;
@@ -52,13 +54,13 @@ export function AppNavigator(): ReactElement {
 
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, statusBarStyle: DEFAULT_STATUS_BAR_STYLE }}
       screenListeners={({ route }) => ({ focus: () => handleFocus(route.name) })}
     >
-      {mode === 'alarm' && (
+      {mode === 'theftAlarm' && (
         <Stack.Screen name="Alarm" component={AlarmScreen} options={{ animation: 'none' }} />
       )}
-      {mode === 'ringing' && (
+      {mode === 'dismissibleAlarm' && (
         <Stack.Screen name="Ringing" component={RingingScreen} options={{ animation: 'none' }} />
       )}
       {mode === 'onboarding' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
@@ -69,8 +71,6 @@ export function AppNavigator(): ReactElement {
         <>
           <Stack.Screen name="Home" component={HomeScreen} />
           <Stack.Screen name="Detector" component={DetectorScreen} />
-          <Stack.Screen name="Deactivate" component={DeactivateScreen} />
-          <Stack.Screen name="ChangeThreshold" component={ChangeThresholdScreen} />
           <Stack.Screen name="TurnOff" component={TurnOffScreen} />
           <Stack.Screen name="ConfirmActivation" component={ConfirmActivationScreen} />
           <Stack.Screen name="ConfirmChange" component={ConfirmChangeScreen} />
@@ -78,8 +78,14 @@ export function AppNavigator(): ReactElement {
             <Stack.Screen name="History" component={HistoryScreen} />
             <Stack.Screen name="EventDetails" component={EventDetailsScreen} />
             <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
-            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen
+              name="Settings"
+              component={SettingsScreen}
+              // On iOS, swiping back from anywhere would compete with the volume slider.
+              options={{ fullScreenGestureEnabled: false }}
+            />
             <Stack.Screen name="ChangePin" component={ChangePinScreen} />
+            <Stack.Screen name="ErrorLog" component={ErrorLogScreen} />
           </Stack.Group>
         </>
       )}

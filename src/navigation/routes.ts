@@ -10,8 +10,6 @@ export type Routes = {
   Ringing: undefined;
   Home: undefined;
   Detector: { detectorId: DetectorId };
-  Deactivate: { detectorId: DetectorId };
-  ChangeThreshold: { threshold: number };
   /** With `detectorId`, only that detector starts selected. */
   TurnOff: { detectorId?: DetectorId } | undefined;
   /** Verifies the PIN, then activates the detector. */
@@ -24,6 +22,7 @@ export type Routes = {
   /** Opens scrolled to `section`. */
   Settings: { section?: SettingsSection } | undefined;
   ChangePin: undefined;
+  ErrorLog: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -11,6 +11,19 @@ const METRICS = {
   insets: { top: 47, bottom: 34, left: 0, right: 0 },
 };
 
+// gesture-handler imports these from Reanimated's source, which would load a second copy of it.
+jest.mock('react-native-reanimated/src/createAnimatedComponent/AnimatedComponent', () =>
+  require('react-native-reanimated/lib/module/createAnimatedComponent/AnimatedComponent'),
+);
+jest.mock('react-native-reanimated/src/createAnimatedComponent/NativeEventsManager', () =>
+  require('react-native-reanimated/lib/module/createAnimatedComponent/NativeEventsManager'),
+);
+// React's development build captures a stack for each element, and Jest raises this limit to 100.
+Error.stackTraceLimit = 10;
+// The app runs on the fake phone's clock. Only animations and list batching use the global timers,
+// and would otherwise keep running, outside act(), while a test awaits.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+
 export async function renderApp(app) {
   render(
     <SafeAreaProvider initialMetrics={METRICS}>
@@ -21,16 +34,28 @@ export async function renderApp(app) {
   return app;
 }
 
-export async function tapButton(name) {
+/** The press has no coordinates, so it starts no double-tap guard. */
+export async function tapControl(role, name) {
+  const control = screen.getByRole(role, { name, disabled: false });
   await act(async () => {
-    fireEvent.press(screen.getByRole('button', { name }));
+    fireEvent(control, 'pressIn', { nativeEvent: {} });
+    fireEvent(control, 'press', { nativeEvent: {} });
   });
 }
 
-export async function enterPin(app, pin) {
-  for (const key of [...pin, 'OK']) {
-    await tapButton(key);
+export function tapButton(name) {
+  return tapControl('button', name);
+}
+
+export async function typeDigits(digits) {
+  for (const digit of digits) {
+    await tapButton(digit);
   }
+}
+
+export async function enterPin(app, pin) {
+  await typeDigits(pin);
+  await tapButton('OK');
   await act(() => app.advanceTime(100));
 }
 

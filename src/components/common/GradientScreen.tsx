@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { GradientName } from '../../theme/colors';
 import { CONTENT_COLUMN, SPACING } from '../../theme/spacing';
-import { FocusedStatusBar } from './FocusedStatusBar';
 import { Gradient } from './Gradient';
 
 interface GradientScreenProps {
@@ -16,7 +15,6 @@ export function GradientScreen({ gradient, footer, children }: GradientScreenPro
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}>
-      <FocusedStatusBar isOnDark />
       <Gradient name={gradient} />
       {children}
       <View style={styles.footer}>{footer}</View>

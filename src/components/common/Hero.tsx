@@ -2,17 +2,22 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsLargeText, useIsShortScreen, useIsSplitScreen } from '../../hooks/useDisplay';
 import { ON_FILL } from '../../theme/colors';
-import { CONTENT_COLUMN, SPACING } from '../../theme/spacing';
+import { CONTENT_COLUMN, RADII, SPACING } from '../../theme/spacing';
 import { AppText } from './AppText';
 
+/** Darkens the fill: a light overlay would take white text under 4.5:1. */
+const NOTE_BACKGROUND = 'rgba(2, 6, 23, 0.22)';
+
 export interface HeroProps {
-  illustration: ReactNode;
+  illustration?: ReactNode;
   title: string;
-  subtitle: string;
+  subtitle?: string;
+  /** Shown under the text, at the full width. */
+  details?: ReactNode;
 }
 
 /** An illustration over centered white text. When space is scarce, only the text is shown. */
-export function Hero({ illustration, title, subtitle }: HeroProps): ReactElement {
+export function Hero({ illustration, title, subtitle, details }: HeroProps): ReactElement {
   const isShortScreen = useIsShortScreen();
   const isSplitScreen = useIsSplitScreen();
   const isCompact = (useIsLargeText() && isShortScreen) || isSplitScreen;
@@ -29,13 +34,33 @@ export function Hero({ illustration, title, subtitle }: HeroProps): ReactElement
         variant={isShortScreen ? 'title' : 'headline'}
         color={ON_FILL.text}
         isCentered
+        style={!isShortScreen && styles.text}
       >
         {title}
       </AppText>
-      <AppText variant="subtitle" color={ON_FILL.mutedText} isCentered>
-        {subtitle}
-      </AppText>
+      {subtitle !== undefined && (
+        <AppText
+          variant="subtitle"
+          color={ON_FILL.mutedText}
+          isCentered
+          style={!isShortScreen && styles.text}
+        >
+          {subtitle}
+        </AppText>
+      )}
+      {details}
     </ScrollView>
+  );
+}
+
+/** An explanation for a Hero's `details`. */
+export function HeroNote({ children }: { children: string }): ReactElement {
+  return (
+    <View style={styles.note}>
+      <AppText variant={useIsLargeText() ? 'subtitle' : 'caption'} color={ON_FILL.text} isCentered>
+        {children}
+      </AppText>
+    </View>
   );
 }
 
@@ -47,14 +72,22 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.xxl,
+    paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.xl,
   },
   shortContent: {
     maxWidth: 360,
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.md,
+  },
+  text: { paddingHorizontal: SPACING.lg },
+  note: {
+    maxWidth: 332,
+    marginTop: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.card,
+    backgroundColor: NOTE_BACKGROUND,
   },
   illustration: { marginBottom: SPACING.md },
 });

@@ -1,12 +1,11 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDisplay } from '../../hooks/useDisplay';
+import { useColors, useDisplay } from '../../hooks/useDisplay';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useStatusBarStyle } from '../../hooks/useStatusBarStyle';
 import { CONTENT_COLUMN, SPACING } from '../../theme/spacing';
 import { AppText } from './AppText';
-import { DoubleTapGuard } from './DoubleTapGuard';
-import { FocusedStatusBar } from './FocusedStatusBar';
 import { IconButton } from './IconButton';
 
 interface ScreenProps {
@@ -28,13 +27,9 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const goBack = useGoBack();
   const { top } = useSafeAreaInsets();
-  const [hasShownDialog, setHasShownDialog] = useState(false);
-  if (dialog && !hasShownDialog) {
-    setHasShownDialog(true);
-  }
+  useStatusBarStyle(useDisplay().colorScheme === 'dark' ? 'light' : 'dark');
   return (
-    <View style={styles.fill}>
-      <FocusedStatusBar isOnDark={useDisplay().colorScheme === 'dark'} />
+    <View style={[styles.fill, { backgroundColor: useColors().background }]}>
       <View aria-hidden={Boolean(dialog)} style={[styles.fill, { paddingTop: top }]}>
         <View style={styles.header}>
           <IconButton icon="arrow-back" label="Back" onPress={goBack} />
@@ -49,19 +44,35 @@ export function Screen({
         {children}
       </View>
       {dialog}
-      {hasShownDialog && <DoubleTapGuard key={dialog ? 'open' : 'closed'} />}
     </View>
   );
 }
 
-export function ScrollScreen({ children, ...screenProps }: ScreenProps): ReactElement {
+interface ScrollScreenProps extends ScreenProps {
+  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
+}
+
+export function ScrollScreen({
+  scrollRef,
+  children,
+  ...screenProps
+}: ScrollScreenProps): ReactElement {
   return (
     <Screen {...screenProps}>
-      <ScrollView tabIndex={0} contentContainerStyle={[useScrollContentStyle(), styles.stack]}>
+      <ScrollView
+        ref={scrollRef}
+        tabIndex={0}
+        contentContainerStyle={[useScrollContentStyle(), styles.stack]}
+      >
         {children}
       </ScrollView>
     </Screen>
   );
+}
+
+/** Centers `children` in a screen's scroll view or list. */
+export function EmptyState({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.emptyState}>{children}</View>;
 }
 
 /** The content container style of a screen's scroll view or list. */
@@ -90,4 +101,10 @@ const styles = StyleSheet.create({
   banner: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg },
   content: { ...CONTENT_COLUMN, flexGrow: 1, paddingHorizontal: SPACING.lg },
   stack: { gap: SPACING.md },
+  emptyState: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    padding: SPACING.lg,
+    paddingBottom: SPACING.xxxl,
+  },
 });

@@ -5,7 +5,6 @@ import { FILLS, ON_FILL } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/spacing';
 import { AppText } from './AppText';
 import { useCardStyle } from './Card';
-import { SectionLabel } from './SectionLabel';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
@@ -26,32 +25,25 @@ export function SegmentedControl<Value extends string | number>({
   const colors = useColors();
   const isHorizontal = !useIsLargeText();
   return (
-    <>
-      <SectionLabel>{label}</SectionLabel>
-      <View
-        role="radiogroup"
-        aria-label={label}
-        style={[useCardStyle(), styles.group, isHorizontal && styles.horizontalGroup]}
-      >
-        {options.map(option => (
-          <Touchable
-            key={option}
-            role="radio"
-            aria-checked={option === value}
-            onPress={() => onChange(option)}
-            style={[isHorizontal && styles.horizontalOption, option === value && styles.selected]}
-          >
-            <AppText
-              variant="label"
-              color={option === value ? ON_FILL.text : colors.text}
-              isCentered
-            >
-              {getOptionLabel(option)}
-            </AppText>
-          </Touchable>
-        ))}
-      </View>
-    </>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[useCardStyle(), styles.group, isHorizontal && styles.horizontalGroup]}
+    >
+      {options.map(option => (
+        <Touchable
+          key={option}
+          role="radio"
+          aria-checked={option === value}
+          onPress={() => onChange(option)}
+          style={[isHorizontal && styles.horizontalOption, option === value && styles.selected]}
+        >
+          <AppText variant="label" color={option === value ? ON_FILL.text : colors.text} isCentered>
+            {getOptionLabel(option)}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
   );
 }
 

@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
+import { NEWER_FORMAT_TEXT } from '../../content/settingsText';
 import { useStoreState } from '../../hooks/useServices';
 import { Notice } from './Notice';
 
 export function StorageNotice(): ReactElement | null {
-  const { unreadRecords, hasWriteFailure } = useStoreState('storageStatus');
+  const { unreadRecords, hasNewerFormat, hasWriteFailure } = useStoreState('storageStatus');
+  if (hasNewerFormat) {
+    return <Notice message={NEWER_FORMAT_TEXT} />;
+  }
   if (hasWriteFailure) {
     return (
       <Notice

@@ -26,6 +26,7 @@ export function ThresholdStepper(): ReactElement {
         aria-label={label}
         accessibilityValue={{ text: `${threshold}` }}
         disabled={isDisabled}
+        isRepeatable
         onPress={() => requestChange({ threshold: nextThreshold })}
       >
         <IconTile icon={icon} tone={isDisabled ? 'neutral' : 'primary'} />

@@ -1,26 +1,24 @@
 import type { ReactElement } from 'react';
 import { getOutcomeLabel } from '../../content/eventText';
 import { formatDuration } from '../../content/format';
-import { useDateTimeFormatter } from '../../hooks/useDisplay';
-import { isTheftEvent, type AlarmEvent } from '../../models/alarmEvent';
+import { useDateTimeFormatter } from '../../hooks/useTime';
+import type { AlarmEvent } from '../../models/alarmEvent';
 import { ListCard } from '../common/Card';
 import { Row } from '../common/Row';
 
+/** Omits each fact that is unknown or zero. */
 export function EventFacts({ event }: { event: AlarmEvent }): ReactElement {
   const formatDateTime = useDateTimeFormatter();
-  const { armedAt, triggeredAt, stoppedAt, failedAttempts, wasInterrupted } = event;
+  const { armedAt, failedAttempts, ringDurationMs, interruptedMs, wrongPinCount } = event;
   return (
     <ListCard>
       {armedAt !== null && <Row label="Armed" value={formatDateTime(armedAt)} />}
-      {failedAttempts !== null && <Row label="Failed attempts" value={`${failedAttempts}`} />}
-      {stoppedAt !== null && (
-        <Row
-          label={wasInterrupted ? 'Rang for up to' : 'Rang for'}
-          value={formatDuration(stoppedAt - triggeredAt)}
-        />
-      )}
+      {failedAttempts ? <Row label="Failed attempts" value={`${failedAttempts}`} /> : null}
+      {ringDurationMs ? <Row label="Rang for" value={formatDuration(ringDurationMs)} /> : null}
+      {ringDurationMs === 0 && <Row label="Sound" value="Never rang" />}
+      {interruptedMs > 0 && <Row label="Interrupted for" value={formatDuration(interruptedMs)} />}
+      {wrongPinCount > 0 && <Row label="Wrong PINs" value={`${wrongPinCount}`} />}
       <Row label="Ended" value={getOutcomeLabel(event)} />
-      {isTheftEvent(event) && <Row label="Wrong PINs" value={`${event.wrongPinCount}`} />}
     </ListCard>
   );
 }

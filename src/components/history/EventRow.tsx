@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DETECTOR_TEXT } from '../../content/detectorText';
-import { formatFailedAttempts, getOutcomeLabel } from '../../content/eventText';
+import { getEventCaption } from '../../content/eventText';
 import { useColors, useTimeFormatter } from '../../hooks/useDisplay';
 import { usePhoto } from '../../hooks/usePhoto';
 import { useServices } from '../../hooks/useServices';
@@ -14,9 +14,7 @@ import { SummaryRow } from '../common/SummaryRow';
 import { Touchable } from '../common/Touchable';
 import { getEventTone } from './eventTone';
 import { PhotoImage } from './PhotoImage';
-import { SwipeToDelete } from './SwipeToDelete';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+import { getDeleteActionProps, SwipeToDelete } from './SwipeToDelete';
 
 export const EventRow = memo(EventRowContent);
 
@@ -29,22 +27,12 @@ function EventRowContent({ event }: { event: AlarmEvent }): ReactElement {
   const photo = usePhoto(event.photoId);
   const deleteEvent = (): void => history.deleteEvent(event.id);
 
-  const captionLines = [`${formatTime(event.triggeredAt)} · ${getOutcomeLabel(event)}`];
-  if (event.failedAttempts !== null) {
-    captionLines.push(
-      formatFailedAttempts(event.failedAttempts) + (event.note ? ' · No photo' : ''),
-    );
-  }
-
   return (
     <SwipeToDelete onDelete={deleteEvent}>
       {isSwiped => (
         <View style={[cardStyle, styles.card]}>
           <Touchable
-            accessibilityActions={ACCESSIBILITY_ACTIONS}
-            onAccessibilityAction={({ nativeEvent }) =>
-              nativeEvent.actionName === 'delete' && deleteEvent()
-            }
+            {...getDeleteActionProps(deleteEvent)}
             onPress={() => !isSwiped && navigation.navigate('EventDetails', { eventId: event.id })}
             style={styles.summary}
           >
@@ -52,7 +40,7 @@ function EventRowContent({ event }: { event: AlarmEvent }): ReactElement {
               icon={DETECTOR_ICONS[event.detectorId]}
               tone={getEventTone(event)}
               title={DETECTOR_TEXT[event.detectorId].name}
-              caption={captionLines.join('\n')}
+              caption={getEventCaption(event, formatTime)}
             >
               {!photo && <Icon name="chevron-right" color={colors.muted} />}
             </SummaryRow>
@@ -76,5 +64,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
   summary: { flex: 1, padding: SPACING.md, paddingRight: SPACING.xs },
   photoButton: { paddingRight: SPACING.md },
-  thumbnail: { width: 52, height: 52 },
+  thumbnail: { width: 48, height: 48 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { DETECTOR_TEXT } from '../../content/detectorText';
 import { useColors } from '../../hooks/useDisplay';
-import { DETECTOR_IDS, type DetectorId } from '../../models/detector';
+import type { DetectorId } from '../../models/detector';
 import { FILLS, ON_FILL } from '../../theme/colors';
 import { CONTENT_COLUMN, RADII, SPACING } from '../../theme/spacing';
 import { AppText } from '../common/AppText';
@@ -10,12 +10,13 @@ import { useCardStyle } from '../common/Card';
 import { Touchable } from '../common/Touchable';
 
 interface FilterChipsProps {
+  ids: readonly DetectorId[];
   /** Null selects all detectors. */
   selectedId: DetectorId | null;
   onSelect: (id: DetectorId | null) => void;
 }
 
-export function FilterChips({ selectedId, onSelect }: FilterChipsProps): ReactElement {
+export function FilterChips({ ids, selectedId, onSelect }: FilterChipsProps): ReactElement {
   const colors = useColors();
   const cardStyle = useCardStyle();
   return (
@@ -25,7 +26,7 @@ export function FilterChips({ selectedId, onSelect }: FilterChipsProps): ReactEl
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}
       >
-        {[null, ...DETECTOR_IDS].map(id => (
+        {[null, ...ids].map(id => (
           <Touchable
             key={id ?? 'all'}
             role="radio"

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Cause } from '../../models/alarmEvent';
-import { MOTION_THRESHOLD_MPS2 } from '../../models/motion';
 import { SPACING } from '../../theme/spacing';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -9,10 +8,11 @@ import { TraceChart } from '../common/TraceChart';
 
 interface MotionEvidenceProps {
   trace: readonly number[];
+  thresholdMps2: number;
   cause: Cause | null;
 }
 
-export function MotionEvidence({ trace, cause }: MotionEvidenceProps): ReactElement {
+export function MotionEvidence({ trace, thresholdMps2, cause }: MotionEvidenceProps): ReactElement {
   return (
     <Card>
       <View>
@@ -26,7 +26,8 @@ export function MotionEvidence({ trace, cause }: MotionEvidenceProps): ReactElem
       <TraceChart
         label="Movement in the 3 seconds before the alarm"
         deviationsMps2={trace}
-        maxMps2={Math.max(1.5 * MOTION_THRESHOLD_MPS2, ...trace)}
+        thresholdMps2={thresholdMps2}
+        maxMps2={Math.max(1.5 * thresholdMps2, ...trace)}
         height={128}
         tone="danger"
       />

@@ -20,7 +20,13 @@ export function PhotoImage({ photo, variant, style }: PhotoImageProps): ReactEle
   const uri = useServices().history.getPhotoUri(photo);
   const [isMissing, setIsMissing] = useState(false);
   return (
-    <View style={[styles.frame, { backgroundColor: tint }, style]}>
+    <View
+      style={[
+        styles.frame,
+        variant !== 'full' && [styles.cropped, { backgroundColor: tint }],
+        style,
+      ]}
+    >
       {isMissing ? (
         <>
           <Icon name="broken-image" color={foreground} size={variant === 'thumbnail' ? 24 : 48} />
@@ -45,11 +51,6 @@ export function PhotoImage({ photo, variant, style }: PhotoImageProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.sm,
-    borderRadius: RADII.control,
-    overflow: 'hidden',
-  },
+  frame: { alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+  cropped: { borderRadius: RADII.control, overflow: 'hidden' },
 });

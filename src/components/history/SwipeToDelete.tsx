@@ -1,7 +1,7 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import type { SharedValue } from 'react-native-reanimated';
 import { FILLS, ON_FILL } from '../../theme/colors';
 import { RADII } from '../../theme/spacing';
 import { AppText } from '../common/AppText';
@@ -9,6 +9,7 @@ import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
 const BUTTON_WIDTH = 96;
+const DRAG_OFFSET = 10;
 const FULL_SWIPE_DISTANCE = 200;
 
 interface SwipeToDeleteProps {
@@ -20,13 +21,18 @@ interface SwipeToDeleteProps {
 /** A short swipe to the left reveals a Delete button. A long one deletes at once. */
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
   const [isRevealed, setIsRevealed] = useState(false);
-  const translationRef = useRef<SharedValue<number>>(null);
+  // Swipeable reports a release only after its spring has moved the row, so this measures the swipe.
+  const fullSwipe = usePanGesture({
+    disableReanimated: true,
+    activeOffsetX: -DRAG_OFFSET,
+    onDeactivate: ({ canceled, translationX }) => {
+      if (!canceled && translationX < -FULL_SWIPE_DISTANCE) {
+        onDelete();
+      }
+    },
+  });
 
-  function renderAction(
-    _progress: SharedValue<number>,
-    translation: SharedValue<number>,
-  ): ReactElement {
-    translationRef.current = translation;
+  function renderAction(): ReactElement {
     return (
       <View style={styles.action}>
         {isRevealed && (
@@ -41,23 +47,32 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
     );
   }
 
-  function handleRelease(): void {
-    if ((translationRef.current?.get() ?? 0) < -FULL_SWIPE_DISTANCE) {
-      onDelete();
-    }
-  }
-
   return (
-    <Swipeable
-      renderRightActions={renderAction}
-      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
-      onSwipeableWillOpen={handleRelease}
-      onSwipeableClose={() => setIsRevealed(false)}
-      containerStyle={[styles.container, isRevealed && styles.revealedContainer]}
-    >
-      {children(isRevealed)}
-    </Swipeable>
+    <GestureDetector gesture={fullSwipe} touchAction="pan-y">
+      <View collapsable={false}>
+        <Swipeable
+          simultaneousWith={fullSwipe}
+          dragOffsetFromRight={-DRAG_OFFSET}
+          renderRightActions={renderAction}
+          onSwipeableOpenStartDrag={() => setIsRevealed(true)}
+          onSwipeableClose={() => setIsRevealed(false)}
+          containerStyle={[styles.container, isRevealed && styles.revealedContainer]}
+        >
+          {children(isRevealed)}
+        </Swipeable>
+      </View>
+    </GestureDetector>
   );
+}
+
+/** The props with which a screen reader deletes a row without swiping. */
+export function getDeleteActionProps(
+  onDelete: () => void,
+): Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'> {
+  return {
+    accessibilityActions: [{ name: 'delete', label: 'Delete' }],
+    onAccessibilityAction: ({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete(),
+  };
 }
 
 const styles = StyleSheet.create({

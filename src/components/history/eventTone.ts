@@ -1,9 +1,6 @@
-import { isTheftEvent, type AlarmEvent } from '../../models/alarmEvent';
-import type { GradientName } from '../../theme/colors';
+import { needsReview, type AlarmEvent } from '../../models/alarmEvent';
+import type { Tone } from '../../theme/colors';
 
-export function getEventTone(event: AlarmEvent): GradientName {
-  if (isTheftEvent(event)) {
-    return 'danger';
-  }
-  return event.detectorId === 'battery_full' ? 'success' : 'primary';
+export function getEventTone(event: AlarmEvent): Tone {
+  return needsReview(event) ? 'danger' : 'neutral';
 }

@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useColors, useIsShortScreen } from '../../hooks/useDisplay';
+import { useColors } from '../../hooks/useDisplay';
 import { FILLS, ON_FILL } from '../../theme/colors';
-import { RADII, SPACING } from '../../theme/spacing';
+import { SPACING } from '../../theme/spacing';
 import { AppText } from '../common/AppText';
 import { useCardStyle } from '../common/Card';
-import { DoubleTapGuard } from '../common/DoubleTapGuard';
 import { Icon } from '../common/Icon';
-import { Touchable } from '../common/Touchable';
+import { KeypadKey } from './KeypadKey';
 
 const DIGIT_ROWS = ['123', '456', '789'];
 
 interface KeypadProps {
-  isLocked: boolean;
+  isDisabled: boolean;
   isBusy: boolean;
   onDigit: (digit: string) => void;
   onDelete: () => void;
@@ -20,7 +19,7 @@ interface KeypadProps {
 }
 
 export function Keypad({
-  isLocked,
+  isDisabled,
   isBusy,
   onDigit,
   onDelete,
@@ -28,63 +27,62 @@ export function Keypad({
 }: KeypadProps): ReactElement {
   const colors = useColors();
   const cardStyle = useCardStyle();
-  const keyStyle = [styles.key, !useIsShortScreen() && styles.tallKey];
-  const isDisabled = isLocked || isBusy;
+  const areKeysDisabled = isDisabled || isBusy;
 
   function renderDigit(digit: string): ReactElement {
     return (
-      <Touchable
+      <KeypadKey
         key={digit}
-        disabled={isDisabled}
+        label={digit}
+        kind="typing"
+        isDisabled={areKeysDisabled}
         onPress={() => onDigit(digit)}
-        style={[cardStyle, keyStyle]}
+        style={cardStyle}
       >
         <AppText variant="key">{digit}</AppText>
-      </Touchable>
+      </KeypadKey>
     );
   }
 
   return (
-    <View style={[styles.keypad, isLocked && styles.locked]}>
+    <View style={[styles.keypad, isDisabled && styles.disabled]}>
       {DIGIT_ROWS.map(digits => (
         <View key={digits} style={styles.row}>
           {[...digits].map(renderDigit)}
         </View>
       ))}
       <View style={styles.row}>
-        <Touchable
-          aria-label="Delete digit"
-          disabled={isDisabled}
+        <KeypadKey
+          label="Delete digit"
+          kind="typing"
+          isDisabled={areKeysDisabled}
           onPress={onDelete}
-          style={keyStyle}
         >
           <Icon name="backspace" color={colors.muted} />
-        </Touchable>
+        </KeypadKey>
         {renderDigit('0')}
-        <Touchable
-          aria-label="OK"
-          aria-busy={isBusy}
-          disabled={isDisabled}
+        <KeypadKey
+          label="OK"
+          kind="submit"
+          isDisabled={areKeysDisabled}
+          isBusy={isBusy}
           onPress={onSubmit}
-          style={[keyStyle, styles.submitKey]}
+          style={styles.submitKey}
         >
           {isBusy ? (
             <ActivityIndicator aria-hidden color={ON_FILL.text} />
           ) : (
             <Icon name="check" color={ON_FILL.text} size={28} />
           )}
-        </Touchable>
+        </KeypadKey>
       </View>
-      <DoubleTapGuard />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  keypad: { alignSelf: 'stretch', gap: SPACING.sm },
-  locked: { opacity: 0.4 },
+  keypad: { gap: SPACING.sm },
+  disabled: { opacity: 0.4 },
   row: { flexDirection: 'row', justifyContent: 'space-between' },
-  key: { width: '31.5%', alignItems: 'center', borderRadius: RADII.card },
-  tallKey: { minHeight: 64 },
   submitKey: { backgroundColor: FILLS.primary },
 });

@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { MAX_PIN_LENGTH, MIN_PIN_LENGTH, type PinResult } from '../../models/pin';
-import type { SubmitResult } from './PinPad';
+import type { SubmitResult } from '../../hooks/usePinEntry';
+import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from '../../models/pin';
+import { PinPad } from './PinPad';
 import { PinScreen } from './PinScreen';
 
 interface NewPinFormProps {
   title: string;
   subtitle?: string;
-  savePin: (pin: string) => Promise<PinResult | 'not_saved'>;
+  savePin: (pin: string) => Promise<SubmitResult>;
   onBack?: () => void;
 }
 
@@ -18,6 +19,8 @@ export function NewPinForm({
   onBack,
 }: NewPinFormProps): ReactElement {
   const [firstEntry, setFirstEntry] = useState<string | null>(null);
+  // Both steps share one pad, so that it can show a mismatch. A new key discards its digits.
+  const [padKey, setPadKey] = useState(0);
 
   async function submitPin(pin: string): Promise<SubmitResult> {
     if (firstEntry === null) {
@@ -31,21 +34,26 @@ export function NewPinForm({
     return savePin(pin);
   }
 
+  function returnToFirstEntry(): void {
+    setFirstEntry(null);
+    setPadKey(padKey + 1);
+  }
+
   return firstEntry === null ? (
-    <PinScreen
-      title={title}
-      subtitle={subtitle}
-      prompt={`${MIN_PIN_LENGTH} to ${MAX_PIN_LENGTH} digits`}
-      onSubmit={submitPin}
-      onBack={onBack}
-    />
+    <PinScreen title={title} subtitle={subtitle} onBack={onBack}>
+      <PinPad
+        key={padKey}
+        prompt={`${MIN_PIN_LENGTH} to ${MAX_PIN_LENGTH} digits`}
+        onSubmit={submitPin}
+      />
+    </PinScreen>
   ) : (
     <PinScreen
       title="Confirm your PIN"
       subtitle="Remember it well: a forgotten PIN cannot be reset."
-      prompt="Enter it again"
-      onSubmit={submitPin}
-      onBack={() => setFirstEntry(null)}
-    />
+      onBack={returnToFirstEntry}
+    >
+      <PinPad key={padKey} prompt="Enter it again" onSubmit={submitPin} />
+    </PinScreen>
   );
 }

@@ -55,5 +55,5 @@ export function PinDots({ digitCount, rejectionCount }: PinDotsProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  dots: { flexDirection: 'row', gap: SPACING.lg, marginBottom: SPACING.xs },
+  dots: { flexDirection: 'row', alignSelf: 'center', gap: SPACING.lg, marginBottom: SPACING.xs },
 });

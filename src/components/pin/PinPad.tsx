@@ -1,73 +1,57 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, type ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { LOCKOUT_TEXT, PIN_ERROR_TEXT } from '../../content/pinText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useColors, useIsShortScreen } from '../../hooks/useDisplay';
+import { usePinDraft } from '../../hooks/usePinDraft';
+import { usePinEntry, type SubmitResult } from '../../hooks/usePinEntry';
 import { useStoreState } from '../../hooks/useServices';
 import { useRemainingSeconds } from '../../hooks/useTime';
-import { isValidPin, MAX_PIN_LENGTH, MIN_PIN_LENGTH, type PinResult } from '../../models/pin';
+import { useVisibleEffect } from '../../hooks/useVisibleEffect';
 import { SPACING } from '../../theme/spacing';
 import { AppText } from '../common/AppText';
 import { Keypad } from './Keypad';
 import { PinDots } from './PinDots';
 
-export type SubmitResult = PinResult | 'mismatch' | 'not_saved';
-
-const ERROR_MESSAGES: Record<Exclude<SubmitResult, 'correct'> | 'too_short', string> = {
-  too_short: `Enter at least ${MIN_PIN_LENGTH} digits`,
-  wrong: 'Wrong PIN. Try again',
-  locked: 'Try again',
-  unavailable: 'Can’t check the PIN yet. Try again',
-  not_saved: 'Couldn’t save it. Your old PIN still works',
-  mismatch: 'PINs didn’t match',
-};
-
-export interface PinPadProps {
+interface PinPadProps {
   prompt: string;
+  /** 'source' publishes its digits as the PIN draft, and 'target' starts with that draft. */
+  draftRole?: 'source' | 'target';
+  isDisabled?: boolean;
   onSubmit: (pin: string) => Promise<SubmitResult>;
 }
 
-export function PinPad({ prompt, onSubmit }: PinPadProps): ReactElement {
+export function PinPad({
+  prompt,
+  draftRole,
+  isDisabled = false,
+  onSubmit,
+}: PinPadProps): ReactElement {
   const colors = useColors();
+  const draftRef = usePinDraft();
+  const entry = usePinEntry(draftRole === 'target' ? draftRef.current : '');
+  const { clearDigits, error } = entry;
   const lockoutSeconds = useRemainingSeconds(useStoreState('pinLockout').countdown);
-  const [pin, setPin] = useState('');
-  const [isBusy, setIsBusy] = useState(false);
-  const [error, setError] = useState<keyof typeof ERROR_MESSAGES | null>(null);
-  const [rejectionCount, setRejectionCount] = useState(0);
 
-  function appendDigit(digit: string): void {
-    setError(null);
-    setPin(current => (current + digit).slice(0, MAX_PIN_LENGTH));
-  }
-
-  function showError(reason: keyof typeof ERROR_MESSAGES): void {
-    setError(reason);
-    setRejectionCount(count => count + 1);
-  }
-
-  async function submitPin(): Promise<void> {
-    if (pin === '') {
-      return;
-    }
-    if (!isValidPin(pin)) {
-      showError('too_short');
-      return;
-    }
-    setIsBusy(true);
-    const result = await onSubmit(pin);
-    setIsBusy(false);
-    setPin('');
-    if (result !== 'correct') {
-      showError(result);
-    }
-  }
+  const draftDigits = draftRole === 'source' && !entry.isBusy ? entry.digits : '';
+  useVisibleEffect(
+    useCallback(() => {
+      draftRef.current = draftDigits;
+      return () => {
+        draftRef.current = '';
+      };
+    }, [draftDigits, draftRef]),
+  );
+  // Cleared on leaving the app, so that someone else cannot submit a PIN that the owner typed.
+  useVisibleEffect(useCallback(() => clearDigits, [clearDigits]));
 
   const errorMessage =
-    lockoutSeconds === null ? error && ERROR_MESSAGES[error] : `Locked for ${lockoutSeconds} s`;
+    lockoutSeconds === null ? error && PIN_ERROR_TEXT[error] : `Locked for ${lockoutSeconds} s`;
   // The countdown is not announced, since it would interrupt the screen reader every second.
-  useAnnouncement(lockoutSeconds === null ? errorMessage : 'Too many tries. The keypad is locked');
+  useAnnouncement(lockoutSeconds === null ? errorMessage : LOCKOUT_TEXT);
 
   return (
-    <View style={[styles.pad, !useIsShortScreen() && styles.tallPad]}>
+    <View style={usePadStyle()}>
       <AppText
         variant="heading"
         color={errorMessage ? colors.tones.danger.foreground : colors.text}
@@ -75,16 +59,21 @@ export function PinPad({ prompt, onSubmit }: PinPadProps): ReactElement {
       >
         {errorMessage ?? prompt}
       </AppText>
-      <PinDots digitCount={pin.length} rejectionCount={rejectionCount} />
+      <PinDots digitCount={entry.digits.length} rejectionCount={entry.errorCount} />
       <Keypad
-        isLocked={lockoutSeconds !== null}
-        isBusy={isBusy}
-        onDigit={appendDigit}
-        onDelete={() => setPin(current => current.slice(0, -1))}
-        onSubmit={submitPin}
+        isDisabled={isDisabled || lockoutSeconds !== null}
+        isBusy={entry.isBusy}
+        onDigit={entry.appendDigit}
+        onDelete={entry.deleteDigit}
+        onSubmit={() => entry.submitPin(onSubmit)}
       />
     </View>
   );
+}
+
+/** The style of the column that a PIN screen's sheet holds. */
+export function usePadStyle(): StyleProp<ViewStyle> {
+  return [styles.pad, !useIsShortScreen() && styles.tallPad];
 }
 
 const styles = StyleSheet.create({
@@ -92,7 +81,6 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 364,
     alignSelf: 'center',
-    alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
   },

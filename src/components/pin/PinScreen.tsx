@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
@@ -9,82 +9,82 @@ import {
   useIsShortScreen,
   useIsSplitScreen,
 } from '../../hooks/useDisplay';
-import { FILLS, ON_FILL } from '../../theme/colors';
+import { ON_FILL, type GradientName } from '../../theme/colors';
 import { CONTENT_COLUMN, MIN_TOUCH_SIZE, SPACING } from '../../theme/spacing';
 import { CircleView } from '../common/CircleView';
-import { FocusedStatusBar } from '../common/FocusedStatusBar';
 import { Gradient } from '../common/Gradient';
-import { Hero } from '../common/Hero';
-import { Icon, type IconName } from '../common/Icon';
+import { Hero, type HeroProps } from '../common/Hero';
+import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
-import { PulsingIcon } from '../common/PulsingIcon';
 import { Sheet } from '../common/Sheet';
 import { hideToast } from '../common/Toasts';
-import { PinPad, type PinPadProps } from './PinPad';
+import { ArmingCountdown } from './ArmingCountdown';
 
-interface PinScreenProps extends PinPadProps {
-  title: string;
-  subtitle: string;
-  /** Turns the head red and pulses this icon in place of the lock. */
-  alarmIcon?: IconName;
+interface PinScreenProps extends HeroProps {
+  /** Without it the header is navy. */
+  gradient?: GradientName;
   onBack?: () => void;
+  /** The content of the sheet, usually a PinPad. */
+  children: ReactNode;
 }
 
-/** A head that shrinks, over a keypad that scrolls only if it is taller than the window. */
+/**
+ * A header that shrinks, over a sheet that scrolls only if it is taller than the window. The sheet
+ * is anchored at the bottom, so the keypad has the same position on every screen.
+ */
 export function PinScreen({
-  title,
-  subtitle,
-  alarmIcon,
+  illustration = <LockIllustration />,
+  gradient,
   onBack,
-  ...padProps
+  children,
+  ...heroProps
 }: PinScreenProps): ReactElement {
   const { top } = useSafeAreaInsets();
-  const isShortScreen = useIsShortScreen();
   const isBackBesideTitle = useIsSplitScreen() && onBack !== undefined;
   const isLargeText = useIsLargeText();
   useAndroidBackButton(onBack);
   // A toast would cover the keypad's last row.
   useEffect(hideToast, []);
-  useAnnouncement(title);
-  const lockSize = isShortScreen ? 48 : 84;
-  const illustration = alarmIcon ? (
-    <PulsingIcon icon={alarmIcon} color={FILLS.danger} size={isShortScreen ? 112 : 156} />
-  ) : (
-    <CircleView size={lockSize} color={ON_FILL.overlay}>
-      <Icon name="lock" color={ON_FILL.text} size={lockSize / 2} />
-    </CircleView>
-  );
+  useAnnouncement(heroProps.title);
 
   return (
     <View style={[styles.fill, { backgroundColor: useColors().header, paddingTop: top }]}>
-      <FocusedStatusBar isOnDark />
-      {alarmIcon && <Gradient name="danger" />}
-      <View style={[styles.fill, isBackBesideTitle && styles.splitHead]}>
-        <View style={isBackBesideTitle ? styles.splitHeader : styles.header}>
-          {onBack && (
+      {gradient && <Gradient name={gradient} />}
+      <View style={[styles.fill, isBackBesideTitle && styles.splitHeader]}>
+        {onBack && (
+          <View style={[styles.toolbar, !isBackBesideTitle && CONTENT_COLUMN]}>
             <IconButton icon="arrow-back" label="Back" color={ON_FILL.text} onPress={onBack} />
-          )}
-        </View>
-        <Hero illustration={!isLargeText && illustration} title={title} subtitle={subtitle} />
+            <ArmingCountdown />
+          </View>
+        )}
+        <Hero {...heroProps} illustration={!isLargeText && illustration} />
       </View>
       <Sheet style={styles.sheet}>
-        <ScrollView bounces={false}>
-          <PinPad {...padProps} />
-        </ScrollView>
+        <ScrollView bounces={false}>{children}</ScrollView>
       </Sheet>
     </View>
   );
 }
 
+function LockIllustration(): ReactElement {
+  const size = useIsShortScreen() ? 48 : 84;
+  return (
+    <CircleView size={size} color={ON_FILL.overlay}>
+      <Icon name="lock" color={ON_FILL.text} size={size / 2} />
+    </CircleView>
+  );
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: {
-    ...CONTENT_COLUMN,
+  toolbar: {
     flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xl,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xs,
   },
-  splitHead: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row' },
-  splitHeader: { paddingLeft: SPACING.lg, paddingRight: SPACING.md },
+  splitHeader: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row' },
   sheet: { flexShrink: 1 },
 });

@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PERMISSION_STATUS_LABELS, PERMISSION_TEXT } from '../../content/settingsText';
+import { getPermissionStatusLabel, PERMISSION_TEXT } from '../../content/settingsText';
+import { useColors, useIsLargeText } from '../../hooks/useDisplay';
 import { useServices, useStoreState } from '../../hooks/useServices';
-import { PERMISSION_IDS, type PermissionId } from '../../models/permission';
+import { PERMISSION_IDS, type PermissionId, type PermissionStatus } from '../../models/permission';
 import { SPACING } from '../../theme/spacing';
 import { ListCard } from '../common/Card';
-import type { IconName } from '../common/Icon';
+import { Icon, type IconName } from '../common/Icon';
 import { Pill } from '../common/Pill';
-import { SummaryRow } from '../common/SummaryRow';
+import { Row } from '../common/Row';
 import { TextButton } from '../common/TextButton';
 import { showSettingsError } from '../common/Toasts';
+import { Touchable } from '../common/Touchable';
 
 const ICONS: Record<PermissionId, IconName> = {
   notifications: 'notifications',
@@ -26,38 +28,68 @@ const ICONS: Record<PermissionId, IconName> = {
   guidedAccess: 'screen-lock-portrait',
 };
 
-const TONES = { granted: 'success', undetermined: 'neutral', denied: 'warning' } as const;
-
 export function PermissionList(): ReactElement {
-  const { permissions } = useServices();
   const statuses = useStoreState('permissions');
+  return (
+    <ListCard>
+      {PERMISSION_IDS.map(id => {
+        const status = statuses[id];
+        const isListed = status !== undefined && status !== 'unavailable';
+        return isListed && <PermissionRow key={id} id={id} status={status} />;
+      })}
+    </ListCard>
+  );
+}
 
-  function renderPermission(id: PermissionId): ReactElement | null {
-    const status = statuses[id];
-    if (status === undefined || status === 'unavailable') {
-      return null;
-    }
-    const { name, purpose } = PERMISSION_TEXT[id];
+interface PermissionRowProps {
+  id: PermissionId;
+  status: Exclude<PermissionStatus, 'unavailable'>;
+}
+
+/** One muted line once granted. Until then it states its purpose, with a button. */
+function PermissionRow({ id, status }: PermissionRowProps): ReactElement {
+  const { permissions } = useServices();
+  const colors = useColors();
+  const hasIcons = !useIsLargeText();
+  const { name, purpose } = PERMISSION_TEXT[id];
+  const icon = hasIcons ? ICONS[id] : undefined;
+  const statusLabel = getPermissionStatusLabel(id, status);
+  const buttonName = `Open settings for ${name}`;
+
+  function openSettings(): void {
+    permissions.openSettings(id).catch(showSettingsError);
+  }
+
+  if (status === 'granted') {
     return (
-      <View key={id} role="group" aria-label={name} style={styles.permission}>
-        <SummaryRow icon={ICONS[id]} tone="primary" title={name} caption={purpose} />
-        <View style={styles.footer}>
-          <Pill label={PERMISSION_STATUS_LABELS[status]} tone={TONES[status]} />
-          <TextButton
-            label="Open settings"
-            accessibleName={`Open settings for ${name}`}
-            onPress={() => permissions.openSettings(id).catch(showSettingsError)}
-          />
-        </View>
+      <View role="group" aria-label={name}>
+        <Touchable
+          aria-label={buttonName}
+          accessibilityValue={{ text: statusLabel }}
+          onPress={openSettings}
+        >
+          <Row icon={icon} iconColor={colors.muted} label={name} value={statusLabel}>
+            {hasIcons && <Icon name="open-in-new" color={colors.muted} size={16} />}
+          </Row>
+        </Touchable>
       </View>
     );
   }
 
-  return <ListCard>{PERMISSION_IDS.map(renderPermission)}</ListCard>;
+  // Guided Access is meant to be off until Pocket or Proximity is used.
+  const tone = status === 'denied' && id !== 'guidedAccess' ? 'warning' : 'neutral';
+  return (
+    <View role="group" aria-label={name}>
+      <Row icon={icon} label={name} caption={purpose} />
+      <View style={[styles.footer, hasIcons && styles.indented]}>
+        <Pill label={statusLabel} tone={tone} />
+        <TextButton label="Open settings" accessibleName={buttonName} onPress={openSettings} />
+      </View>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  permission: { paddingTop: SPACING.md },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -65,4 +97,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
+  // Aligns the footer with the row's text.
+  indented: { marginTop: -SPACING.md, marginLeft: SPACING.xxl },
 });

@@ -4,24 +4,23 @@ import { GradientScreen } from '../../components/common/GradientScreen';
 import { Hero } from '../../components/common/Hero';
 import { DETECTOR_ICONS } from '../../components/common/Icon';
 import { PulsingIcon } from '../../components/common/PulsingIcon';
-import { getEventTone } from '../../components/history/eventTone';
 import { DETECTOR_TEXT } from '../../content/detectorText';
-import { getEventHeadline } from '../../content/eventText';
+import { getDismissibleAlarmSubtitle } from '../../content/eventText';
 import { useOpenEvents } from '../../hooks/useAppMode';
-import { useTimeFormatter } from '../../hooks/useDisplay';
 import { useServices } from '../../hooks/useServices';
+import { useRelativeTimeFormatter } from '../../hooks/useTime';
 import { FILLS } from '../../theme/colors';
 
-/** A ring that needs no PIN: Clap/Whistle or Battery Full. */
+/** An alarm that needs no PIN: Clap/Whistle, Battery Full or both. */
 export function RingingScreen(): ReactElement | null {
   const { stop } = useServices();
-  const formatTime = useTimeFormatter();
-  const event = useOpenEvents().at(0);
-  if (!event) {
+  const formatTime = useRelativeTimeFormatter();
+  const events = useOpenEvents();
+  if (events.length === 0) {
     return null;
   }
-  const { name, headline } = DETECTOR_TEXT[event.detectorId];
-  const tone = getEventTone(event);
+  const { detectorId } = events[0];
+  const tone = detectorId === 'battery_full' ? 'success' : 'primary';
   return (
     <GradientScreen
       gradient={tone}
@@ -37,10 +36,10 @@ export function RingingScreen(): ReactElement | null {
     >
       <Hero
         illustration={
-          <PulsingIcon icon={DETECTOR_ICONS[event.detectorId]} color={FILLS[tone]} size={208} />
+          <PulsingIcon icon={DETECTOR_ICONS[detectorId]} color={FILLS[tone]} size={208} />
         }
-        title={headline}
-        subtitle={`${event.cause ? getEventHeadline(event) : name} · ${formatTime(event.triggeredAt)}`}
+        title={events.map(event => DETECTOR_TEXT[event.detectorId].headline).join('\n')}
+        subtitle={getDismissibleAlarmSubtitle(events, formatTime)}
       />
     </GradientScreen>
   );

@@ -14,10 +14,10 @@ import { MotionEvidence } from '../../components/history/MotionEvidence';
 import { PhotoImage } from '../../components/history/PhotoImage';
 import { DETECTOR_TEXT } from '../../content/detectorText';
 import { getEventHeadline, PHOTO_NOTE_TEXT } from '../../content/eventText';
-import { useDateTimeFormatter } from '../../hooks/useDisplay';
 import { useGoBackWhen } from '../../hooks/useGoBack';
 import { usePhoto } from '../../hooks/usePhoto';
 import { useServices, useStoreState } from '../../hooks/useServices';
+import { useDateTimeFormatter } from '../../hooks/useTime';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function EventDetailsScreen({
@@ -57,7 +57,13 @@ export function EventDetailsScreen({
           caption={formatDateTime(event.triggeredAt)}
         />
       </Card>
-      {event.trace && <MotionEvidence trace={event.trace} cause={event.cause} />}
+      {event.trace && (
+        <MotionEvidence
+          trace={event.trace}
+          thresholdMps2={event.traceThreshold}
+          cause={event.cause}
+        />
+      )}
       {photo && (
         <Touchable
           aria-label="View photo"

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconMessage } from '../../components/common/IconMessage';
 import { Notice } from '../../components/common/Notice';
@@ -6,11 +6,12 @@ import { Screen } from '../../components/common/Screen';
 import { StorageNotice } from '../../components/common/StorageNotice';
 import { TextButton } from '../../components/common/TextButton';
 import { useConfirmation } from '../../components/common/useConfirmation';
-import { EventList } from '../../components/history/EventList';
+import { EntryList } from '../../components/history/EntryList';
 import { FilterChips } from '../../components/history/FilterChips';
-import { DETECTOR_TEXT } from '../../content/detectorText';
+import { getDetectorIdsWithEvents, selectEntries } from '../../components/history/historyEntries';
 import { useServices, useStoreState } from '../../hooks/useServices';
-import { MAX_EVENT_COUNT } from '../../models/alarmEvent';
+import { useVisibleEffect } from '../../hooks/useVisibleEffect';
+import { isUnseenEvent, MAX_EVENT_COUNT } from '../../models/alarmEvent';
 import type { DetectorId } from '../../models/detector';
 import { SPACING } from '../../theme/spacing';
 
@@ -19,12 +20,15 @@ const FULL_MESSAGE = `History is full at ${MAX_EVENT_COUNT.toLocaleString('en-US
 export function HistoryScreen(): ReactElement {
   const { history } = useServices();
   const events = useStoreState('events').items;
-  const [filterId, setFilterId] = useState<DetectorId | null>(null);
-  const visibleEvents = useMemo(
-    () => (filterId ? events.filter(event => event.detectorId === filterId) : events),
-    [events, filterId],
+  const incidents = useStoreState('incidents').items;
+  const chipIds = useMemo(() => getDetectorIdsWithEvents(events), [events]);
+  const [chosenId, setChosenId] = useState<DetectorId | null>(null);
+  // A chip goes with its last event.
+  const filterId = chipIds.find(id => id === chosenId) ?? null;
+  const entries = useMemo(
+    () => selectEntries([...events, ...incidents], filterId),
+    [events, filterId, incidents],
   );
-  const hasEvents = events.length > 0;
   const { dialog, openDialog } = useConfirmation({
     icon: 'delete-sweep',
     title: 'Clear all alerts?',
@@ -33,34 +37,35 @@ export function HistoryScreen(): ReactElement {
     onConfirm: history.clearHistory,
   });
 
-  const emptyState =
-    hasEvents && filterId ? (
-      <IconMessage
-        icon="filter-list"
-        tone="primary"
-        title={`No ${DETECTOR_TEXT[filterId].name} alerts`}
-        message="Choose All to see the others."
-      />
-    ) : (
-      <IconMessage
-        icon="verified-user"
-        tone="success"
-        title="No alerts yet"
-        message="Arm a detector. If it rings, you will see here when and why."
-      />
-    );
+  const hasUnseenEntry = events.some(isUnseenEvent) || incidents.some(({ isSeen }) => !isSeen);
+  useVisibleEffect(
+    useCallback(() => {
+      if (hasUnseenEntry) {
+        history.markAllSeen();
+      }
+    }, [hasUnseenEntry, history]),
+  );
 
   return (
     <Screen
       title="History"
-      headerAccessory={hasEvents && <TextButton label="Clear all" onPress={openDialog} />}
+      headerAccessory={entries.length > 0 && <TextButton label="Clear all" onPress={openDialog} />}
       dialog={dialog}
     >
-      {hasEvents && <FilterChips selectedId={filterId} onSelect={setFilterId} />}
-      <EventList
+      {chipIds.length > 0 && (
+        <FilterChips ids={chipIds} selectedId={filterId} onSelect={setChosenId} />
+      )}
+      <EntryList
         key={filterId}
-        events={visibleEvents}
-        emptyState={emptyState}
+        entries={entries}
+        emptyState={
+          <IconMessage
+            icon="verified-user"
+            tone="success"
+            title="No alerts yet"
+            message="Arm a detector. If it rings, you will see here when and why."
+          />
+        }
         header={
           <View style={styles.notices}>
             <StorageNotice />

@@ -1,22 +1,27 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../components/common/Button';
-import { Card } from '../../components/common/Card';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/common/AppText';
 import { ScrollScreen } from '../../components/common/Screen';
-import { SummaryRow } from '../../components/common/SummaryRow';
+import { TextButton } from '../../components/common/TextButton';
 import { useConfirmation } from '../../components/common/useConfirmation';
 import { PhotoImage } from '../../components/history/PhotoImage';
-import { formatFailedAttempts } from '../../content/eventText';
-import { useDateTimeFormatter } from '../../hooks/useDisplay';
+import { formatFailedAttempts, getEventHeadline } from '../../content/eventText';
+import { DisplayContext, useDisplay } from '../../hooks/useDisplay';
 import { useGoBackWhen } from '../../hooks/useGoBack';
 import { usePhoto } from '../../hooks/usePhoto';
-import { useServices } from '../../hooks/useServices';
+import { useServices, useStoreState } from '../../hooks/useServices';
+import { useDateTimeFormatter } from '../../hooks/useTime';
 import type { ScreenProps } from '../../navigation/routes';
+import { SPACING } from '../../theme/spacing';
 
+/** Dark in both color schemes, so that a photo taken in dim light can be made out. */
 export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactElement | null {
   const { history } = useServices();
+  const display = useDisplay();
+  const darkDisplay = useMemo(() => ({ ...display, colorScheme: 'dark' as const }), [display]);
   const formatDateTime = useDateTimeFormatter();
   const photo = usePhoto(route.params.photoId);
+  const event = useStoreState('events').items.find(({ id }) => id === photo?.eventId);
   const { dialog, openDialog } = useConfirmation({
     icon: 'delete',
     title: 'Delete this photo?',
@@ -24,27 +29,36 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactE
     confirmLabel: 'Delete',
     onConfirm: () => photo && history.deletePhoto(photo),
   });
-  useGoBackWhen(!photo);
-  if (!photo) {
+  useGoBackWhen(!photo || !event);
+  if (!photo || !event) {
     return null;
   }
 
   return (
-    <ScrollScreen title="Photo" dialog={dialog}>
-      <PhotoImage photo={photo} variant="full" style={styles.photo} />
-      <Card>
-        <SummaryRow
-          icon="password"
-          tone="danger"
-          title={formatFailedAttempts(photo.failedAttempts)}
-          caption={formatDateTime(photo.takenAt)}
-        />
-      </Card>
-      <Button variant="danger" icon="delete" label="Delete" onPress={openDialog} />
-    </ScrollScreen>
+    <DisplayContext value={darkDisplay}>
+      <ScrollScreen
+        title="Photo"
+        headerAccessory={<TextButton label="Delete" tone="neutral" onPress={openDialog} />}
+        dialog={dialog}
+      >
+        <PhotoImage photo={photo} variant="full" style={styles.photo} />
+        <View style={styles.caption}>
+          <AppText variant="heading" isCentered>
+            {event.failedAttempts
+              ? formatFailedAttempts(event.failedAttempts)
+              : getEventHeadline(event)}
+          </AppText>
+          <AppText isMuted isCentered>
+            {formatDateTime(photo.takenAt)}
+          </AppText>
+        </View>
+      </ScrollScreen>
+    </DisplayContext>
   );
 }
 
 const styles = StyleSheet.create({
-  photo: { flexGrow: 1, minHeight: 280 },
+  // The negative margin extends the photo to the edges of the screen.
+  photo: { flexGrow: 1, minHeight: 280, marginHorizontal: -SPACING.lg },
+  caption: { gap: SPACING.xs, paddingVertical: SPACING.sm },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { PinPrompt } from '../../components/pin/PinPrompt';
+import { GATE_TEXT, getThresholdChangeText, getVehicleChangeText } from '../../content/pinText';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
@@ -20,8 +21,12 @@ export function ConfirmChangeScreen({ route }: ScreenProps<'ConfirmChange'>): Re
 
   return (
     <PinPrompt
-      title="Is it you?"
-      subtitle="This changes what sets off the alarm."
+      title={GATE_TEXT.title}
+      subtitle={
+        'threshold' in change
+          ? getThresholdChangeText(change.threshold)
+          : getVehicleChangeText(change.isInVehicle)
+      }
       verifyPin={appLock.unlockApp}
       onCorrect={applyChange}
     />
