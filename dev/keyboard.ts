@@ -1,8 +1,9 @@
+import { clamp } from '../src/utils/clamp';
 import { queryVisibleElements } from './appDom';
 
 const BUTTON_NAMES: Record<string, string> = { Enter: 'OK', Backspace: 'Delete digit' };
 const SLIDER_STEPS: Record<string, number> = { ArrowLeft: -5, ArrowRight: 5, Home: -100, End: 100 };
-const SLIDER_THUMB_WIDTH = 20;
+const SLIDER_THUMB_WIDTH = 24;
 
 /** Turns key presses into taps on the PIN keypad, switches, options and the volume slider. */
 export function connectKeyboard(): void {
@@ -52,7 +53,10 @@ function tapKeypadButton(key: string): boolean {
   const button = queryVisibleElements('button').find(
     element => (element.ariaLabel ?? element.textContent) === name,
   );
-  button?.click();
+  if (button) {
+    const { left, width } = button.getBoundingClientRect();
+    tapElement(button, left + width / 2);
+  }
   return button !== undefined;
 }
 
@@ -61,11 +65,18 @@ function tapFocusedSlider(key: string): boolean {
   if (!slider || !(key in SLIDER_STEPS)) {
     return false;
   }
-  const { left, top, width } = slider.getBoundingClientRect();
-  const fraction = (Number(slider.ariaValueNow) + SLIDER_STEPS[key]) / 100;
+  const { left, width } = slider.getBoundingClientRect();
+  const fraction = clamp(Number(slider.ariaValueNow) + SLIDER_STEPS[key], 0, 100) / 100;
   const clientX = left + SLIDER_THUMB_WIDTH / 2 + fraction * (width - SLIDER_THUMB_WIDTH);
-  for (const type of ['mousedown', 'mouseup']) {
-    slider.dispatchEvent(new MouseEvent(type, { bubbles: true, clientX, clientY: top }));
-  }
+  tapElement(slider, clientX);
   return true;
+}
+
+/** Gesture handlers listen for pointer events, and a Pressable for the click. */
+function tapElement(element: HTMLElement, clientX: number): void {
+  const { top, height } = element.getBoundingClientRect();
+  const pointer = { pointerId: 1, pointerType: 'mouse', clientX, clientY: top + height / 2 };
+  element.dispatchEvent(new PointerEvent('pointerdown', { ...pointer, bubbles: true, buttons: 1 }));
+  element.dispatchEvent(new PointerEvent('pointerup', { ...pointer, bubbles: true }));
+  element.click();
 }

@@ -81,7 +81,7 @@ export function LimitControls(): ReactElement {
       <PermissionSwitch
         label="Background use restricted"
         id="background"
-        statuses={['requestable', 'granted']}
+        statuses={['blocked', 'granted']}
       />
       <PermissionSwitch
         label="Battery optimisation"
@@ -96,7 +96,7 @@ export function LimitControls(): ReactElement {
       <PermissionSwitch
         label="Do Not Disturb blocks alarms"
         id="doNotDisturb"
-        statuses={['requestable', 'granted']}
+        statuses={['blocked', 'granted']}
       />
       <PermissionSwitch label="Has screen lock" id="screenLock" />
       <PhoneSwitch label="Charging paused at a limit" field="isChargingPaused" />

@@ -55,16 +55,15 @@ interface PermissionSwitchProps {
 export function PermissionSwitch({
   label,
   id,
-  statuses = ['granted', 'requestable'],
+  statuses = ['granted', 'blocked'],
 }: PermissionSwitchProps): ReactElement {
   const { phone } = useSimulator();
   const [{ permissions }] = usePhoneState();
   const [onStatus, offStatus] = statuses;
-  const status = permissions[id] === 'blocked' ? 'requestable' : permissions[id];
   return (
     <Switch
       label={label}
-      isOn={status === onStatus}
+      isOn={permissions[id] !== offStatus}
       onChange={isOn => phone.setPermission(id, isOn ? onStatus : offStatus)}
     />
   );

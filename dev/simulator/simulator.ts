@@ -14,7 +14,7 @@ import { POSE_SIGNALS, type Pose } from './poses';
 
 const INITIAL_PHONE_STATE: PhoneState = {
   ...DEFAULT_PHONE_STATE,
-  permissions: { ...DEFAULT_PHONE_STATE.permissions, guidedAccess: 'requestable' },
+  permissions: { ...DEFAULT_PHONE_STATE.permissions, guidedAccess: 'blocked' },
 };
 
 /** The latest launch of the app. Its process may have ended. */
