@@ -22,6 +22,11 @@ const KNOCK_TIMES_MS = [150, 600, 1050];
 const KNOCK_DURATION_MS = 30;
 const KNOCK_AMPLITUDE_MPS2 = 4;
 
+const TAP_DURATION_MS = 25;
+const PRESS_DURATION_MS = 110;
+/** About 3° of tilt, as when a phone rocks on its camera bump. */
+const PRESS_TILT_MPS2 = 0.5;
+
 function getSine(frequencyHz: number, elapsedMs: number, phaseRadians = 0): number {
   return Math.sin((2 * Math.PI * frequencyHz * elapsedMs) / 1000 + phaseRadians);
 }
@@ -110,6 +115,23 @@ export function createKnockSignal(): MotionSignal {
     startTimesMs: KNOCK_TIMES_MS,
     durationMs: KNOCK_DURATION_MS,
     amplitudeMps2: KNOCK_AMPLITUDE_MPS2,
+  });
+}
+
+/** Typing on a phone that lies flat. Each key is a tap, a tilt while pressed, and a rebound. */
+export function createTypingSignal(keyIntervalMs: number, tapMps2: number): MotionSignal {
+  return createOffsetSignal(elapsedMs => {
+    const keyIndex = Math.floor(elapsedMs / keyIntervalMs);
+    const sinceTapMs = elapsedMs % keyIntervalMs;
+    if (sinceTapMs >= PRESS_DURATION_MS) {
+      return { z: sinceTapMs < PRESS_DURATION_MS + TAP_DURATION_MS ? -tapMps2 / 2 : 0 };
+    }
+    const directionRadians = 2 * keyIndex;
+    return {
+      x: PRESS_TILT_MPS2 * Math.cos(directionRadians),
+      y: PRESS_TILT_MPS2 * Math.sin(directionRadians),
+      z: sinceTapMs < TAP_DURATION_MS ? tapMps2 : 0,
+    };
   });
 }
 

@@ -62,9 +62,9 @@ export function isVibration({ spreadMps2, distanceMps2 }: Movement): boolean {
   return spreadMps2 > distanceMps2 + TREMOR_SPREAD_MPS2;
 }
 
-/** The same test on the sums over `movements`. With no allowance for tremor, light taps fail too. */
-export function isMostlyVibration(movements: readonly Movement[]): boolean {
-  return (
-    movements.reduce((sum, { spreadMps2, distanceMps2 }) => sum + spreadMps2 - distanceMps2, 0) > 0
-  );
+/** The total spread over the total distance. The shorter the pulses in a signal, the higher it is. */
+export function computeSpreadRatio(movements: readonly Movement[]): number {
+  const spreadSumMps2 = movements.reduce((sum, movement) => sum + movement.spreadMps2, 0);
+  const distanceSumMps2 = movements.reduce((sum, movement) => sum + movement.distanceMps2, 0);
+  return spreadSumMps2 / distanceSumMps2;
 }

@@ -2,7 +2,7 @@ import type { MotionCause } from '../../models/motion';
 import type { MotionLimits } from './limits';
 import { MEAN_WINDOW_MS } from './meanFilter';
 import { getLatestEntries } from './meanHistory';
-import { isMostlyVibration, isVibration, type Movement, type MovementKind } from './movement';
+import { computeSpreadRatio, isVibration, type Movement, type MovementKind } from './movement';
 
 const HOLD_MS = 300;
 
@@ -10,9 +10,13 @@ const HOLD_MS = 300;
 const QUICK_MEAN_COUNT = 4;
 /** A lift builds up gradually, whereas a jolt is many times the sway or buzz that precedes it. */
 const QUICK_MAX_GROWTH_RATIO = 20;
+/** The ratio of pulses that fill half of each window. A knock is shorter. */
+const QUICK_MAX_SPREAD_RATIO = 1;
 
 /** The least time from the first to the last moving mean, so a one-second nudge stays quiet. */
 const SUSTAINED_MIN_SPAN_MS = 1200;
+/** Lower than for a quick lift, because the soft taps of typing reach the sustained limits. */
+const SUSTAINED_MAX_SPREAD_RATIO = 0.8;
 /** A kind of movement fires when its means add up to `minTotalMs` within `windowMs`. */
 const SUSTAINED_DURATIONS: Record<MovementKind, { minTotalMs: number; windowMs: number }> = {
   vertical: { minTotalMs: 900, windowMs: 2000 },
@@ -62,12 +66,14 @@ function isQuickLift(movements: readonly Movement[], limits: MotionLimits): bool
   const isOverLimit =
     newest.distanceMps2 > limits.quickDistanceMps2 ||
     newest.verticalMps2 > limits.quickVerticalMps2;
+  const peakDistanceMps2 = Math.max(...latest.map(movement => movement.distanceMps2));
   const isGradual = latest.every(
     ({ changeMps2, distanceMps2 }) =>
       changeMps2 > limits.quickChangeMps2 &&
-      distanceMps2 * QUICK_MAX_GROWTH_RATIO > newest.distanceMps2,
+      distanceMps2 * QUICK_MAX_GROWTH_RATIO > peakDistanceMps2,
   );
-  return isOverLimit && isGradual && !isVibration(newest) && !isMostlyVibration(latest);
+  const isSmooth = !isVibration(newest) && computeSpreadRatio(latest) <= QUICK_MAX_SPREAD_RATIO;
+  return isOverLimit && isGradual && isSmooth;
 }
 
 function isSustained(kind: MovementKind, movements: readonly ClassifiedMovement[]): boolean {
@@ -78,6 +84,6 @@ function isSustained(kind: MovementKind, movements: readonly ClassifiedMovement[
   return (
     matches.length * MEAN_WINDOW_MS >= minTotalMs &&
     matches[matches.length - 1].timeMs - matches[0].timeMs >= SUSTAINED_MIN_SPAN_MS &&
-    !isMostlyVibration(matches)
+    computeSpreadRatio(matches) <= SUSTAINED_MAX_SPREAD_RATIO
   );
 }

@@ -133,6 +133,13 @@ test('armAfterCountdown does not treat a second with a gap as steady', () => {
   expect(baselines).toEqual([]);
 });
 
+test('armAfterCountdown without earlier samples fires on a phone that is being carried', () => {
+  const { rule, playSignal, triggers } = createHarness();
+  rule.armAfterCountdown();
+  playSignal(createSlowCarrySignal(), 7000);
+  expect(triggers).toMatchObject([{ cause: 'kept_moving' }]);
+});
+
 describe('armWithBaseline', () => {
   test('fires when the phone is no longer at the stored baseline', () => {
     const { rule, playSignal, triggers } = createHarness();

@@ -7,6 +7,7 @@ import type { Vector } from '../../../src/models/motion';
 import {
   createOffsetSignal,
   createRestSignal,
+  GRAVITY_MPS2,
   sampleSignal,
   type MotionSignal,
 } from '../../signals/motionSignals';
@@ -59,4 +60,13 @@ export function createArmedHarness(phaseMs = 0, isInVehicle = () => false): Rule
 
 export function createSteadySignal(offset: Partial<Vector>): MotionSignal {
   return createOffsetSignal(() => offset);
+}
+
+/** The sum of two signals, with gravity counted once. */
+export function addSignals(firstSignal: MotionSignal, secondSignal: MotionSignal): MotionSignal {
+  return elapsedMs => {
+    const first = firstSignal(elapsedMs);
+    const second = secondSignal(elapsedMs);
+    return { x: first.x + second.x, y: first.y + second.y, z: first.z + second.z - GRAVITY_MPS2 };
+  };
 }
