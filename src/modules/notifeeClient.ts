@@ -17,7 +17,7 @@ import {
 } from './notificationStyles';
 
 // notifee ignores a service notification whose id differs from the running service's.
-// WatchdogService.kt uses the same id.
+// WatchdogNotifications.kt uses the same id.
 const SERVICE_NOTIFICATION_ID = 'foreground-service';
 
 const SERVICE_TYPE_FLAGS = {

@@ -79,7 +79,7 @@ test("the watchdog uses the id of notifee's service notification", () => {
   const client = readFileSync('src/modules/notifeeClient.ts', 'utf8');
   const notificationId = client.match(/SERVICE_NOTIFICATION_ID = '(.+)'/)?.[1];
 
-  expect(readKotlinClass('WatchdogService')).toContain(`"${notificationId}".hashCode()`);
+  expect(readKotlinClass('WatchdogNotifications')).toContain(`"${notificationId}".hashCode()`);
 });
 
 describe('Objective-C++ modules', () => {
