@@ -15,6 +15,7 @@ export interface PhotoDirectory {
   saveFile(temporaryPath: string, fileName: string): Promise<void>;
   /** Resolves also when the file does not exist. */
   deleteFile(fileName: string): Promise<void>;
+  /** Includes, under an arbitrary name, a photo that a killed process captured and did not save. */
   listFiles(): Promise<PhotoFile[]>;
   getFileUri(fileName: string): string;
 }

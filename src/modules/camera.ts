@@ -6,18 +6,11 @@ import { waitForDelay } from '../utils/timers';
 import { loadCameraLibrary, type CameraLibrary } from './cameraLibrary';
 import { openCameraSession, type CameraSession } from './cameraSession';
 import { clock } from './clock';
-import { applyNativeTimeout } from './nativeTimeout';
 import { reportError } from './systemLog';
+import { deleteEmptyCaptureFiles } from './temporaryPhotos';
 
 // The first frames are dark until auto-exposure converges.
 const EXPOSURE_SETTLE_MS = 1000;
-const TEMPORARY_FILE_PREFIX = 'VisionCamera_';
-
-async function deleteTemporaryPhotos(): Promise<void> {
-  const files = await applyNativeTimeout(RNFS.readDir(RNFS.TemporaryDirectoryPath));
-  const photos = files.filter(file => file.name.startsWith(TEMPORARY_FILE_PREFIX));
-  await applyNativeTimeout(Promise.all(photos.map(photo => RNFS.unlink(photo.path))));
-}
 
 async function capturePhoto(session: CameraSession): Promise<string> {
   const { photoOutput } = await session.opened;
@@ -29,10 +22,9 @@ async function capturePhoto(session: CameraSession): Promise<string> {
   const { filePath } = await photoOutput
     .capturePhotoToFile({ enableShutterSound: false, flashMode: 'off' }, {})
     .catch(async (error: unknown) => {
-      // The library creates the file before capturing, and its error does not name the path.
-      // After closing, the directory may hold the photo of the next session.
+      // The error does not name the file. After closing, an empty one can be the next session's.
       if (!session.isClosed()) {
-        await deleteTemporaryPhotos().catch(reportError);
+        await deleteEmptyCaptureFiles().catch(reportError);
       }
       throw error;
     });
@@ -70,11 +62,11 @@ function createTorchSession(session: CameraSession): TorchSession {
   };
 }
 
-export function createCamera(): Camera {
+/** No session opens before `photoRecovery` has settled, which would otherwise move its photo. */
+export function createCamera(photoRecovery: Promise<void>): Camera {
   const enqueueTask = createTaskQueue();
   let library: CameraLibrary | undefined;
-  // A process killed between capturing and saving leaves its file in the temporary directory.
-  enqueueTask(deleteTemporaryPhotos).catch(reportError);
+  enqueueTask(() => photoRecovery);
 
   function openSession(position: TargetCameraPosition): CameraSession {
     if (!library) {

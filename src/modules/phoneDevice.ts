@@ -8,12 +8,12 @@ import { createHeadset } from './headset';
 import { createMicrophone } from './microphone';
 import { createNotifier } from './notifier';
 import { permissions } from './permissions';
-import { photoDirectory } from './photoDirectory';
+import { createPhotoDirectory, recoverTemporaryPhotos } from './photoDirectory';
 import { power } from './power';
 import { proximity } from './proximity';
 import { createSpeaker } from './speaker';
 import { createSystem } from './system';
-import { systemLog } from './systemLog';
+import { reportError, systemLog } from './systemLog';
 import { createUnlockAttempts } from './unlockAttempts';
 import { vibrator } from './vibrator';
 import { createWifi } from './wifi';
@@ -22,13 +22,14 @@ import { createWifi } from './wifi';
 export function createPhoneDevice(): Device {
   const audioSession = createAudioSession();
   const system = createSystem(audioSession);
+  const photoRecovery = recoverTemporaryPhotos().catch(reportError);
 
   return {
-    camera: createCamera(),
+    camera: createCamera(photoRecovery),
     clock,
     notifier: createNotifier(audioSession, system.isForeground),
     permissions,
-    photoDirectory,
+    photoDirectory: createPhotoDirectory(photoRecovery),
     sensors: {
       accelerometer,
       headset: createHeadset(audioSession),

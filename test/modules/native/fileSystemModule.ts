@@ -1,14 +1,21 @@
 import { EMITTER_METHODS } from './nativeEvents';
 
+const FILE_SIZE_BYTES = 200_000;
+
 /** RNFSManager, over a set of paths. */
 export function createFileSystemModule() {
   const filePaths = new Set<string>();
+  const emptyFilePaths = new Set<string>();
   const directoryPaths = new Set(['/files', '/cache']);
   const modifiedSecByPath = new Map<string, number>();
 
   return {
     ...EMITTER_METHODS,
     filePaths,
+    createEmptyFile(path: string) {
+      filePaths.add(path);
+      emptyFilePaths.add(path);
+    },
     RNFSDocumentDirectoryPath: '/files',
     RNFSTemporaryDirectoryPath: '/cache',
     exists: async (path: string) => filePaths.has(path) || directoryPaths.has(path),
@@ -34,6 +41,7 @@ export function createFileSystemModule() {
         .map(path => ({
           path,
           name: path.slice(directoryPath.length + 1),
+          size: emptyFilePaths.has(path) ? 0 : FILE_SIZE_BYTES,
           mtime: modifiedSecByPath.get(path),
         }));
     },
