@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+import { shallow } from 'zustand/vanilla/shallow';
 import { createTaskQueue } from '../utils/promises';
 import { applyTimeout } from '../utils/timers';
 import { clock } from './clock';
@@ -27,6 +29,12 @@ export interface AudioSession {
   setRecording(isRecording: boolean): Promise<void>;
   /** Leaves the output route alone. Rejects if the session cannot be configured. */
   setKeptActive(isKeptActive: boolean): Promise<void>;
+  /**
+   * iOS can refuse the PlayAndRecord category in the background or during a call. After this call
+   * the setters use Playback, without the microphone or the forced speaker, until the usage or the
+   * app state changes or an interruption ends.
+   */
+  enablePlaybackFallback(): void;
   isSpeakerForced(): boolean;
   isInterrupted(): boolean;
 }
@@ -36,9 +44,14 @@ export function createAudioSession(): AudioSession {
   const usage: SessionUsage = { isKeptActive: false, isPlaying: false, isRecording: false };
   let speakerForcedUntilMs = -Infinity;
   let isInterrupted = false;
+  let isFallbackEnabled = false;
 
+  AppState.addEventListener('change', () => {
+    isFallbackEnabled = false;
+  });
   NativeAudioSession?.onInterruption(event => {
     isInterrupted = event.isInterrupted;
+    isFallbackEnabled &&= isInterrupted;
   });
   NativeAudioSession?.startUpdates();
 
@@ -47,8 +60,9 @@ export function createAudioSession(): AudioSession {
     if (!NativeAudioSession) {
       return;
     }
-    const { isKeptActive, isPlaying, isRecording } = usage;
-    const isActive = isKeptActive || isPlaying || isRecording;
+    const isActive = usage.isKeptActive || usage.isPlaying || usage.isRecording;
+    const isPlaying = usage.isPlaying && !isFallbackEnabled;
+    const isRecording = usage.isRecording && !isFallbackEnabled;
     if (isPlaying) {
       speakerForcedUntilMs = Infinity;
     }
@@ -65,6 +79,7 @@ export function createAudioSession(): AudioSession {
   }
 
   function updateUsage(changes: Partial<SessionUsage>): Promise<void> {
+    isFallbackEnabled &&= shallow(usage, { ...usage, ...changes });
     Object.assign(usage, changes);
     return enqueueTask(configureSession);
   }
@@ -84,6 +99,9 @@ export function createAudioSession(): AudioSession {
     setPlaying: isPlaying => tryUpdateUsage({ isPlaying }),
     setRecording: isRecording => tryUpdateUsage({ isRecording }),
     setKeptActive: isKeptActive => updateUsage({ isKeptActive }),
+    enablePlaybackFallback() {
+      isFallbackEnabled = true;
+    },
     isSpeakerForced: () => clock.getMonotonicMs() < speakerForcedUntilMs,
     isInterrupted: () => isInterrupted,
   };

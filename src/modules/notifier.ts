@@ -22,7 +22,7 @@ function createBackgroundService(
     return createForegroundService(NativeWatchdog, isForeground);
   }
   if (NativeSilentAudio) {
-    return createSilentAudio(NativeSilentAudio, audioSession);
+    return createSilentAudio(NativeSilentAudio, audioSession, isForeground);
   }
   throw new Error('Neither LapwingWatchdog nor LapwingSilentAudio is registered');
 }

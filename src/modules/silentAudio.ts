@@ -1,3 +1,4 @@
+import type { ObservableValue } from '../device/system';
 import { createTaskQueue } from '../utils/promises';
 import type { AudioSession } from './audioSession';
 import type { BackgroundService } from './backgroundService';
@@ -11,20 +12,35 @@ import { reportError } from './systemLog';
 export function createSilentAudio(
   player: SilentPlayer,
   audioSession: AudioSession,
+  isForeground: ObservableValue<boolean>,
 ): BackgroundService {
   const enqueueTask = createTaskQueue();
   let isRequested = false;
-  // An interrupted player can still report that it is playing.
-  let wasInterrupted = false;
+
+  async function startLoop(): Promise<void> {
+    await audioSession.setKeptActive(true);
+    await applyNativeTimeout(player.startLoop());
+  }
+
+  async function startLoopWithFallback(): Promise<void> {
+    try {
+      await startLoop();
+    } catch (error) {
+      // The fallback gives up the microphone, and an app in the foreground is not suspended.
+      if (isForeground.getValue()) {
+        throw error;
+      }
+      audioSession.enablePlaybackFallback();
+      await startLoop();
+    }
+  }
 
   async function applyRequest(): Promise<void> {
     if (!isRequested) {
       await applyNativeTimeout(player.stopLoop());
       await audioSession.setKeptActive(false);
-    } else if (wasInterrupted || !(await applyNativeTimeout(player.isLoopPlaying()))) {
-      await audioSession.setKeptActive(true);
-      await applyNativeTimeout(player.startLoop());
-      wasInterrupted = false;
+    } else if (!(await applyNativeTimeout(player.isLoopPlaying()))) {
+      await startLoopWithFallback();
     }
   }
 
@@ -39,11 +55,15 @@ export function createSilentAudio(
     }
   }
 
-  NativeConditions.onChange(resumeLoop);
-  NativeAudioSession?.onInterruption(() => {
-    wasInterrupted = true;
+  // After an interruption or a reset, the player can still report that it is playing.
+  function replacePlayer(): void {
+    enqueueTask(() => applyNativeTimeout(player.stopLoop())).catch(reportError);
     resumeLoop();
-  });
+  }
+
+  NativeConditions.onChange(resumeLoop);
+  NativeAudioSession?.onInterruption(replacePlayer);
+  NativeAudioSession?.onMediaServicesReset(replacePlayer);
 
   return {
     async startService({ needsMicrophone }) {

@@ -13,6 +13,7 @@ import { startInterval } from '../utils/timers';
 import { createAlarmVolume, type AlarmVolume } from './alarmVolume';
 import type { AudioSession } from './audioSession';
 import { clock } from './clock';
+import NativeAudioSession from './specs/NativeAudioSession';
 import { reportError } from './systemLog';
 
 const INFINITE_LOOP_COUNT = -1;
@@ -47,6 +48,7 @@ function startPlayback(
   let cancelPolling: CancelTimer | undefined;
   let hasStarted = false;
   let isStopped = false;
+  const resetSubscription = NativeAudioSession?.onMediaServicesReset(() => endPlayback('failed'));
 
   function stopPlayback(): void {
     if (isStopped) {
@@ -54,6 +56,7 @@ function startPlayback(
     }
     isStopped = true;
     cancelPolling?.();
+    resetSubscription?.remove();
     // On iOS a player that is stopped but not released restarts on the next route change.
     loadedPlayer?.release();
     alarmVolume.releaseVolume();
@@ -95,6 +98,17 @@ function startPlayback(
     return isPlaying;
   }
 
+  async function playWithFallback(player: Sound): Promise<void> {
+    player.play(handlePlayerEnd);
+    if ((await confirmPlaying(player)) || isStopped) {
+      return;
+    }
+    audioSession.enablePlaybackFallback();
+    await audioSession.setPlaying(true);
+    player.play(handlePlayerEnd);
+    await confirmPlaying(player);
+  }
+
   // On iOS a phone call pauses the player, and the end of the interruption is not always reported.
   async function pollPlayer(player: Sound): Promise<void> {
     if ((await confirmPlaying(player)) || isStopped) {
@@ -102,7 +116,7 @@ function startPlayback(
     }
     if (isLooping) {
       await audioSession.setPlaying(true);
-      player.play(handlePlayerEnd);
+      await playWithFallback(player);
     } else {
       endPlayback('finished');
     }
@@ -122,8 +136,7 @@ function startPlayback(
     cancelPolling = startInterval(clock, INTERRUPTION_POLL_INTERVAL_MS, () =>
       pollPlayer(player).catch(handleError),
     );
-    player.play(handlePlayerEnd);
-    await confirmPlaying(player);
+    await playWithFallback(player);
   }
 
   startPlayer().catch(handleError);

@@ -47,7 +47,7 @@ test('a stop deactivates the session', async () => {
   expect(configureSession).toHaveBeenLastCalledWith(false, false, false);
 });
 
-test('a loop that a route change or a media services reset has ended restarts', async () => {
+test('a loop that a route change has ended restarts', async () => {
   const { native, player } = await startSilentAudio();
 
   player.isPlaying = false;
@@ -55,6 +55,15 @@ test('a loop that a route change or a media services reset has ended restarts', 
   await flushPromises();
 
   expect(player.isPlaying).toBe(true);
+});
+
+test('a media services reset replaces a player that reports playing', async () => {
+  const { onMediaServicesReset, startLoop } = await startSilentAudio();
+
+  onMediaServicesReset.emit();
+  await flushPromises();
+
+  expect(startLoop).toHaveBeenCalledTimes(2);
 });
 
 test('an event after the stop does not restart the loop', async () => {

@@ -8,10 +8,12 @@ export interface Spec extends TurboModule {
    * is routed to the built-in speaker. `isPlaying` and `isRecording` each imply `isActive`.
    */
   configureSession(isActive: boolean, isPlaying: boolean, isRecording: boolean): Promise<void>;
-  /** Enables `onInterruption`. Call it once. */
+  /** Enables the events. Call it once. */
   startUpdates(): void;
   /** iOS does not report the end of every interruption. */
   readonly onInterruption: CodegenTypes.EventEmitter<InterruptionEvent>;
+  /** Every existing player is unusable, and the session must be configured again. */
+  readonly onMediaServicesReset: CodegenTypes.EventEmitter<void>;
 }
 
 /** iOS only: null on Android. */

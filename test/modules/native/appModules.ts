@@ -86,6 +86,7 @@ export function createAudioSessionModule() {
     ),
     startUpdates: onInterruption.enable,
     onInterruption,
+    onMediaServicesReset: createTurboEvent(),
   };
 }
 
