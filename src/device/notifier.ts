@@ -28,7 +28,10 @@ export interface BackgroundAccess {
   hasMicrophone: boolean;
 }
 
-/** Calls take effect in call order. Tapping any notification opens the app. */
+/**
+ * Calls for one notification id take effect in call order, and so do the foreground service's.
+ * There is no order between them otherwise. Tapping any notification opens the app.
+ */
 export interface Notifier {
   showNotification(notification: AppNotification): Promise<void>;
   /** The system shows it after `delayMs`, whether or not the app is running. iOS only. */
