@@ -40,7 +40,7 @@ export const TURN_OFF_TEXT = {
 
 export const ACTIVATION_TEXT = {
   title: 'Check your PIN first',
-  subtitle: 'Nothing else can stop the alarm.',
+  subtitle: 'Nothing else stops the alarm.',
   reinstall: 'Forgotten it? Reinstall Lapwing to set a new one. That erases your history.',
   reinstallAsAdmin:
     'Forgotten it? Give up device admin in Settings, then reinstall Lapwing. That erases your history.',

@@ -195,6 +195,15 @@ describe('the Alarm screen', () => {
     expect(screen.getByText('Charger · 2:00 PM yesterday')).toBeOnTheScreen();
   });
 
+  test('offers the Stop that a Battery Full notification announces', async () => {
+    const app = await renderApp(await startArmedApp(['battery_full'], CHARGING));
+    await act(() => app.changePhone({ batteryPercent: 100 }));
+    expect(Object.values(app.getNotifications())).toMatchObject([
+      { body: 'Tap to open Lapwing, then tap Stop.' },
+    ]);
+    expect(screen.getByRole('button')).toHaveTextContent(/Stop$/);
+  });
+
   test('names both a find and Battery Full', async () => {
     const app = await startArmedApp(['clap_find', 'battery_full'], CHARGING);
     app.phone.playAudio(createWhistle());

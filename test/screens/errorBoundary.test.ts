@@ -2,7 +2,7 @@
 import { enterPin, renderApp, tapButton } from './renderApp';
 import { act, screen } from '@testing-library/react-native';
 import * as appTextModule from '../../src/components/common/AppText';
-import * as keypadModule from '../../src/components/pin/Keypad';
+import * as keypadKeyModule from '../../src/components/pin/KeypadKey';
 import { startArmedApp, startRingingApp } from '../support/scenarios';
 import { PIN, startTestApp, WRONG_PIN } from '../support/testApp';
 
@@ -17,7 +17,7 @@ beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
 afterEach(() => jest.restoreAllMocks());
 
 describe('when the keypad throws during an alarm', () => {
-  beforeEach(() => injectRenderError(keypadModule, 'Keypad'));
+  beforeEach(() => injectRenderError(keypadKeyModule, 'KeypadKey'));
 
   test('the error is logged', async () => {
     const app = await renderApp(await startRingingApp());

@@ -141,6 +141,18 @@ test('the PIN gate says why it is locked while the detectors cannot be read', as
 });
 
 describe('with a theft detector on', () => {
+  test('the PIN gate does not resume a half-done PIN change', async () => {
+    const app = await renderApp(await startArmedApp(['wifi']));
+    for (const name of ['Settings', 'Change PIN']) {
+      await tapButton(name);
+      await enterPin(app, PIN);
+    }
+    await act(() => app.leaveApp());
+    await act(() => app.openApp());
+    await enterPin(app, PIN);
+    expect(screen.getByText('First, the one that you use now.')).toBeOnTheScreen();
+  });
+
   test('changing the threshold needs the PIN once', async () => {
     const app = await renderApp(await startArmedApp(['wrong_password']));
     await tapButton('Wrong Password, Armed');

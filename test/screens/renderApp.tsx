@@ -35,27 +35,32 @@ export async function renderApp(app) {
 }
 
 /** The press has no coordinates, so it starts no double-tap guard. */
-export async function tapControl(role, name) {
-  const control = screen.getByRole(role, { name, disabled: false });
+async function tapElement(control) {
+  expect(control).toBeEnabled();
   await act(async () => {
     fireEvent(control, 'pressIn', { nativeEvent: {} });
     fireEvent(control, 'press', { nativeEvent: {} });
   });
 }
 
+export function tapControl(role, name) {
+  return tapElement(screen.getByRole(role, { name }));
+}
+
 export function tapButton(name) {
   return tapControl('button', name);
 }
 
+/** Finds the keys by label, which is much faster than by role and name. */
 export async function typeDigits(digits) {
   for (const digit of digits) {
-    await tapButton(digit);
+    await tapElement(screen.getByLabelText(digit));
   }
 }
 
 export async function enterPin(app, pin) {
   await typeDigits(pin);
-  await tapButton('OK');
+  await tapElement(screen.getByLabelText('OK'));
   await act(() => app.advanceTime(100));
 }
 

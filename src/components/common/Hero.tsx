@@ -21,6 +21,7 @@ export function Hero({ illustration, title, subtitle, details }: HeroProps): Rea
   const isShortScreen = useIsShortScreen();
   const isSplitScreen = useIsSplitScreen();
   const isCompact = (useIsLargeText() && isShortScreen) || isSplitScreen;
+  const titleVariant = isShortScreen ? 'title' : 'headline';
   return (
     <ScrollView
       tabIndex={0}
@@ -31,7 +32,7 @@ export function Hero({ illustration, title, subtitle, details }: HeroProps): Rea
       {illustration && !isCompact && <View style={styles.illustration}>{illustration}</View>}
       <AppText
         role="heading"
-        variant={isShortScreen ? 'title' : 'headline'}
+        variant={isCompact && details ? 'heading' : titleVariant}
         color={ON_FILL.text}
         isCentered
         style={!isShortScreen && styles.text}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { DETECTOR_TEXT } from '../../content/detectorText';
-import { useColors } from '../../hooks/useDisplay';
+import { useColors, useIsLargeScreen } from '../../hooks/useDisplay';
 import type { DetectorId } from '../../models/detector';
 import { FILLS, ON_FILL } from '../../theme/colors';
 import { CONTENT_COLUMN, RADII, SPACING } from '../../theme/spacing';
@@ -19,12 +19,14 @@ interface FilterChipsProps {
 export function FilterChips({ ids, selectedId, onSelect }: FilterChipsProps): ReactElement {
   const colors = useColors();
   const cardStyle = useCardStyle();
+  // On a tablet a scrolling row would be cut off at the column, far from the screen's edge.
+  const isWrapped = useIsLargeScreen();
   return (
     <View role="radiogroup" aria-label="Filter by detector" style={CONTENT_COLUMN}>
       <ScrollView
-        horizontal
+        horizontal={!isWrapped}
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
+        contentContainerStyle={[styles.chips, isWrapped && styles.wrapped]}
       >
         {[null, ...ids].map(id => (
           <Touchable
@@ -46,6 +48,7 @@ export function FilterChips({ ids, selectedId, onSelect }: FilterChipsProps): Re
 
 const styles = StyleSheet.create({
   chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
   chip: { paddingHorizontal: SPACING.lg, borderRadius: RADII.round },
   selected: { backgroundColor: FILLS.primary, borderColor: FILLS.primary },
 });

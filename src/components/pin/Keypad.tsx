@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useColors } from '../../hooks/useDisplay';
 import { FILLS, ON_FILL } from '../../theme/colors';
@@ -18,7 +18,9 @@ interface KeypadProps {
   onSubmit: () => void;
 }
 
-export function Keypad({
+export const Keypad = memo(KeypadContent);
+
+function KeypadContent({
   isDisabled,
   isBusy,
   onDigit,

@@ -30,7 +30,8 @@ export function PinPad({
   const colors = useColors();
   const draftRef = usePinDraft();
   const entry = usePinEntry(draftRole === 'target' ? draftRef.current : '');
-  const { clearDigits, error } = entry;
+  const { clearDigits, submitPin, error } = entry;
+  const handleSubmit = useCallback(() => submitPin(onSubmit), [onSubmit, submitPin]);
   const lockoutSeconds = useRemainingSeconds(useStoreState('pinLockout').countdown);
 
   const draftDigits = draftRole === 'source' && !entry.isBusy ? entry.digits : '';
@@ -65,7 +66,7 @@ export function PinPad({
         isBusy={entry.isBusy}
         onDigit={entry.appendDigit}
         onDelete={entry.deleteDigit}
-        onSubmit={() => entry.submitPin(onSubmit)}
+        onSubmit={handleSubmit}
       />
     </View>
   );

@@ -48,7 +48,7 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactE
               ? formatFailedAttempts(event.failedAttempts)
               : getEventHeadline(event)}
           </AppText>
-          <AppText isMuted isCentered>
+          <AppText variant="subtitle" isMuted isCentered>
             {formatDateTime(photo.takenAt)}
           </AppText>
         </View>

@@ -21,7 +21,7 @@ const CARDS: { icon?: IconName; title: string; subtitle: string }[] = [
   {
     icon: 'photo-camera',
     title: 'See who tried.\nClap to find it.',
-    subtitle: 'Lapwing can photograph an intruder on Android, and answers your clap or whistle.',
+    subtitle: 'Lapwing can photograph an intruder, and answers your clap or whistle.',
   },
   {
     icon: 'cloud-off',

@@ -42,17 +42,19 @@ export function RecoveryScreen({ onRetry }: { onRetry: () => void }): ReactEleme
 
   return (
     <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
-      <Text
-        role="heading"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={[styles.text, styles.title]}
-      >
-        {RECOVERY_TEXT.title}
-      </Text>
-      {renderControls()}
-      <View style={[styles.row, styles.footer]}>
-        <PlainButton label={RECOVERY_TEXT.retry} onPress={onRetry} />
+      <View style={styles.header}>
+        <Text
+          role="heading"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={[styles.text, styles.title]}
+        >
+          {RECOVERY_TEXT.title}
+        </Text>
+        <View style={styles.row}>
+          <PlainButton label={RECOVERY_TEXT.retry} onPress={onRetry} />
+        </View>
       </View>
+      {renderControls()}
     </ScrollView>
   );
 }
@@ -121,6 +123,7 @@ function PlainButton({ label, isPrimary, onPress }: PlainButtonProps): ReactElem
   return (
     <Pressable
       role="button"
+      aria-label={label}
       onPress={onPress}
       style={({ pressed }) => [
         styles.button,
@@ -140,7 +143,6 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 364,
     alignSelf: 'center',
-    justifyContent: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xxxl,
@@ -152,9 +154,13 @@ const styles = StyleSheet.create({
     lineHeight: TEXT_VARIANTS.heading.lineHeight,
     textAlign: 'center',
   },
-  title: { color: ON_FILL.mutedText, fontFamily: TEXT_VARIANTS.body.fontFamily },
+  header: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg, paddingBottom: SPACING.sm },
+  title: {
+    color: ON_FILL.text,
+    fontSize: TEXT_VARIANTS.title.fontSize,
+    lineHeight: TEXT_VARIANTS.title.lineHeight,
+  },
   row: { flexDirection: 'row', gap: SPACING.sm },
-  footer: { marginTop: SPACING.lg },
   button: {
     flex: 1,
     minHeight: MIN_TOUCH_SIZE + SPACING.sm,
