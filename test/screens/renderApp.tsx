@@ -51,16 +51,20 @@ export function tapButton(name) {
   return tapControl('button', name);
 }
 
-/** Finds the keys by label, which is much faster than by role and name. */
+/** Queries also match what the PIN gate has hidden, which precedes the gate's own keypad. */
+function tapKey(label) {
+  return tapElement(screen.getAllByLabelText(label).at(-1));
+}
+
 export async function typeDigits(digits) {
   for (const digit of digits) {
-    await tapElement(screen.getByLabelText(digit));
+    await tapKey(digit);
   }
 }
 
 export async function enterPin(app, pin) {
   await typeDigits(pin);
-  await tapElement(screen.getByLabelText('OK'));
+  await tapKey('OK');
   await act(() => app.advanceTime(100));
 }
 
