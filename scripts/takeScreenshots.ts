@@ -10,9 +10,10 @@ const BACKGROUND_COLOR = '#DCE3EE';
 
 const SHOTS = [
   { tourName: 'motion', screenName: 'home-armed', colorScheme: 'light' },
-  { tourName: 'motion', screenName: 'motion-armed', colorScheme: 'dark' },
-  { tourName: 'motion', screenName: 'alarm', colorScheme: 'light' },
-  { tourName: 'history', screenName: 'history', colorScheme: 'dark' },
+  { tourName: 'detectors', screenName: 'motion-trial', colorScheme: 'dark' },
+  { tourName: 'comingBack', screenName: 'turn-off', colorScheme: 'light' },
+  { tourName: 'motion', screenName: 'alarm', colorScheme: 'dark' },
+  { tourName: 'history', screenName: 'history', colorScheme: 'light' },
   { tourName: 'detectors', screenName: 'find-ringing', colorScheme: 'light' },
 ] as const;
 
@@ -46,7 +47,10 @@ async function captureScreen(
 }
 
 runWithWebBuild(async openApp => {
-  const screens = await Promise.all(SHOTS.map(shot => captureScreen(openApp, shot)));
+  const screens: Buffer[] = [];
+  for (const shot of SHOTS) {
+    screens.push(await captureScreen(openApp, shot));
+  }
   const columnWidth = SCREEN.width + MARGIN;
   const size = { width: MARGIN + screens.length * columnWidth, height: SCREEN.height + 2 * MARGIN };
   await sharp({ create: { ...size, channels: 3, background: BACKGROUND_COLOR } })

@@ -1,9 +1,14 @@
 import { isUnseenEvent, type AlarmEvent } from '../models/alarmEvent';
 import type { DetectorId } from '../models/detector';
 import type { Incident } from '../models/incident';
-import { formatFailedAttempts, getEventHeadline, getOutcomeLabel } from './eventText';
-import { FAULT_TEXT } from './faultText';
-import { formatCount, formatDuration, formatRelativeTime, formatTimeRange } from './format';
+import {
+  formatFailedAttempts,
+  formatWrongPins,
+  getEventHeadline,
+  getOutcomeLabel,
+} from './eventText';
+import { formatDuration, formatRelativeTime, formatTimeRange } from './format';
+import { getGapReason, WRONG_PINS_CAPTION } from './incidentText';
 
 /** One line of "While you were away". */
 export interface AwayEntry {
@@ -38,7 +43,7 @@ function describeEvent(event: AlarmEvent, { nowMs, uses24HourClock }: TimeOption
     ringDurationMs ? `Rang for ${formatDuration(ringDurationMs)}` : getOutcomeLabel(event),
     wasInterrupted && 'interrupted',
     failedAttempts && formatFailedAttempts(failedAttempts),
-    wrongPinCount && formatCount(wrongPinCount, 'wrong PIN'),
+    wrongPinCount && formatWrongPins(wrongPinCount),
     photoId && 'photo',
   ];
   return {
@@ -53,14 +58,13 @@ function describeIncident(incident: Incident, { nowMs, uses24HourClock }: TimeOp
   const { id, kind: subject } = incident;
   if (incident.kind === 'wrong_pins') {
     const time = formatRelativeTime(incident.startedAt, nowMs, uses24HourClock);
-    const title = `${formatCount(incident.wrongPinCount, 'wrong PIN')} at ${time}`;
-    return { id, subject, title, caption: 'Typed on Lapwing’s keypad' };
+    const title = `${formatWrongPins(incident.wrongPinCount)} at ${time}`;
+    return { id, subject, title, caption: WRONG_PINS_CAPTION };
   }
-  const { reason } = incident;
   return {
     id,
     subject,
     title: `Not watching from ${formatTimeRange(incident, nowMs, uses24HourClock)}`,
-    caption: reason === 'app_not_running' ? 'Lapwing was not running' : FAULT_TEXT[reason].reason,
+    caption: getGapReason(incident.reason),
   };
 }

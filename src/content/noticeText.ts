@@ -5,6 +5,7 @@ import { PRECONDITION_TEXT } from './detectorText';
 import { FAULT_TEXT, getFaultReason } from './faultText';
 import type { TimeFormatter } from './format';
 import { getChargeLimitText, LOW_BATTERY_TEXT } from './notificationText';
+import { SILENT_VOLUME_TEXT } from './settingsText';
 
 const LOW_MEDIA_VOLUME_PERCENT = 50;
 
@@ -68,7 +69,7 @@ export function getVolumeNotice(
   mediaVolumePercent: number | null,
 ): NoticeText | null {
   if (alarmVolumePercent === 0) {
-    return { message: `${FAULT_TEXT.volume_zero.reason}.`, action: findAction('volume_zero') };
+    return { message: SILENT_VOLUME_TEXT, action: findAction('volume_zero') };
   }
   const minPercent = Math.min(alarmVolumePercent, LOW_MEDIA_VOLUME_PERCENT);
   if (mediaVolumePercent === null || mediaVolumePercent >= minPercent) {

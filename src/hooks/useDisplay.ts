@@ -1,9 +1,8 @@
 import { createContext, useContext } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { formatDay, formatTime, type TimeFormatter } from '../content/format';
+import { formatTime, type TimeFormatter } from '../content/format';
 import type { DisplayPreferences } from '../device/system';
 import { COLORS, type Colors } from '../theme/colors';
-import { useServices } from './useServices';
 
 const SHORT_SCREEN_HEIGHT = 700;
 const SPLIT_SCREEN_HEIGHT = 540;
@@ -48,11 +47,4 @@ export function useIsLargeScreen(): boolean {
 export function useTimeFormatter(): TimeFormatter {
   const { uses24HourClock } = useDisplay();
   return epochMs => formatTime(epochMs, uses24HourClock);
-}
-
-/** "Today at 2:14 PM". */
-export function useDateTimeFormatter(): TimeFormatter {
-  const { clock } = useServices();
-  const formatClockTime = useTimeFormatter();
-  return epochMs => `${formatDay(epochMs, clock.getEpochMs())} at ${formatClockTime(epochMs)}`;
 }

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Polygon, Polyline } from 'react-native-svg';
 import { useColors } from '../../hooks/useDisplay';
-import { MOTION_THRESHOLD_MPS2 } from '../../models/motion';
 import type { Tone } from '../../theme/colors';
 import { AppText } from './AppText';
 
@@ -15,7 +14,7 @@ interface TraceChartProps {
   deviationsMps2: readonly number[];
   maxMps2: number;
   /** The deviation limit in force. */
-  thresholdMps2?: number;
+  thresholdMps2: number;
   height: number;
   tone: Tone;
 }
@@ -25,7 +24,7 @@ export function TraceChart({
   label,
   deviationsMps2,
   maxMps2,
-  thresholdMps2 = MOTION_THRESHOLD_MPS2,
+  thresholdMps2,
   height,
   tone,
 }: TraceChartProps): ReactElement {

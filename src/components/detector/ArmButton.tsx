@@ -59,7 +59,6 @@ export function ArmButton({ detectorId, onActivate, onDeactivate }: ArmButtonPro
         trackColor={tint}
       />
       <Touchable
-        key={action}
         aria-label={label}
         disabled={action === 'none'}
         onPress={action === 'activate' ? onActivate : onDeactivate}

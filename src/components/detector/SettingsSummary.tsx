@@ -1,6 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { FIND_MODE_TEXT, SENSITIVITY_LABELS, SOUND_NAMES } from '../../content/settingsText';
+import {
+  FIND_MODE_TEXT,
+  formatDelay,
+  SENSITIVITY_LABELS,
+  SOUND_NAMES,
+} from '../../content/settingsText';
 import { useColors } from '../../hooks/useDisplay';
 import { useStoreState } from '../../hooks/useServices';
 import type { DetectorId } from '../../models/detector';
@@ -27,14 +32,14 @@ export function SettingsSummary({ detectorId }: { detectorId: DetectorId }): Rea
         section="armingDelay"
         icon="timer"
         label="Arming delay"
-        value={`${armDelaySec} s`}
+        value={formatDelay(armDelaySec)}
       />
       {DETECTOR_TRAITS[detectorId].usesTriggerDelay && (
         <SettingLink
           section="triggerDelay"
           icon="hourglass-top"
           label="Trigger delay"
-          value={triggerDelaySec === 0 ? 'None' : `${triggerDelaySec} s`}
+          value={formatDelay(triggerDelaySec)}
         />
       )}
       {isClapFind && (

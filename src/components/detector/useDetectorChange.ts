@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useIsAppLocked } from '../../hooks/useIsAppLocked';
 import { useServices } from '../../hooks/useServices';
+import type { ArmingService } from '../../services/arming/armingService';
 
 type DetectorChange = ReactNavigation.RootParamList['ConfirmChange'];
 
@@ -12,10 +13,16 @@ export function useDetectorChange(): (change: DetectorChange) => void {
   return change => {
     if (isAppLocked) {
       navigation.navigate('ConfirmChange', change);
-    } else if ('threshold' in change) {
-      arming.setAttemptThreshold(change.threshold);
     } else {
-      arming.setVehicleMode(change.isInVehicle);
+      applyDetectorChange(arming, change);
     }
   };
+}
+
+export function applyDetectorChange(arming: ArmingService, change: DetectorChange): void {
+  if ('threshold' in change) {
+    arming.setAttemptThreshold(change.threshold);
+  } else {
+    arming.setVehicleMode(change.isInVehicle);
+  }
 }

@@ -8,16 +8,13 @@ import { SPACING } from '../../theme/spacing';
 import { UPPERCASE_LABEL } from '../../theme/typography';
 import { AppText } from '../common/AppText';
 import { useCardStyle } from '../common/Card';
-import { DETECTOR_ICONS, Icon, type IconName } from '../common/Icon';
+import { DETECTOR_ICONS, Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
+import { INCIDENT_ICONS } from '../history/incidentIcons';
 
 const MAX_ENTRY_COUNT = 2;
 
-const ICONS: Record<AwayEntry['subject'], IconName> = {
-  ...DETECTOR_ICONS,
-  gap: 'gpp-maybe',
-  wrong_pins: 'dialpad',
-};
+const ICONS = { ...DETECTOR_ICONS, ...INCIDENT_ICONS };
 
 /** It has no thumbnail, since Home is not behind the PIN. */
 export function AwayCard({ onPress }: { onPress: () => void }): ReactElement | null {
