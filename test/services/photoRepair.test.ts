@@ -128,3 +128,31 @@ describe('a photo whose event is lost', () => {
     expect([app.getEvents(), app.getFileNames()]).toEqual([[], []]);
   });
 });
+
+describe('a photo that is recovered under an arbitrary name', () => {
+  async function restartWithRecoveredPhoto(app, modifiedAt) {
+    app.process.kill();
+    app.phone.disk.setState({
+      files: { 'capture.jpg': 'jpeg-content' },
+      fileTimes: { 'capture.jpg': modifiedAt },
+    });
+    await app.restartApp();
+    await app.advanceTime(3000);
+  }
+
+  test('is linked to the event that was open when it was taken', async () => {
+    const app = await startRingingApp({ preferences: { photoOnEveryAlarm: true } });
+    const [{ id, triggeredAt }] = app.getEvents();
+    await restartWithRecoveredPhoto(app, triggeredAt);
+    expect(app.getEvents()).toMatchObject([{ id, photoId: 'capture' }]);
+    expect(app.getPhotos()).toMatchObject([
+      { id: 'capture', eventId: id, filePath: 'capture.jpg' },
+    ]);
+  });
+
+  test('gets an event of its own if none was open then', async () => {
+    const app = await startRingingApp();
+    await restartWithRecoveredPhoto(app, app.getEvents()[0].triggeredAt - MINUTE_MS);
+    expect(app.getEvents()).toMatchObject([{ photoId: null }, { photoId: 'capture' }]);
+  });
+});

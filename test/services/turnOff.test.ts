@@ -59,7 +59,10 @@ describe('turning off without a second PIN', () => {
 
   test('is refused when the alarm was stopped over the lock screen', async () => {
     await app.lockScreen();
-    await stopChargerAlarm();
+    await app.changePhone({ isChargerPluggedIn: false });
+    // This keeps the app in the foreground after the alarm.
+    app.phone.setCallFault('system.setShowOverLockScreen', { mode: 'throw' });
+    await app.enterPin(PIN);
     expect(turnOffWifi()).toBe('armed');
   });
 

@@ -109,8 +109,11 @@ function createSharedSensor<Reading>(
       }
     },
     subscribe(listener) {
+      const isFirstListener = listeners.size === 0;
       listeners.add(listener);
-      connection ??= openSensorConnection({ ...options, onReading: emitReading });
+      if (isFirstListener) {
+        connection = openSensorConnection({ ...options, onReading: emitReading });
+      }
       return () => {
         listeners.delete(listener);
         if (listeners.size === 0) {

@@ -7,16 +7,23 @@ import {
 
 /** Evicts closed events down to MAX_EVENT_COUNT: lowest priority first, then oldest first. */
 export function applyHistoryLimit(events: readonly AlarmEvent[]): readonly AlarmEvent[] {
-  const excessCount = events.length - MAX_EVENT_COUNT;
-  if (excessCount <= 0) {
+  if (events.length <= MAX_EVENT_COUNT) {
     return events;
   }
-  const eventsByPriority: AlarmEvent[][] = [[], [], []];
-  for (const event of events.filter(candidate => !isOpenEvent(candidate)).reverse()) {
-    eventsByPriority[getRetentionPriority(event)].push(event);
+  const keptEvents = [...events];
+  for (const priority of [0, 1, 2]) {
+    // This runs between a trigger and its sound, so it stops as soon as enough are evicted.
+    for (let index = keptEvents.length - 1; index >= 0; index--) {
+      const event = keptEvents[index];
+      if (getRetentionPriority(event) === priority && !isOpenEvent(event)) {
+        keptEvents.splice(index, 1);
+        if (keptEvents.length === MAX_EVENT_COUNT) {
+          return keptEvents;
+        }
+      }
+    }
   }
-  const evictedEvents = new Set(eventsByPriority.flat().slice(0, excessCount));
-  return events.filter(event => !evictedEvents.has(event));
+  return keptEvents;
 }
 
 function getRetentionPriority(event: AlarmEvent): 0 | 1 | 2 {

@@ -14,11 +14,14 @@ export function createPhotoRecord(event: AlarmEvent): IntruderPhoto {
   };
 }
 
-/** A format 1 file is `<id>.jpg`, and only Wrong Password took photos then. */
-export function parsePhotoFileName(fileName: string): { id: string; detectorId: DetectorId } {
+/** A format 1 file, or one recovered from an interrupted save, is `<id>.jpg`. */
+export function parsePhotoFileName(fileName: string): {
+  id: string;
+  detectorId: DetectorId | null;
+} {
   const stem = fileName.replace(/\.jpg$/, '');
   const detectorId = DETECTOR_IDS.find(id => stem.endsWith(`.${id}`));
   return detectorId
     ? { id: stem.slice(0, stem.lastIndexOf('.')), detectorId }
-    : { id: stem, detectorId: 'wrong_password' };
+    : { id: stem, detectorId: null };
 }
