@@ -1,12 +1,12 @@
 import type { SystemPermissionStatus } from '../../src/device/permissions';
-import type { DetectorId } from '../../src/models/detector';
+import { DETECTOR_IDS } from '../../src/models/detector';
 import type { PermissionId } from '../../src/models/permission';
 import type { CallFault, DeviceCallName } from '../fakes/callFaults';
 import type { PhoneState } from '../fakes/phoneState';
 import { SUSPEND_DELAY_MS } from '../fakes/processScheduler';
 import { createRestSignal } from '../signals/motionSignals';
 import type { Simulation } from './simulation';
-import { performUserAction, type UserAction } from './userActions';
+import { performUserAction, selectItem, type UserAction } from './userActions';
 import { applyStimulus, probeDetectors } from './watchProbe';
 
 export type PhoneControl =
@@ -26,9 +26,9 @@ export type PhoneAction =
   | { type: 'setPhone'; changes: Partial<PhoneState> }
   | { type: 'setPermission'; id: PermissionId; status: SystemPermissionStatus }
   | { type: 'setCallFault'; name: DeviceCallName; fault: CallFault }
-  | { type: 'applyStimulus'; detectorId: DetectorId }
-  | { type: 'probeDetectors'; detectorIds: readonly DetectorId[] }
-  | { type: 'failUnlock' | 'putDown' }
+  /** `index` selects among the armed detectors. */
+  | { type: 'applyStimulus'; index: number }
+  | { type: 'probeDetectors' | 'failUnlock' | 'putDown' }
   /** The kill can fall in a later step. */
   | { type: 'killAfterWrites'; writeCount: number }
   /** Kills the process, and cuts the stored text in half. */
@@ -50,10 +50,12 @@ export async function performAction(simulation: Simulation, action: PhoneAction)
       return app.phone.setPermission(action.id, action.status);
     case 'setCallFault':
       return app.phone.setCallFault(action.name, action.fault);
-    case 'applyStimulus':
-      return applyStimulus(simulation, action.detectorId);
+    case 'applyStimulus': {
+      const armedIds = DETECTOR_IDS.filter(id => app.getDetectorState(id) === 'armed');
+      return selectItem(armedIds, action.index).forEach(id => applyStimulus(simulation, id));
+    }
     case 'probeDetectors':
-      return probeDetectors(simulation, action.detectorIds);
+      return probeDetectors(simulation);
     case 'failUnlock':
       return app.phone.attemptUnlock(false);
     case 'putDown':

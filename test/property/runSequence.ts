@@ -20,6 +20,7 @@ export async function runSequence(simulation: Simulation, steps: Step[]): Promis
     await simulation.advanceTime(0);
     await simulation.advanceTime(delayMs);
   }
+  await probeDetectors(simulation);
   await clearFaults(simulation);
   await assertStatusesRecover(simulation);
   await probeDetectors(simulation);

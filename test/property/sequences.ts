@@ -1,15 +1,19 @@
 import fc, { type Arbitrary } from 'fast-check';
 import { DETECTOR_IDS } from '../../src/models/detector';
+import type { PhoneState } from '../fakes/phoneState';
+import { MINUTE_MS } from '../support/testApp';
 import {
-  callFault,
   chooseWeighted,
+  control,
   detectorIds,
   guardedAction,
   keyFragments,
+  obstacle,
   phoneAction,
+  stimulus,
 } from './arbitraries';
 import type { PinCall } from './authorization';
-import type { PhoneAction } from './phoneActions';
+import type { PhoneAction, PhoneControl } from './phoneActions';
 import { ARMABLE_STATE } from './simulation';
 import type { UserAction } from './userActions';
 
@@ -20,87 +24,141 @@ export interface Step {
 }
 
 const PIN_CHECK_MS = 50;
+const TRIGGER_MS = 2600;
 const COUNTDOWN_MS = 5100;
 
-const delay = chooseWeighted(
-  // Inside a PIN check, a confirmation and a capture, then past a retry and past the countdown.
-  [30, fc.constantFrom(0, 20, 150, 600, 2600, COUNTDOWN_MS)],
-  // Past the PIN waiver, and past the notification of a loss.
-  [1, fc.constantFrom(11_000, 46_000)],
-);
+// Inside a PIN check, a confirmation and a capture, then past a retry and past the countdown.
+const delay = fc.constantFrom(0, 20, 150, 600, TRIGGER_MS, COUNTDOWN_MS);
 
-const step: Arbitrary<Step> = fc.record({ action: phoneAction, delayMs: delay });
+type Steps = Arbitrary<Step[]>;
 
-function createUserStep(action: UserAction, delayMs: number): Step {
-  return { action: { type: 'useApp', action }, delayMs };
+function defineStep(action: Arbitrary<PhoneAction>, ...delaysMs: number[]): Steps {
+  const delayMs = delaysMs.length > 0 ? fc.constantFrom(...delaysMs) : delay;
+  return fc.tuple(fc.record({ action, delayMs }));
 }
 
-function createPinStep(purpose: PinCall['purpose']): Step {
-  return createUserStep({ type: 'enterCorrectPin', purpose, detectorIds: [] }, PIN_CHECK_MS);
+function defineUserStep(action: Arbitrary<UserAction>, ...delaysMs: number[]): Steps {
+  return defineStep(fc.record({ type: fc.constant('useApp'), action }), ...delaysMs);
 }
+
+function definePinStep(purpose: PinCall['purpose'], ...delaysMs: number[]): Steps {
+  const action: UserAction = { type: 'enterCorrectPin', purpose, detectorIds: [] };
+  return defineUserStep(fc.constant(action), PIN_CHECK_MS, ...delaysMs);
+}
+
+function defineControlStep(...controls: PhoneControl[]): Steps {
+  const action = fc.record({
+    type: fc.constant('usePhone'),
+    control: fc.constantFrom(...controls),
+  });
+  return defineStep(action, 0);
+}
+
+function defineChangeStep(changes: Arbitrary<Partial<PhoneState>>, ...delaysMs: number[]): Steps {
+  return defineStep(fc.record({ type: fc.constant('setPhone'), changes }), ...delaysMs);
+}
+
+function concatSteps(...parts: Steps[]): Steps {
+  return fc.tuple(...parts).map(stepLists => stepLists.flat());
+}
+
+function makeOptional(steps: Steps): Steps {
+  return fc.oneof(fc.constant([]), steps);
+}
+
+const anyStep = defineStep(phoneAction);
+const triggerStep = defineStep(stimulus, TRIGGER_MS);
 
 // Each of the following is a series of steps that single random steps would rarely form.
 
-function defineArmingSteps(delayAfter: Arbitrary<number>): Arbitrary<Step[]> {
-  return fc
-    .tuple(detectorIds, delayAfter)
-    .map(([ids, delayMs]) => [
-      { action: { type: 'setPhone', changes: ARMABLE_STATE }, delayMs: 0 },
-      { action: { type: 'putDown' }, delayMs: 0 },
-      createUserStep({ type: 'activate', detectorIds: ids }, delayMs),
-    ]);
+function defineArmingSteps(...delaysMs: number[]): Steps {
+  return concatSteps(
+    defineChangeStep(fc.constant(ARMABLE_STATE), 0),
+    defineStep(fc.constant({ type: 'putDown' }), 0),
+    defineUserStep(fc.record({ type: fc.constant('activate'), detectorIds }), ...delaysMs),
+  );
 }
 
-const interruptions = fc.array(step, { maxLength: 1 });
+const unlockedCommandSteps = concatSteps(
+  definePinStep('unlockApp'),
+  makeOptional(anyStep),
+  defineUserStep(guardedAction),
+);
 
-const unlockedCommandSteps = fc
-  .tuple(interruptions, guardedAction, delay)
-  .map(([steps, action, delayMs]) => [
-    createPinStep('unlockApp'),
-    ...steps,
-    createUserStep(action, delayMs),
-  ]);
-
-const waivedTurnOffSteps = fc
-  .tuple(interruptions, fc.constantFrom(PIN_CHECK_MS, 9000, 11_000), detectorIds)
-  .map(([steps, delayMs, ids]) => [
-    { ...createPinStep('stopAlarm'), delayMs },
-    ...steps,
-    createUserStep({ type: 'turnOffWithoutPin', detectorIds: ids }, 0),
-  ]);
+const waivedTurnOffSteps = concatSteps(
+  makeOptional(defineControlStep('lockScreen')),
+  triggerStep,
+  definePinStep('stopAlarm', 9000, 11_000),
+  makeOptional(defineControlStep('leaveApp', 'lockScreen', 'unlockScreen', 'killApp')),
+  defineUserStep(
+    fc.record({
+      type: fc.constant('turnOffWithoutPin'),
+      detectorIds: fc.oneof(detectorIds, fc.constant(DETECTOR_IDS)),
+    }),
+  ),
+);
 
 /** The new process reads some records only after it has run for a while without them. */
-const lateReadSteps = fc
-  .tuple(keyFragments, fc.array(step, { maxLength: 2 }), delay)
-  .map(([failingReads, steps, delayMs]): Step[] => [
-    { action: { type: 'setPhone', changes: { failingReads } }, delayMs: 0 },
-    { action: { type: 'usePhone', control: 'killApp' }, delayMs: 0 },
-    { action: { type: 'usePhone', control: 'openApp' }, delayMs: 0 },
-    ...steps,
-    { action: { type: 'setPhone', changes: { failingReads: [] } }, delayMs },
-  ]);
+const lateReadSteps = concatSteps(
+  defineChangeStep(fc.record({ failingReads: keyFragments }), 0),
+  defineControlStep('killApp'),
+  defineControlStep('openApp'),
+  makeOptional(definePinStep('stopAlarm')),
+  fc.oneof(anyStep, defineUserStep(guardedAction), defineArmingSteps()),
+  makeOptional(triggerStep),
+  defineChangeStep(fc.constant({ failingReads: [] })),
+);
 
-const faultThenProbeSteps = fc
-  .tuple(callFault, step)
-  .map(([action, nextStep]): Step[] => [
-    { action, delayMs: 0 },
-    nextStep,
-    { action: { type: 'probeDetectors', detectorIds: DETECTOR_IDS }, delayMs: 0 },
-  ]);
+const obstacleSteps = concatSteps(
+  defineStep(obstacle, 0),
+  makeOptional(defineControlStep('lockScreen', 'killApp')),
+  defineStep(fc.constant({ type: 'probeDetectors' }), 0),
+  makeOptional(defineUserStep(fc.constant({ type: 'stopWithoutPin' }))),
+);
 
-const stepGroup = chooseWeighted<Step[]>(
-  [24, fc.tuple(step)],
-  [3, defineArmingSteps(delay)],
-  [2, unlockedCommandSteps],
-  [1, waivedTurnOffSteps],
-  [1, lateReadSteps],
-  [1, faultThenProbeSteps],
+/** The phone is left alone for longer than a warning may take. */
+const unattendedSteps = concatSteps(
+  defineStep(obstacle, 0),
+  defineStep(fc.record({ type: fc.constant('usePhone'), control }), 42_000),
+);
+
+const skipStep = defineStep(fc.constant({ type: 'skipTime', durationMs: 6 * MINUTE_MS }));
+const interruptedAlarmSteps = concatSteps(
+  triggerStep,
+  skipStep,
+  defineControlStep('killApp', 'forceStopApp', 'rebootPhone'),
+  makeOptional(skipStep),
+  defineControlStep('openApp'),
+  skipStep,
+);
+
+const wrongPinsStep = defineUserStep(
+  fc.constant({ type: 'enterWrongPins', purpose: 'stopAlarm', detectorIds: [], attemptCount: 5 }),
+);
+const guessingSteps = concatSteps(wrongPinsStep, defineControlStep('killApp'), wrongPinsStep);
+
+const busyCameraSteps = concatSteps(
+  defineChangeStep(fc.record({ photoFault: fc.constantFrom('error', 'hang', 'diskFull') }), 0),
+  triggerStep,
+  defineChangeStep(fc.constant({ photoFault: 'none' }), 20_000),
+);
+
+const stepGroup = chooseWeighted(
+  [70, anyStep],
+  [8, concatSteps(makeOptional(definePinStep('stopAlarm')), defineArmingSteps())],
+  [6, unlockedCommandSteps],
+  [4, waivedTurnOffSteps],
+  [3, lateReadSteps],
+  [5, obstacleSteps],
+  [2, unattendedSteps],
+  [2, interruptedAlarmSteps],
+  [1, guessingSteps],
+  [1, busyCameraSteps],
 );
 
 /** Starts by arming some detectors, so that short sequences reach an alarm too. */
-export const sequence: Arbitrary<Step[]> = fc
-  .tuple(
-    defineArmingSteps(fc.constant(COUNTDOWN_MS)),
-    fc.array(stepGroup, { maxLength: 36, size: 'max' }),
-  )
-  .map(([armingSteps, stepGroups]) => [...armingSteps, ...stepGroups.flat()]);
+export const sequence: Steps = concatSteps(
+  makeOptional(defineStep(obstacle, 0)),
+  defineArmingSteps(COUNTDOWN_MS),
+  fc.array(stepGroup, { maxLength: 30, size: 'max' }).map(stepGroups => stepGroups.flat()),
+);

@@ -140,6 +140,6 @@ function performGuardedAction(
 }
 
 /** The item at `index` modulo the length, as a list that is empty if `items` is. */
-function selectItem<Item>(items: readonly Item[], index: number): Item[] {
+export function selectItem<Item>(items: readonly Item[], index: number): Item[] {
   return items.length > 0 ? [items[index % items.length]] : [];
 }

@@ -77,20 +77,16 @@ export function isShownAsWatching(simulation: Simulation, id: DetectorId): boole
 }
 
 /**
- * Leaves the phone alone for STATUS_DEADLINE_MS. Each of `detectorIds` that is then shown as
+ * Leaves the phone alone for STATUS_DEADLINE_MS. Each detector that is then shown as
  * watching must fire on its stimulus, and the alarm must be audible.
  */
-export async function probeDetectors(
-  simulation: Simulation,
-  detectorIds: readonly DetectorId[] = DETECTOR_IDS,
-): Promise<void> {
+export async function probeDetectors(simulation: Simulation): Promise<void> {
   const { app } = simulation;
   const isProbed = (id: DetectorId): boolean =>
-    detectorIds.includes(id) &&
     isShownAsWatching(simulation, id) &&
     !hasUndetectableFault(simulation, id) &&
     !(id === 'clap_find' && simulation.getOpenEvents().length > 0);
-  if (!detectorIds.some(isProbed)) {
+  if (!DETECTOR_IDS.some(isProbed)) {
     return;
   }
   simulation.writeCountUntilKill = Infinity;

@@ -37,6 +37,10 @@ export function createLossWarningInvariant(simulation: Simulation): Invariant {
   }
 
   return {
+    // A new process times the loss anew. A third crash within a minute has a notice of its own.
+    observeProcess() {
+      lossStartMs = null;
+    },
     checkPhone() {
       const { isForeground, notifications, permissions } = simulation.getPhone();
       const lostIds = [...authorization.protectedDetectorIds].filter(isLost);

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import type { AlarmEvent } from '../../../src/models/alarmEvent';
+import { EXPOSURE_DELAY_MS } from '../../fakes/fakeCamera';
 import { isTheftEvent } from '../rules';
 import type { Invariant, Simulation } from '../simulation';
 
-/** Every theft detector can fire at once, and each capture takes a second and may wait to retry. */
-const CAPTURE_DEADLINE_MS = 15_000;
+/** Covers the wait for a retry. The captures of concurrent events then take turns. */
+const RETRY_DEADLINE_MS = 5000;
 
 /** An alarm gets a photo if the settings ask for one and the camera is usable, and only then. */
 export function createPhotoCaptureInvariant(simulation: Simulation): Invariant {
@@ -50,7 +51,7 @@ export function createPhotoCaptureInvariant(simulation: Simulation): Invariant {
         assert.ok(photoId === null || allowedEventIds.has(id), `${detectorId} took a photo`);
         if (outcome === null && requiredEventIds.has(id) && isCameraUsable) {
           simulation.assertWithin(
-            CAPTURE_DEADLINE_MS,
+            RETRY_DEADLINE_MS + simulation.getOpenEvents().length * EXPOSURE_DELAY_MS,
             photoId !== null || note === 'photo_deleted',
             `${detectorId} alarm has no photo`,
           );
