@@ -39,7 +39,7 @@ function createImportRule(directory) {
   const patterns = [
     {
       regex: `^(\\.\\./)+(${forbiddenDirectories.join('|')})(/|$)`,
-      message: 'Data flows one way: device, detector, service, store, screen.',
+      message: `ALLOWED_IMPORTS lists the directories that src/${directory} may import.`,
     },
   ];
   if (directory !== 'modules') {
