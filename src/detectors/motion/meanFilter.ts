@@ -1,6 +1,6 @@
 import type { AccelerometerSample } from '../../device/sensors';
 import type { Vector } from '../../models/motion';
-import { getAverageVector, getDistance } from './vectors';
+import { getAverageVector, getSquaredDistance } from './vectors';
 
 export const MEAN_WINDOW_MS = 100;
 /** Above Android's slowest standard interval of 200 ms, so a throttled sensor is still judged. */
@@ -42,7 +42,8 @@ export function createMeanFilter(
     const timeMs = windowStartMs + MEAN_WINDOW_MS + timeOffsetMs;
     previousMeanTimeMs = timeMs;
     const average = getAverageVector(samples);
-    return { ...average, timeMs, spreadMps2: computeSpread(samples, average), continuousMs };
+    const { x, y, z } = average;
+    return { x, y, z, timeMs, spreadMps2: computeSpread(samples, average), continuousMs };
   }
 
   return sample => {
@@ -67,6 +68,9 @@ export function createMeanFilter(
 }
 
 function computeSpread(samples: readonly Vector[], average: Vector): number {
-  const sumOfSquares = samples.reduce((sum, sample) => sum + getDistance(sample, average) ** 2, 0);
+  const sumOfSquares = samples.reduce(
+    (sum, sample) => sum + getSquaredDistance(sample, average),
+    0,
+  );
   return Math.sqrt(sumOfSquares / samples.length);
 }

@@ -73,7 +73,9 @@ function isQuickLift(movements: readonly Movement[], limits: MotionLimits): bool
       distanceMps2 * QUICK_MAX_GROWTH_RATIO > peakDistanceMps2,
   );
   const isSmooth = !isVibration(newest) && computeSpreadRatio(latest) <= QUICK_MAX_SPREAD_RATIO;
-  return isOverLimit && isGradual && isSmooth;
+  // A 50 Hz sensor aliases a running vibration motor to means that resemble a lift.
+  const wasVibrating = latest[0].spreadMps2 > limits.deviationMps2;
+  return isOverLimit && isGradual && isSmooth && !wasVibrating;
 }
 
 function isSustained(kind: MovementKind, movements: readonly ClassifiedMovement[]): boolean {

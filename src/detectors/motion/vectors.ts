@@ -2,11 +2,18 @@ import type { Vector } from '../../models/motion';
 import { getMedian } from '../../utils/median';
 
 export function getMagnitude({ x, y, z }: Vector): number {
-  return Math.hypot(x, y, z);
+  return Math.sqrt(x * x + y * y + z * z);
 }
 
 export function getDistance(first: Vector, second: Vector): number {
-  return Math.hypot(first.x - second.x, first.y - second.y, first.z - second.z);
+  return Math.sqrt(getSquaredDistance(first, second));
+}
+
+export function getSquaredDistance(first: Vector, second: Vector): number {
+  const x = first.x - second.x;
+  const y = first.y - second.y;
+  const z = first.z - second.z;
+  return x * x + y * y + z * z;
 }
 
 /** `vectors` must not be empty. */

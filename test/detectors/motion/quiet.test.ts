@@ -124,4 +124,15 @@ describe('the rule stays quiet', () => {
     playSignal(createBuzzSignal(frequencyHz), 30_000);
     expect(triggers).toEqual([]);
   });
+
+  test.each(PHASES_MS)('on an unsteady motor that is sampled at 50 Hz, at phase %i ms', phaseMs => {
+    const { playSignal, triggers } = createArmedHarness(phaseMs);
+    // 163 Hz, varying by 16 Hz twice a second.
+    const motorSignal = createOffsetSignal(elapsedMs => {
+      const radians = (2 * Math.PI * elapsedMs) / 1000;
+      return { x: 4 * Math.sin(163 * radians + 8 * Math.sin(2 * radians)) };
+    });
+    playSignal(motorSignal, 1000, 20);
+    expect(triggers).toEqual([]);
+  });
 });
