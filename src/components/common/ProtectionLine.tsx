@@ -38,10 +38,18 @@ export function ProtectionLine({ excludedPermissionId }: ProtectionLineProps): R
         style={styles.link}
       >
         {!isLargeText && <Icon name="security" color={foreground} size={22} />}
-        <AppText variant="smallLabel" color={foreground} style={styles.text}>
+        <AppText
+          variant="smallLabel"
+          color={foreground}
+          style={[styles.text, advice.isDismissible && styles.underlined]}
+        >
           {PROTECTION_ADVICE_TEXT[advice.permissionId]}
         </AppText>
-        <Icon name="chevron-right" color={foreground} size={20} />
+        {!advice.isDismissible && (
+          <View style={styles.chevron}>
+            <Icon name="chevron-right" color={foreground} />
+          </View>
+        )}
       </Touchable>
       {advice.isDismissible && (
         <Touchable
@@ -62,10 +70,12 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'flex-start',
+    gap: SPACING.md,
     paddingLeft: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  text: { flexShrink: 1, marginLeft: SPACING.md },
+  text: { flex: 1 },
+  underlined: { textDecorationLine: 'underline' },
+  chevron: { marginLeft: -SPACING.md, marginRight: SPACING.md },
   dismiss: { alignItems: 'center' },
 });

@@ -59,7 +59,7 @@ export function DetectorTile({
         <AppText variant={nameVariant} color={nameColor}>
           {name}
         </AppText>
-        <AppText variant={captionVariant} color={captionColor}>
+        <AppText variant={captionVariant} color={captionColor} style={styles.caption}>
           {caption ?? getStatusLabel(status)}
         </AppText>
       </View>
@@ -98,5 +98,6 @@ function getTileColors(tone: Tone, colors: Colors): TileColors {
 const styles = StyleSheet.create({
   tile: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1 },
+  caption: { paddingRight: SPACING.sm },
   chevron: { marginLeft: -SPACING.md, marginRight: SPACING.md },
 });
