@@ -1,14 +1,16 @@
 import { isUnseenEvent, type AlarmEvent } from '../models/alarmEvent';
 import type { DetectorId } from '../models/detector';
 import type { Incident } from '../models/incident';
+import { DETECTOR_TEXT } from './detectorText';
 import {
   formatFailedAttempts,
   formatWrongPins,
   getEventHeadline,
   getOutcomeLabel,
 } from './eventText';
-import { formatDuration, formatRelativeTime, formatTimeRange } from './format';
-import { getGapReason, WRONG_PINS_CAPTION } from './incidentText';
+import { GAP_REASON_TEXT } from './faultText';
+import { formatDuration, formatList, formatRelativeTime, formatTimeRange } from './format';
+import { WRONG_PINS_CAPTION } from './incidentText';
 
 /** One line of "While you were away". */
 export interface AwayEntry {
@@ -61,10 +63,11 @@ function describeIncident(incident: Incident, { nowMs, uses24HourClock }: TimeOp
     const title = `${formatWrongPins(incident.wrongPinCount)} at ${time}`;
     return { id, subject, title, caption: WRONG_PINS_CAPTION };
   }
+  const names = formatList(incident.detectorIds.map(detectorId => DETECTOR_TEXT[detectorId].name));
   return {
     id,
     subject,
     title: `Not watching from ${formatTimeRange(incident, nowMs, uses24HourClock)}`,
-    caption: getGapReason(incident.reason),
+    caption: [names, GAP_REASON_TEXT[incident.reason]].filter(Boolean).join(' · '),
   };
 }

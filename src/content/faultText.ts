@@ -1,5 +1,6 @@
 import type { DetectorId } from '../models/detector';
 import type { Fault, FaultKind } from '../models/fault';
+import type { GapReason } from '../models/incident';
 import type { TimeFormatter } from './format';
 
 interface FaultText {
@@ -86,6 +87,30 @@ export const FAULT_TEXT: Record<FaultKind, FaultText> = {
     reason: 'Waiting for Wi-Fi',
     advice: 'Join a network to keep watch again.',
   },
+};
+
+/** In the past tense, since a recorded gap says nothing about the present. */
+export const GAP_REASON_TEXT: Record<GapReason, string> = {
+  app_not_running: 'Lapwing was not running',
+  microphone_missing: 'Lapwing was not allowed to use the microphone',
+  admin_missing: 'Lapwing was not a device admin',
+  screen_lock_missing: 'The phone had no screen lock',
+  guided_access_missing: 'Guided Access was off',
+  background_restricted: 'Background use was restricted',
+  service_refused: 'Your phone refused to keep Lapwing running',
+  phone_call: 'A call paused Lapwing',
+  check_failed: 'Lapwing could not check your phone’s settings',
+  foreground_needed: 'Your phone kept the sensor off',
+  microphone_busy: 'The microphone was in use',
+  sensor_unresponsive: 'The sensor stopped responding',
+  do_not_disturb: 'Do Not Disturb was blocking alarms',
+  volume_zero: 'The volume was 0',
+  system_volume_zero: 'Your iPhone’s volume was all the way down',
+  waiting_for_rest: 'The phone was not lying still',
+  waiting_for_pocket: 'The phone was not in a pocket',
+  waiting_for_charger: 'The charger was out',
+  waiting_for_headset: 'The headset was out',
+  waiting_for_wifi: 'There was no Wi-Fi',
 };
 
 const SENSOR_NAMES: Record<DetectorId, string> = {

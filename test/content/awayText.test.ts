@@ -36,6 +36,17 @@ test.each([
   expect(entry.caption).toBe(expected);
 });
 
+test('a gap names its detectors, with its reason in the past tense', () => {
+  const gap = {
+    ...WRONG_PINS,
+    kind: 'gap',
+    reason: 'foreground_needed',
+    detectorIds: ['clap_find'],
+  };
+  const [entry] = getAwayEntries([], [gap], TIME_OPTIONS);
+  expect(entry.caption).toBe('Clap/Whistle · Your phone kept the sensor off');
+});
+
 test('an alarm comes before a newer incident', () => {
   const entries = getAwayEntries([createEvent({}, 'timeout')], [WRONG_PINS], TIME_OPTIONS);
   expect(entries.map(entry => entry.title)).toEqual([

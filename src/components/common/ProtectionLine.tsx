@@ -38,11 +38,7 @@ export function ProtectionLine({ excludedPermissionId }: ProtectionLineProps): R
         style={styles.link}
       >
         {!isLargeText && <Icon name="security" color={foreground} size={22} />}
-        <AppText
-          variant="smallLabel"
-          color={foreground}
-          style={[styles.text, advice.isDismissible && styles.underlined]}
-        >
+        <AppText variant="smallLabel" color={foreground} style={styles.text}>
           {PROTECTION_ADVICE_TEXT[advice.permissionId]}
         </AppText>
         {!advice.isDismissible && (
@@ -75,7 +71,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   text: { flex: 1 },
-  underlined: { textDecorationLine: 'underline' },
   chevron: { marginLeft: -SPACING.md, marginRight: SPACING.md },
   dismiss: { alignItems: 'center' },
 });
