@@ -1,7 +1,7 @@
 import { PIN, SIREN, WRONG_PIN } from './support/appDriver';
-import { DESKTOP_VIEWPORT, expect, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
-test.use({ isRealTime: true, viewport: DESKTOP_VIEWPORT });
+test.use({ isRealTime: true });
 
 async function failTwoUnlocks(app) {
   await app.armDetector('Wrong Password');

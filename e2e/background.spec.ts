@@ -123,6 +123,16 @@ test.describe('iPhone', () => {
     await expect(app.notifications).toContainText(STOPPED_TITLE);
   });
 
+  test('a call on a locked phone shows one warning, which goes when it ends', async ({ app }) => {
+    await app.armDetector('Motion');
+    await app.tapPanelButton('Lock phone');
+    await app.setPanelSwitch('In a call', true);
+    await app.advanceTime(40_000);
+    await expect(app.notifications.locator('button')).toHaveText([/call/]);
+    await app.setPanelSwitch('In a call', false);
+    await expect(app.notifications.locator('button')).toHaveCount(0);
+  });
+
   test('a low volume is shown before arming, and the alarm raises it', async ({ app }) => {
     await app.fillPanelField('Media volume', '10');
     await app.openDetector('Motion');
