@@ -21,7 +21,6 @@ test.describe('Home and the notification say that it is not watching', () => {
   for (const [name, switchLabel, isOn, reason] of [
     ['Motion', 'Sensors stall', true, 'The motion sensor stopped'],
     ['Wi-Fi', 'Sensors stall', true, 'Wi-Fi readings stopped'],
-    ['Wi-Fi', 'Foreground service refused', true, 'Your phone refused'],
     ['Wrong Password', 'Has screen lock', false, 'The phone has no screen lock'],
   ] as const) {
     test(`${name}, with "${switchLabel}" ${isOn ? 'on' : 'off'}`, async ({ app }) => {
@@ -30,6 +29,15 @@ test.describe('Home and the notification say that it is not watching', () => {
       await expectNotWatching(app, reason);
     });
   }
+
+  test('Wi-Fi, with a refused foreground service, on leaving the app', async ({ app }) => {
+    await app.armFromHome('Wi-Fi');
+    await app.setPanelSwitch('Foreground service refused', true);
+    await app.advanceTime(STATUS_DEADLINE_MS);
+    await expect(app.getText('Not watching')).toBeVisible();
+    await app.tapPanelButton('Leave app');
+    await expect(app.notifications).toContainText('Not watching Your phone refused');
+  });
 
   test('Clap/Whistle, with a microphone that gives only zeros', async ({ app }) => {
     await app.armFromHome('Clap/Whistle');

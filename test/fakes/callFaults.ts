@@ -2,10 +2,10 @@ import type { CancelTimer } from '../../src/device/clock';
 import { waitForDelay } from '../../src/utils/timers';
 import type { FakeProcess } from './fakeProcess';
 
-export const DEFAULT_LATE_DELAY_MS = 8000;
+const DEFAULT_LATE_DELAY_MS = 8000;
 
 /** 'reject' and 'hang' have no effect on the phone. 'late' takes effect at once. */
-export const ASYNC_CALL_NAMES = [
+const ASYNC_CALL_NAMES = [
   'camera.capturePhoto',
   'notifier.showNotification',
   'notifier.scheduleNotification',
@@ -26,7 +26,7 @@ export const ASYNC_CALL_NAMES = [
 ] as const;
 
 /** These answer through callbacks. 'reject' and 'hang' never start, and 'late' starts late. */
-export const STREAM_CALL_NAMES = [
+const STREAM_CALL_NAMES = [
   'sensors.accelerometer',
   'sensors.microphone',
   'sensors.proximity',
@@ -38,7 +38,7 @@ export const STREAM_CALL_NAMES = [
 ] as const;
 
 /** These can fail only by throwing, which they do in every mode. */
-export const SYNC_CALL_NAMES = [
+const SYNC_CALL_NAMES = [
   'camera.loadLibrary',
   'camera.openPhotoSession',
   'camera.openTorchSession',
