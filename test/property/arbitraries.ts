@@ -141,7 +141,8 @@ const callFault = defineAction('setCallFault', {
   fault,
 }).filter(
   // A subscription that never starts is indistinguishable from a phone that nobody unlocks.
-  ({ name, fault }) => name !== 'sensors.unlockAttempts' || ['throw', 'late'].includes(fault.mode),
+  action =>
+    action.name !== 'sensors.unlockAttempts' || ['throw', 'late'].includes(action.fault.mode),
 );
 
 const permissionId = fc.constantFrom(

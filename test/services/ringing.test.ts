@@ -144,6 +144,15 @@ describe('a preview', () => {
     expect(app.getPlayingSounds()).toEqual(['siren']);
   });
 
+  test('whose stop failed is stopped before the next sound starts', async () => {
+    const app = await startTestApp();
+    app.services.sound.startPreview('rooster');
+    app.phone.setCallFault('speaker.stop', { mode: 'throw', isOnce: true });
+    app.services.sound.stopPreview();
+    app.services.sound.startPreview('train');
+    expect(app.getPlayingSounds()).toEqual(['train']);
+  });
+
   test('cannot replace or stop an alarm', async () => {
     const app = await startRingingApp();
     app.services.sound.startPreview('doorbell');

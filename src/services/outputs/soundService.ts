@@ -2,7 +2,7 @@ import type { CancelTimer } from '../../device/clock';
 import type { Playback, PlaybackEndReason } from '../../device/speaker';
 import type { SoundId } from '../../models/settings';
 import { updateStore } from '../../stores/stores';
-import { retryUntilDone } from '../../utils/retry';
+import { createRetryingCall } from '../../utils/retry';
 import { createRetryOptions, type ServiceContext } from '../serviceContext';
 
 const FALLBACK_SOUND_ID = 'siren';
@@ -25,12 +25,20 @@ export interface SoundService {
 export function createSoundService(context: ServiceContext): SoundService {
   const { stores, errorLog } = context;
   const { clock, speaker } = context.device;
+  const unstoppedPlaybacks = new Set<Playback>();
   let isAlarmSounding = false;
   let playback: Playback | undefined;
   /** Cancels the playback's start deadline, or the timer that will retry it. */
   let cancelTimer: CancelTimer | undefined;
   let startTimeoutMs = MIN_START_TIMEOUT_MS;
   let audibleUntilMs = -Infinity;
+
+  const stopUnstoppedPlaybacks = createRetryingCall(createRetryOptions(context, 'speaker'), () => {
+    for (const unstoppedPlayback of unstoppedPlaybacks) {
+      unstoppedPlayback.stop();
+      unstoppedPlaybacks.delete(unstoppedPlayback);
+    }
+  });
 
   function playSound(soundId: SoundId): void {
     stopPlayback();
@@ -72,10 +80,12 @@ export function createSoundService(context: ServiceContext): SoundService {
   function stopPlayback(): void {
     cancelTimer?.();
     if (playback) {
-      retryUntilDone(createRetryOptions(context, 'speaker'), playback.stop);
+      unstoppedPlaybacks.add(playback);
       playback = undefined;
       audibleUntilMs = clock.getMonotonicMs() + ECHO_MS;
     }
+    // This includes a playback whose stop failed earlier, so that the next sound plays alone.
+    stopUnstoppedPlaybacks();
   }
 
   function stopSound(): void {

@@ -65,9 +65,13 @@ export function createSoundStartInvariant(simulation: Simulation): Invariant {
 
   function handleEventsChange(): void {
     const openEvents = simulation.getOpenEvents();
+    // Of the events that an earlier process left open, only theft events resume.
+    const shouldRing = openEvents.some(
+      event => isTheftEvent(event) || !knownEventIds.has(event.id),
+    );
     if (openEvents.length === 0) {
       phase = 'idle';
-    } else if (phase === 'idle') {
+    } else if (phase === 'idle' && shouldRing) {
       startDelay(createDelay(openEvents));
     }
     openEvents.forEach(({ id }) => knownEventIds.add(id));
