@@ -39,6 +39,13 @@ export function createOscillator(): (frequencyHz: number) => number {
   };
 }
 
+export function sumSines(frequenciesHz: number[], timeMs: number): number {
+  return frequenciesHz.reduce(
+    (sum, frequencyHz) => sum + Math.sin((2 * Math.PI * frequencyHz * timeMs) / 1000),
+    0,
+  );
+}
+
 /** Returns a two-pole band-pass filter with a gain of about 1 at `centerHz`. */
 export function createBandPass(centerHz: number, bandwidthHz: number): (input: number) => number {
   const radius = Math.exp((-Math.PI * bandwidthHz) / MICROPHONE_SAMPLE_RATE_HZ);

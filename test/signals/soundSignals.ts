@@ -1,4 +1,5 @@
 import {
+  concatSamples,
   convertDbToGain,
   convertToPcm,
   createBandPass,
@@ -8,6 +9,7 @@ import {
   mixSamples,
   normalizePeak,
   renderWaveform,
+  sumSines,
   type Waveform,
 } from './audioSynthesis';
 
@@ -15,6 +17,8 @@ import {
 export const LEAD_IN_MS = 200;
 /** The length of one clap or knock. It outlasts the matcher's wait after a second clap. */
 const IMPACT_MS = 600;
+/** The room noise that padWithRoomNoise adds at each end. It outlasts the pause before a clap. */
+export const PADDING_MS = 1_500;
 const TONE_LEAD_OUT_MS = 200;
 const TONE_RAMP_MS = 30;
 
@@ -38,6 +42,17 @@ export function createRoomNoise(
       return output;
     }),
   );
+}
+
+/** White noise with the RMS amplitude that `getGain` returns for each time. */
+export function createHiss(durationMs: number, getGain: (timeMs: number) => number): Int16Array {
+  const generateNoise = createNoise(9);
+  return convertToPcm(renderWaveform(durationMs, timeMs => getGain(timeMs) * generateNoise()));
+}
+
+export function padWithRoomNoise(samples: Int16Array): Int16Array {
+  const padding = createRoomNoise(PADDING_MS);
+  return concatSamples(padding, samples, padding);
 }
 
 interface ClapOptions {
@@ -141,12 +156,5 @@ function addRoomNoise(layers: Int16Array[], durationMs: number): Int16Array {
   return mixSamples(
     createRoomNoise(LEAD_IN_MS + durationMs),
     ...layers.map(layer => delaySamples(layer, LEAD_IN_MS)),
-  );
-}
-
-function sumSines(frequenciesHz: number[], timeMs: number): number {
-  return frequenciesHz.reduce(
-    (sum, frequencyHz) => sum + Math.sin((2 * Math.PI * frequencyHz * timeMs) / 1000),
-    0,
   );
 }

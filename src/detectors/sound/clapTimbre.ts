@@ -1,77 +1,84 @@
 import { getMedian } from '../../utils/median';
-import { BIN_COUNT, computeSpectrum, convertHzToBin, sumBandPower } from './spectrum';
+import { getSamplesBetween, type Frame } from './framer';
+import { convertPowerToDb } from './level';
+import { ONSET_DELAY_MS } from './onsetDetector';
+import {
+  BIN_COUNT,
+  computeSpectrum,
+  convertHzToBin,
+  sumBandPower,
+  type Spectrum,
+} from './spectrum';
+
+/** The attack extends this far to each side of the onset. The background and tail adjoin it. */
+export const ATTACK_RADIUS_MS = 24;
+const BACKGROUND_MS = 48;
 
 /** Octave bands, with one wider band for the bass. Mains hum and DC are below the first edge. */
 const BAND_EDGES_HZ = [100, 350, 700, 1_400, 2_800, 5_600, 8_000];
-const TREBLE_BAND_INDEX = BAND_EDGES_HZ.indexOf(2_800);
+/** The background fluctuates, so subtracting it keeps at least this fraction of a band. */
+const MIN_RESIDUAL_RATIO = 0.1;
+/** Added to each share, so that an empty band measures -27 dB and its penalty is bounded. */
+const SHARE_OFFSET = 0.002;
 
-/** Doors, floors and tables are large, so they resonate in the bass. Hands do not. */
-const MAX_BASS_SHARE = 0.4;
-const MAX_BASS_TO_TREBLE_RATIO = 10;
-/** A bark has almost no treble, and the click of a small hard object has almost nothing else. */
-const MIN_TREBLE_SHARE = 0.01;
-const MAX_TREBLE_SHARE = 0.95;
-/** Dishes and glass ring at a few frequencies, and voices have harmonics. A clap is noise. */
-const MAX_TONAL_SHARE = 0.25;
-/** Lenient, since the hands meet differently each time. */
-const MIN_SIMILARITY = 0.7;
-
-const TONAL_START_HZ = 1_000;
+/** The tail is weighted by its share of the FFT windows. */
+const TAIL_WEIGHT = 3 / 5;
+const TONAL_START_HZ = 310;
 /** The noise floor is a sliding median. Adjacent bins share one, since sorting is slow. */
 const FLOOR_STRIDE_BINS = 4;
 const FLOOR_MARGIN_BINS = 8;
 /** Bins of noise rarely exceed this multiple of the floor. */
 const TONAL_PEAK_RATIO = 4;
 
+/** The spectrum of one impact. Each `Db` field is a band's share of the power. */
 export interface Timbre {
-  /** The attack's share of power in each band of BAND_EDGES_HZ. */
-  bandShares: number[];
-  /** The share of power in narrow peaks. */
+  /** 100-350 Hz. */
+  tailBassDb: number;
+  /** 350-700 Hz. */
+  attackLowMidDb: number;
+  /** 700-1,400 Hz. */
+  attackMidDb: number;
+  /** 1.4-2.8 kHz. */
+  attackHighMidDb: number;
+  /** 2.8-5.6 kHz. */
+  attackTrebleDb: number;
+  /** The share of power in narrow peaks, from 0 to 1. */
   tonalShare: number;
 }
 
-/** The attack stands furthest above the background, while ringing needs the decay to show. */
-export function measureTimbre(
-  attackSamples: Int16Array,
-  attackAndDecaySamples: Int16Array,
-): Timbre {
-  return {
-    bandShares: measureBandShares(attackSamples),
-    tonalShare: measureTonalShare(attackAndDecaySamples),
-  };
-}
-
-export function isClapTimbre({ bandShares, tonalShare }: Timbre): boolean {
-  const bassShare = bandShares[0];
-  const trebleShare = bandShares.slice(TREBLE_BAND_INDEX).reduce((sum, share) => sum + share);
-  return (
-    bassShare <= MAX_BASS_SHARE &&
-    bassShare <= MAX_BASS_TO_TREBLE_RATIO * trebleShare &&
-    trebleShare >= MIN_TREBLE_SHARE &&
-    trebleShare <= MAX_TREBLE_SHARE &&
-    tonalShare <= MAX_TONAL_SHARE
+/** `frame` must end ONSET_DELAY_MS after `onsetMs`. */
+export function measureTimbre(frame: Frame, onsetMs: number): Timbre {
+  const [background, attack, tail] = [
+    [-ATTACK_RADIUS_MS - BACKGROUND_MS, -ATTACK_RADIUS_MS],
+    [-ATTACK_RADIUS_MS, ATTACK_RADIUS_MS],
+    [ATTACK_RADIUS_MS, ONSET_DELAY_MS],
+  ].map(([startMs, endMs]) =>
+    computeSpectrum(getSamplesBetween(frame, onsetMs + startMs, onsetMs + endMs)),
   );
-}
-
-/** Compares by the Bhattacharyya coefficient: 1 for equal band shares, 0 for disjoint ones. */
-export function areTimbresSimilar(first: Timbre, second: Timbre): boolean {
-  const similarity = first.bandShares.reduce(
-    (sum, share, index) => sum + Math.sqrt(share * second.bandShares[index]),
-    0,
+  const [, attackLowMidDb, attackMidDb, attackHighMidDb, attackTrebleDb] = measureBandSharesDb(
+    attack,
+    background,
   );
-  return similarity >= MIN_SIMILARITY;
-}
-
-function measureBandShares(samples: Int16Array): number[] {
-  const spectrum = computeSpectrum(samples);
-  const totalPower = sumBandPower(spectrum, BAND_EDGES_HZ[0]);
-  return BAND_EDGES_HZ.slice(1).map(
-    (endHz, index) => sumBandPower(spectrum, BAND_EDGES_HZ[index], endHz) / totalPower,
+  const [tailBassDb] = measureBandSharesDb(tail, background);
+  const tonalShare = measureTonalShare(
+    attack.map((power, bin) => (1 - TAIL_WEIGHT) * power + TAIL_WEIGHT * tail[bin]),
   );
+  return { tailBassDb, attackLowMidDb, attackMidDb, attackHighMidDb, attackTrebleDb, tonalShare };
 }
 
-function measureTonalShare(samples: Int16Array): number {
-  const spectrum = computeSpectrum(samples);
+/** Returns each band's share of the power that `spectrum` adds to `background`. */
+function measureBandSharesDb(spectrum: Spectrum, background: Spectrum): number[] {
+  const powers = BAND_EDGES_HZ.slice(1).map((endHz, index) => {
+    const power = sumBandPower(spectrum, BAND_EDGES_HZ[index], endHz);
+    const backgroundPower = sumBandPower(background, BAND_EDGES_HZ[index], endHz);
+    return Math.max(power - backgroundPower, MIN_RESIDUAL_RATIO * power);
+  });
+  // Starting at EPSILON avoids 0 / 0 where a noise gate has made the tail digital silence.
+  const totalPower = powers.reduce((sum, power) => sum + power, Number.EPSILON);
+  return powers.map(power => convertPowerToDb(power / totalPower + SHARE_OFFSET));
+}
+
+function measureTonalShare(spectrum: Spectrum): number {
   let tonalPower = 0;
   for (let bin = convertHzToBin(TONAL_START_HZ); bin < BIN_COUNT; bin += FLOOR_STRIDE_BINS) {
     const endBin = bin + FLOOR_STRIDE_BINS;

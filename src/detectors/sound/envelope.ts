@@ -7,7 +7,9 @@ export interface Envelope {
   getLevelsDbfs(startMs: number, endMs: number): number[];
 }
 
+/** Retains at least `retentionMs` of levels. */
 export function createEnvelope(retentionMs: number): Envelope {
+  const retainedCount = Math.ceil(retentionMs / FRAME_MS) + 1;
   const levelsDbfs: number[] = [];
   let oldestTimeMs = FRAME_MS;
 
@@ -18,9 +20,10 @@ export function createEnvelope(retentionMs: number): Envelope {
   return {
     pushFrame(frame) {
       levelsDbfs.push(frame.highBandDbfs);
-      if (frame.timeMs - oldestTimeMs > retentionMs) {
-        levelsDbfs.shift();
-        oldestTimeMs += FRAME_MS;
+      // Evicts in batches, since each removal moves every remaining element.
+      if (levelsDbfs.length === 2 * retainedCount) {
+        levelsDbfs.splice(0, retainedCount);
+        oldestTimeMs += retainedCount * FRAME_MS;
       }
     },
     getLevelsDbfs: (startMs, endMs) => levelsDbfs.slice(getIndex(startMs), getIndex(endMs)),

@@ -2,10 +2,10 @@ import { MICROPHONE_SAMPLE_RATE_HZ } from '../../device/sensors';
 import { createHighBandMeter } from './highBandMeter';
 
 export const FRAME_MS = 8;
-const SAMPLES_PER_MS = MICROPHONE_SAMPLE_RATE_HZ / 1000;
+export const SAMPLES_PER_MS = MICROPHONE_SAMPLE_RATE_HZ / 1000;
 const FRAME_SAMPLE_COUNT = FRAME_MS * SAMPLES_PER_MS;
 /** Covers the longest span that a later stage analyzes. */
-const HISTORY_SAMPLE_COUNT = 16 * FRAME_SAMPLE_COUNT;
+const HISTORY_SAMPLE_COUNT = 20 * FRAME_SAMPLE_COUNT;
 
 export interface Frame {
   /** The end of the frame, counted in samples from the start of the stream. */

@@ -1,6 +1,6 @@
 export const FULL_SCALE = 32_768;
 /** Reported for digital silence. It is below the quantization step of 16-bit audio. */
-const MIN_DBFS = -100;
+export const MIN_DBFS = -100;
 
 /** Converts a power ratio to decibels, clamped to MIN_DBFS. */
 export function convertPowerToDb(power: number): number {

@@ -8,9 +8,9 @@ export const ONSET_DELAY_MS = 88;
 const RISE_MS = 2 * FRAME_MS;
 const BACKGROUND_MS = 32;
 /** A quick second clap rises little more than this above the first one's reverberation. */
-const MIN_RISE_DB = 9;
-/** Early reflections can be slightly louder than the direct sound. */
-const MAX_OVERSHOOT_DB = 3;
+const MIN_RISE_DB = 5;
+/** Across a room, the early reflections can be louder than the direct sound. */
+const MAX_OVERSHOOT_DB = 6;
 
 /** The start of a sound that jumps to its full level. */
 export interface Onset {

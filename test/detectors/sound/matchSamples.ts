@@ -3,20 +3,14 @@ import {
   type SoundMatch,
   type SoundMatcherOptions,
 } from '../../../src/detectors/sound/soundMatcher';
-import { concatSamples, splitIntoChunks } from '../../signals/audioSynthesis';
-import { createRoomNoise, LEAD_IN_MS } from '../../signals/soundSignals';
+import { splitIntoChunks } from '../../signals/audioSynthesis';
+import { LEAD_IN_MS, PADDING_MS, padWithRoomNoise } from '../../signals/soundSignals';
 
-const PADDING_MS = 1_000;
 /** The stream time of a generated sound's time 0, after padWithRoomNoise. */
 export const SOUND_START_MS = PADDING_MS + LEAD_IN_MS;
 
 interface MatchOptions extends Partial<SoundMatcherOptions> {
   chunkLength?: number;
-}
-
-export function padWithRoomNoise(samples: Int16Array): Int16Array {
-  const padding = createRoomNoise(PADDING_MS);
-  return concatSamples(padding, samples, padding);
 }
 
 /** Returns every match of a new matcher. */

@@ -1,6 +1,31 @@
-import { concatSamples, delaySamples, mixSamples } from '../../signals/audioSynthesis';
-import { createRoomNoise, createWhistle } from '../../signals/soundSignals';
-import { matchCauses, matchSamples, padWithRoomNoise, SOUND_START_MS } from './matchSamples';
+import {
+  concatSamples,
+  convertDbToGain,
+  convertToPcm,
+  createOscillator,
+  delaySamples,
+  mixSamples,
+  renderWaveform,
+  sumSines,
+} from '../../signals/audioSynthesis';
+import {
+  createHiss,
+  createRoomNoise,
+  createWhistle,
+  padWithRoomNoise,
+} from '../../signals/soundSignals';
+import { matchCauses, matchSamples, SOUND_START_MS } from './matchSamples';
+
+function createTone(
+  durationMs: number,
+  getFrequencyHz: (timeMs: number) => number,
+  getGain: (timeMs: number) => number = () => 0.1,
+): Int16Array {
+  const generateSine = createOscillator();
+  return convertToPcm(
+    renderWaveform(durationMs, timeMs => getGain(timeMs) * generateSine(getFrequencyHz(timeMs))),
+  );
+}
 
 describe('whistle duration', () => {
   test('matches just after 500 ms', () => {
@@ -54,6 +79,42 @@ describe('whistle sound', () => {
     expect(matchCauses(mixSamples(createWhistle(), noise))).toEqual(['whistle']);
   });
 
+  test('matches 7 dB above white noise', () => {
+    const whistle = createWhistle({ peakDbfs: -35 });
+    expect(
+      matchCauses(
+        mixSamples(
+          whistle,
+          createHiss(1_500, () => convertDbToGain(-45)),
+        ),
+      ),
+    ).toEqual(['whistle']);
+  });
+
+  test('ignores a tone with half of the power above 600 Hz', () => {
+    const machine = createWhistle({ frequencyHz: 6_300, secondHarmonicDb: -100 });
+    expect(matchCauses(mixSamples(createWhistle(), machine))).toEqual([]);
+  });
+
+  test('ignores a cricket, whose pulses widen its tone', () => {
+    const cricket = createTone(
+      900,
+      timeMs => 3_000 + 30 * sumSines([3], timeMs),
+      timeMs => 0.05 * (1 + sumSines([150], timeMs)),
+    );
+    expect(matchCauses(cricket)).toEqual([]);
+  });
+
+  test('ignores a siren that loses its harmonic after the first second', () => {
+    const getFrequencyHz = (timeMs: number) => 1_200 + timeMs / 10;
+    const harmonic = createTone(
+      1_000,
+      timeMs => 2 * getFrequencyHz(timeMs),
+      () => 0.02,
+    );
+    expect(matchCauses(mixSamples(createTone(4_000, getFrequencyHz), harmonic))).toEqual([]);
+  });
+
   test('ignores a chord in which no tone dominates', () => {
     const chord = mixSamples(
       createWhistle({ frequencyHz: 1_800, peakDbfs: -16 }),
@@ -64,13 +125,63 @@ describe('whistle sound', () => {
   });
 
   test.each([
-    ['a beep with a constant pitch', { vibratoRatio: 0 }],
     ['a trill', { vibratoRatio: 0.25 }],
     ['a cry with a strong harmonic', { secondHarmonicDb: -15 }],
     ['a bell that fades', { fadeDbPerSec: 35 }],
   ])('ignores %s', (_description, options) => {
     expect(matchCauses(createWhistle(options))).toEqual([]);
   });
+});
+
+describe('a pure tone with a constant pitch', () => {
+  test.each([1_000, 1_800, 4_000])('matches at %i Hz when held for 2 s', frequencyHz => {
+    expect(matchCauses(createTone(2_000, () => frequencyHz))).toEqual(['whistle']);
+  });
+
+  test('matches just after 1.5 s', () => {
+    const [match] = matchSamples(createTone(2_000, () => 1_800));
+    expect(match.timeMs).toBeGreaterThan(1_500);
+    expect(match.timeMs).toBeLessThanOrEqual(1_550);
+  });
+
+  test.each([5, 10, 15, 20, 30])('matches with a drift of %i Hz/s', driftHzPerSec => {
+    const tone = createTone(2_000, timeMs => 1_800 + (driftHzPerSec * timeMs) / 1000);
+    expect(matchCauses(tone)).toContain('whistle');
+  });
+
+  test('ignores repeated beeps of 1 s', () => {
+    const beep = delaySamples(
+      createTone(1_000, () => 2_000),
+      200,
+    );
+    expect(matchCauses(concatSamples(beep, beep, beep))).toEqual([]);
+  });
+
+  test('ignores a beep of 1 s whose reverberation lasts past 1.5 s', () => {
+    const getGain = (timeMs: number) => convertDbToGain(-10 - 0.06 * Math.max(0, timeMs - 1_000));
+    expect(matchCauses(createTone(2_000, () => 2_000, getGain))).toEqual([]);
+  });
+
+  test('ignores a buzzer with a strong third harmonic', () => {
+    const harmonic = createTone(
+      3_000,
+      () => 6_000,
+      () => 0.03,
+    );
+    expect(
+      matchCauses(
+        mixSamples(
+          createTone(3_000, () => 2_000),
+          harmonic,
+        ),
+      ),
+    ).toEqual([]);
+  });
+});
+
+test('a whistle that starts above the threshold may dip 2 dB under it', () => {
+  const getGain = (timeMs: number) => convertDbToGain(timeMs < 200 ? -45 : -49);
+  expect(matchCauses(createTone(700, timeMs => 2_000 + timeMs / 5, getGain))).toEqual(['whistle']);
 });
 
 describe.each([
