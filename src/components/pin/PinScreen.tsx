@@ -52,7 +52,7 @@ export function PinScreen({
       {gradient && <Gradient name={gradient} />}
       <View style={[styles.fill, isBackBesideTitle && styles.splitHeader]}>
         {onBack && (
-          <View style={[styles.toolbar, !isBackBesideTitle && CONTENT_COLUMN]}>
+          <View style={[styles.toolbar, isBackBesideTitle ? styles.splitToolbar : CONTENT_COLUMN]}>
             <IconButton icon="arrow-back" label="Back" color={ON_FILL.text} onPress={onBack} />
             <ArmingCountdown />
           </View>
@@ -86,5 +86,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
   },
   splitHeader: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row' },
+  splitToolbar: { maxWidth: '50%' },
   sheet: { flexShrink: 1 },
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { applyDetectorChange } from '../../components/detector/useDetectorChange';
 import { PinPrompt } from '../../components/pin/PinPrompt';
 import { GATE_TEXT, getThresholdChangeText, getVehicleChangeText } from '../../content/pinText';
 import { useGoBack } from '../../hooks/useGoBack';
@@ -11,11 +12,7 @@ export function ConfirmChangeScreen({ route }: ScreenProps<'ConfirmChange'>): Re
   const goBack = useGoBack();
 
   function applyChange(): void {
-    if ('threshold' in change) {
-      arming.setAttemptThreshold(change.threshold);
-    } else {
-      arming.setVehicleMode(change.isInVehicle);
-    }
+    applyDetectorChange(arming, change);
     goBack();
   }
 
