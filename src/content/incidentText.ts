@@ -1,15 +1,11 @@
 import moment from 'moment';
-import type { GapReason, Incident } from '../models/incident';
+import type { Incident } from '../models/incident';
 import { DETECTOR_TEXT } from './detectorText';
 import { formatWrongPins } from './eventText';
-import { FAULT_TEXT } from './faultText';
+import { GAP_REASON_TEXT } from './faultText';
 import { formatDuration, formatList, formatRelativeTime, formatTime } from './format';
 
 export const WRONG_PINS_CAPTION = 'Typed on Lapwing’s keypad';
-
-export function getGapReason(reason: GapReason): string {
-  return reason === 'app_not_running' ? 'Lapwing was not running' : FAULT_TEXT[reason].reason;
-}
 
 /** For a row under the heading of the day on which `incident` started. */
 export function getIncidentSummary(
@@ -32,6 +28,6 @@ export function getIncidentSummary(
   const extent = [formatDuration(endedAt - startedAt), names].filter(Boolean).join(' · ');
   return {
     title: `Not watching\nfrom ${startTime} to ${endTime}`,
-    caption: `${extent}\n${getGapReason(incident.reason)}`,
+    caption: `${extent}\n${GAP_REASON_TEXT[incident.reason]}`,
   };
 }
