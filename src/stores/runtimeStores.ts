@@ -55,7 +55,7 @@ export interface ErrorLogEntry {
 /** State that lasts as long as the process. */
 export interface RuntimeStores {
   startup: StoreApi<{ isReady: boolean }>;
-  /** Empty until the phone has answered; a missing entry counts as supported. */
+  /** Incomplete until the phone has answered; a missing entry counts as supported. */
   capabilities: StoreApi<Partial<Capabilities>>;
   /** A permission has no entry until it has been checked. */
   permissions: StoreApi<Partial<Record<PermissionId, PermissionStatus>>>;

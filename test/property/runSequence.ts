@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import { DETECTOR_IDS, type DetectorId } from '../../src/models/detector';
-import { DEFAULT_PHONE_STATE } from '../fakes/phoneState';
+import { DEFAULT_PHONE_STATE, NO_FAULTS } from '../fakes/phoneState';
 import { createRestSignal } from '../signals/motionSignals';
-import { NO_FAULTS } from './faults';
 import { performAction } from './phoneActions';
 import { LOCKOUT_MS, STATUS_DEADLINE_MS, VEHICLE_MODE_EXPIRY_MS } from './rules';
 import type { Step } from './sequences';
@@ -48,8 +47,11 @@ async function assertStatusesRecover(simulation: Simulation): Promise<void> {
     return fault && fault.kind !== 'volume_zero' ? [`${id}: ${fault.kind}`] : [];
   };
   const getFaults = (): string[] => DETECTOR_IDS.flatMap(describeFault);
-  await simulation.advanceTimeUntil(() => getFaults().length === 0, STATUS_DEADLINE_MS);
-  assert.equal(getFaults().length, 0, `Faults are shown on a working phone: ${getFaults()}`);
+  const hasRecovered = await simulation.advanceTimeUntil(
+    () => getFaults().length === 0,
+    STATUS_DEADLINE_MS,
+  );
+  assert.ok(hasRecovered, `Faults are shown on a working phone: ${getFaults()}`);
 }
 
 async function turnEverythingOff(simulation: Simulation): Promise<void> {

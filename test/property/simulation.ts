@@ -11,7 +11,7 @@ import type { FakeProcess } from '../fakes/fakeProcess';
 import type { PhoneState } from '../fakes/phoneState';
 import { TestApp } from '../support/testApp';
 import { Authorization } from './authorization';
-import { SUBSYSTEMS, type Subsystem } from './faults';
+import { SUBSYSTEMS, type Subsystem } from './subsystems';
 
 /** Six digits each, so that neither can equal a whole timestamp or a whole group of a UUID. */
 export const CORRECT_PIN = '982916';

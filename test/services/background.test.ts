@@ -164,6 +164,12 @@ describe('on iOS', () => {
     expect(getTitles(app)).toEqual([]);
   });
 
+  test('Wrong Password does not arm while the capabilities cannot be read', async () => {
+    const callFaults = { 'system.getCapabilities': { mode: 'reject' } };
+    const app = await startArmedApp(['wrong_password'], { phone: { ...phone, callFaults } });
+    expect(app.getDetectorState('wrong_password')).toBe('off');
+  });
+
   test('nothing is reported once every detector is Off', async () => {
     const app = await startRingingApp({ phone });
     await app.enterPin(PIN);

@@ -40,6 +40,10 @@ export async function restoreApp(
 
 function loadCapabilities(context: ServiceContext): Promise<void> {
   const loaded = createDeferred();
+  // Any other missing sensor shows as unhealthy, but silence from this one counts as healthy.
+  if (context.device.system.platform === 'ios') {
+    context.stores.capabilities.setState({ reportsUnlockAttempts: false });
+  }
   retryUntilDone(createRetryOptions(context, 'capabilities'), async () => {
     context.stores.capabilities.setState(await context.device.system.getCapabilities());
     loaded.resolve();

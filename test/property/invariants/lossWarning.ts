@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import type { DetectorId } from '../../../src/models/detector';
+import type { FakeProcess } from '../../fakes/fakeProcess';
 import { STATUS_DEADLINE_MS } from '../rules';
 import type { Invariant, Simulation } from '../simulation';
 
@@ -11,6 +12,7 @@ export function createLossWarningInvariant(simulation: Simulation): Invariant {
   const { app, authorization } = simulation;
   let lossStartMs: number | null = null;
   let hasWarned = false;
+  let runningProcess: FakeProcess | null = null;
   /** A notification that is posted without the permission is dropped, and nothing reports that. */
   let wasPermissionMissing = false;
 
@@ -37,10 +39,6 @@ export function createLossWarningInvariant(simulation: Simulation): Invariant {
   }
 
   return {
-    // A new process times the loss anew. A third crash within a minute has a notice of its own.
-    observeProcess() {
-      lossStartMs = null;
-    },
     checkPhone() {
       const { isForeground, notifications, permissions } = simulation.getPhone();
       const lostIds = [...authorization.protectedDetectorIds].filter(isLost);
@@ -50,7 +48,12 @@ export function createLossWarningInvariant(simulation: Simulation): Invariant {
         hasWarned = false;
         return;
       }
-      lossStartMs ??= simulation.elapsedMs;
+      // When a process stops or starts, the system or the new process times the loss anew.
+      const previousProcess = runningProcess;
+      runningProcess = simulation.isRunning() ? app.process : null;
+      if (lossStartMs === null || runningProcess !== previousProcess) {
+        lossStartMs = simulation.elapsedMs;
+      }
       hasWarned ||= notifications.some(({ title }) => WARNING_TITLE_PATTERN.test(title));
       assert.ok(
         hasWarned || simulation.elapsedMs - lossStartMs <= WARNING_DEADLINE_MS,
