@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { startRingingApp } from '../support/scenarios';
-import { startTestApp, WRONG_PIN } from '../support/testApp';
+import { PIN, startTestApp, WRONG_PIN } from '../support/testApp';
 import { enterPin, openHistoryWithEvent, renderApp, tapButton } from './renderApp';
 
 test('a screen reader can delete an event without swiping', async () => {
@@ -12,6 +12,19 @@ test('a screen reader can delete an event without swiping', async () => {
     }),
   );
   expect(app.getEvents()).toEqual([]);
+});
+
+test('Switch Access can stop an alarm', async () => {
+  const app = await renderApp(await startRingingApp());
+  for (const name of [...PIN, 'OK']) {
+    await act(async () =>
+      fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', {
+        nativeEvent: { actionName: 'activate' },
+      }),
+    );
+  }
+  await act(() => app.advanceTime(100));
+  expect(app.getPlayingSounds()).toEqual([]);
 });
 
 describe('a screen reader announces', () => {

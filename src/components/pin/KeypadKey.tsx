@@ -46,6 +46,9 @@ export function KeypadKey({
       accessible
       accessibilityRole="button"
       accessibilityLabel={label}
+      // Otherwise Android's native button accepts an accessibility click only from a screen reader.
+      accessibilityActions={[{ name: 'activate' }]}
+      onAccessibilityAction={() => !isDisabled && handlePress(null)}
       // The native button does not derive its accessibility state from the aria props.
       accessibilityState={{ disabled: isDisabled, busy: isBusy }}
       aria-disabled={isDisabled}
