@@ -57,12 +57,12 @@ export function Panel(): ReactElement {
         {groups.map(({ Controls, detectorIds }) => (
           <Controls key={detectorIds[0]} />
         ))}
+        <PermissionControls />
         <AppControls />
         <TimeControls />
         <DataControls />
         <div className="folded-groups">
           <DisplayControls />
-          <PermissionControls />
           <LimitControls />
           <HardwareControls />
           <FaultControls />

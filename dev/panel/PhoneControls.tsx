@@ -5,7 +5,7 @@ import type { PermissionId } from '../../src/models/permission';
 import { isPermissionOnPlatform, RUNTIME_PERMISSION_IDS } from '../../test/fakes/fakePermissions';
 import { usePhoneState, useSimulator } from '../useSimulator';
 import { PermissionSwitch, PhoneSlider, PhoneSwitch, Select, Switch } from './controls';
-import { FoldedGroup } from './groups';
+import { FoldedGroup, Group } from './groups';
 
 const APP_PERMISSION_IDS: PermissionId[] = [...RUNTIME_PERMISSION_IDS, 'fullScreen', 'admin'];
 
@@ -52,7 +52,7 @@ export function PermissionControls(): ReactElement {
   const { phone } = useSimulator();
   const [{ permissions, platform }] = usePhoneState();
   return (
-    <FoldedGroup title="What the app may use">
+    <Group title="What the app may use">
       {APP_PERMISSION_IDS.filter(id => isPermissionOnPlatform(id, platform)).map(id => (
         <Select
           key={id}
@@ -62,7 +62,7 @@ export function PermissionControls(): ReactElement {
           onChange={status => phone.setPermission(id, status)}
         />
       ))}
-    </FoldedGroup>
+    </Group>
   );
 }
 
