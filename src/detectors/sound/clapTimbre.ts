@@ -79,14 +79,14 @@ function measureBandSharesDb(spectrum: Spectrum, background: Spectrum): number[]
 }
 
 function measureTonalShare(spectrum: Spectrum): number {
+  const firstBin = convertHzToBin(TONAL_START_HZ);
   let tonalPower = 0;
-  for (let bin = convertHzToBin(TONAL_START_HZ); bin < BIN_COUNT; bin += FLOOR_STRIDE_BINS) {
-    const endBin = bin + FLOOR_STRIDE_BINS;
-    const floorPower = getMedian(
-      spectrum.subarray(bin - FLOOR_MARGIN_BINS, endBin + FLOOR_MARGIN_BINS),
-    );
-    for (const power of spectrum.subarray(bin, endBin)) {
-      tonalPower += Math.max(0, power - TONAL_PEAK_RATIO * floorPower);
+  for (let startBin = firstBin; startBin < BIN_COUNT; startBin += FLOOR_STRIDE_BINS) {
+    const endBin = Math.min(BIN_COUNT, startBin + FLOOR_STRIDE_BINS);
+    const floorPowers = spectrum.subarray(startBin - FLOOR_MARGIN_BINS, endBin + FLOOR_MARGIN_BINS);
+    const maxNoisePower = TONAL_PEAK_RATIO * getMedian(floorPowers);
+    for (let bin = startBin; bin < endBin; bin += 1) {
+      tonalPower += Math.max(0, spectrum[bin] - maxNoisePower);
     }
   }
   return tonalPower / sumBandPower(spectrum, TONAL_START_HZ);
