@@ -169,6 +169,23 @@ describe('sound around the claps', () => {
     ]);
   });
 
+  describe('a pair with a loud noise just before it', () => {
+    const swell = createHiss(400, timeMs => 0.1 * Math.sin((Math.PI * timeMs) / 400));
+    const noisyPair = mixSamples(
+      delaySamples(swell, 4_200),
+      createClaps([4_500, 4_800], { resonanceHz: 1_200 }),
+    );
+
+    test('matches 4 s after a single clap', () => {
+      expect(matchCauses(mixSamples(createClaps([500]), noisyPair))).toEqual(['clap']);
+    });
+
+    test('does not match 4 s after a click', () => {
+      const click = createClaps([500], { resonanceHz: 6_500 });
+      expect(matchCauses(mixSamples(click, noisyPair))).toEqual([]);
+    });
+  });
+
   test('matches a pair that starts 200 ms into the stream', () => {
     expect(matchSamples(createClaps(DOUBLE_CLAP_ONSETS_MS))).toMatchObject([{ cause: 'clap' }]);
   });

@@ -54,6 +54,11 @@ describe('whistle duration', () => {
     expect(matchCauses(mixSamples(...chirps))).toEqual([]);
   });
 
+  test('ignores a pulsed tone whose dropouts are each short enough', () => {
+    const getGain = (timeMs: number) => (timeMs % 160 < 96 ? 0.1 : 0);
+    expect(matchCauses(createTone(1_000, timeMs => 2_000 + timeMs / 5, getGain))).toEqual([]);
+  });
+
   test('does not add up two notes far apart in pitch', () => {
     const low = createWhistle({ durationMs: 350, frequencyHz: 1_500 });
     const high = createWhistle({ durationMs: 350, frequencyHz: 2_100 });
@@ -89,6 +94,12 @@ describe('whistle sound', () => {
         ),
       ),
     ).toEqual(['whistle']);
+  });
+
+  test('does not count noise at half the pitch as a partial', () => {
+    const whistle = createWhistle({ frequencyHz: 1_100, peakDbfs: -27 });
+    const noise = createRoomNoise(1_500, { rmsDbfs: -32 });
+    expect(matchCauses(mixSamples(whistle, noise))).toEqual(['whistle']);
   });
 
   test('ignores a tone with half of the power above 600 Hz', () => {
