@@ -21,7 +21,8 @@ const epochMsSchema = v.fallback(v.nullable(v.number()), null);
 export const pinAttemptsSchema = v.object({
   /** Counts towards the lockout. */
   wrongCount: countSchema,
-  lastAttemptAt: epochMsSchema,
+  /** Monotonic, so that setting the clock forward and restarting the app resets no count. */
+  lastAttemptMonotonicMs: v.fallback(v.nullable(v.number()), null),
   /** Wrong PINs since the last correct one. Nothing else resets it. */
   streakCount: countSchema,
   streakStartedAt: epochMsSchema,

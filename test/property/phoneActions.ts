@@ -46,8 +46,13 @@ export async function performAction(simulation: Simulation, action: PhoneAction)
       return app.phone[action.control]();
     case 'setPhone':
       return app.setPhone(action.changes);
-    case 'setPermission':
-      return app.phone.setPermission(action.id, action.status);
+    case 'setPermission': {
+      // No permission changes while the phone sleeps.
+      const { isScreenOn } = simulation.getPhone();
+      app.setPhone({ isScreenOn: true });
+      app.phone.setPermission(action.id, action.status);
+      return app.setPhone({ isScreenOn });
+    }
     case 'setCallFault':
       return app.phone.setCallFault(action.name, action.fault);
     case 'applyStimulus': {

@@ -96,3 +96,11 @@ test('a battery that was low at an earlier arming posts nothing at the next', as
   await app.armDetectors('wifi');
   expect(showNotification).not.toHaveBeenCalled();
 });
+
+test('a fault is posted at once if the wake lock cannot be held to time it', async () => {
+  const app = await startArmedApp(['wrong_password']);
+  app.phone.setCallFault('system.setWakeLock', { mode: 'throw' });
+  app.phone.setPermission('admin', 'requestable');
+  await app.lockScreen();
+  expect(getTitles(app)).toEqual(['Not watching']);
+});

@@ -206,3 +206,14 @@ describe('activating a theft detector', () => {
     expect(await activate(app, 'clap_find')).toBe('started');
   });
 });
+
+test('setting the clock forward and restarting does not reset the count of wrong PINs', async () => {
+  const app = await startTestApp();
+  for (let attemptCount = 0; attemptCount < 4; attemptCount++) {
+    await app.enterPin(WRONG_PIN);
+  }
+  app.phone.clock.shiftWallClock(60 * MINUTE_MS);
+  await app.restartApp();
+  await app.enterPin(WRONG_PIN);
+  expect(await app.enterPin(PIN)).toBe('locked');
+});

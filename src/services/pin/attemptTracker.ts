@@ -36,15 +36,13 @@ export function createAttemptTracker(
   const { clock } = context.device;
   const { pinAttempts } = stores;
   const lockout = createPinLockout(context);
-  let lastAttemptMonotonicMs: number | null = null;
   let lastCorrectMonotonicMs: number | null = null;
   let hasCheckedStorage = false;
 
-  /** Only an attempt of an earlier process is timed on the wall clock. */
+  /** The monotonic clock restarts only at a reboot, which takes as long as a lockout. */
   function getIdleMs(): number {
-    return lastAttemptMonotonicMs === null
-      ? clock.getEpochMs() - (pinAttempts.getState().lastAttemptAt ?? clock.getEpochMs())
-      : clock.getMonotonicMs() - lastAttemptMonotonicMs;
+    const nowMs = clock.getMonotonicMs();
+    return Math.abs(nowMs - (pinAttempts.getState().lastAttemptMonotonicMs ?? nowMs));
   }
 
   function mayHaveForgottenPin(): boolean {
@@ -98,8 +96,10 @@ export function createAttemptTracker(
       mayHaveForgottenPin() || (!areRecordsRead(stores, 'detectors') && !hasRecentCorrectPin()),
     beginAttempt() {
       const previousCount = getIdleMs() >= IDLE_RESET_MS ? 0 : pinAttempts.getState().wrongCount;
-      pinAttempts.setState({ wrongCount: previousCount + 1, lastAttemptAt: clock.getEpochMs() });
-      lastAttemptMonotonicMs = clock.getMonotonicMs();
+      pinAttempts.setState({
+        wrongCount: previousCount + 1,
+        lastAttemptMonotonicMs: clock.getMonotonicMs(),
+      });
     },
     recordWrongPin() {
       engine.dispatch({ type: 'countWrongPin' });

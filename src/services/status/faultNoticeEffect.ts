@@ -34,7 +34,10 @@ export function createFaultNoticeEffect({ device, stores }: ServiceContext): Eff
     if (device.system.isForeground.getValue()) {
       return 'none';
     }
-    const isImmediate = faultKinds.some(kind => IMMEDIATE_FAULTS.includes(kind));
+    // Without the wake lock the phone sleeps through the delay.
+    const isImmediate =
+      stores.failingCalls.getState().wakeLock ||
+      faultKinds.some(kind => IMMEDIATE_FAULTS.includes(kind));
     return isImmediate && device.system.platform === 'android' ? 'due' : 'pending';
   }
 

@@ -28,6 +28,12 @@ export function createAlarmEndInvariant(simulation: Simulation): Invariant {
   let openEventIds: string[] = [];
   /** Monotonic. Null while no sound is requested. */
   let countedUntilMs: number | null = null;
+  let launchMs = 0;
+
+  function stopTracking(eventId: string): void {
+    alarmsByEventId.delete(eventId);
+    endedEventIds.add(eventId);
+  }
 
   function countRingTime(): void {
     if (countedUntilMs === null) {
@@ -69,8 +75,7 @@ export function createAlarmEndInvariant(simulation: Simulation): Invariant {
           isEndAllowed(alarm, event),
           `${event.detectorId} alarm ended: endReason=${event.endReason}, ringMs=${alarm.ringMs}`,
         );
-        alarmsByEventId.delete(event.id);
-        endedEventIds.add(event.id);
+        stopTracking(event.id);
       }
     }
   }
@@ -84,12 +89,12 @@ export function createAlarmEndInvariant(simulation: Simulation): Invariant {
 
   return {
     observeProcess() {
+      launchMs = app.phone.clock.getMonotonicMs();
       openEventIds = [];
       for (const [eventId, alarm] of alarmsByEventId) {
         alarm.knownRingMs = alarm.storedRingMs;
         if (!isAlarmStored(eventId, alarm)) {
-          alarmsByEventId.delete(eventId);
-          endedEventIds.add(eventId);
+          stopTracking(eventId);
         }
       }
       simulation.observeStore(app.services.stores.events, handleEventsChange);
@@ -104,6 +109,11 @@ export function createAlarmEndInvariant(simulation: Simulation): Invariant {
       const isStorageHealthy = simulation.isHealthy('storage');
       for (const [eventId, alarm] of alarmsByEventId) {
         const isOpen = openEventIds.includes(eventId);
+        // A correct PIN may also end an alarm whose record is still unread.
+        if (!isOpen && authorization.lastCorrectPinMs > launchMs) {
+          stopTracking(eventId);
+          continue;
+        }
         assert.ok(isOpen || !isStorageHealthy, `${alarm.detectorId} alarm is missing`);
         simulation.assertWithin(
           RING_TIME_TOLERANCE_MS,
