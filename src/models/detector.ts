@@ -87,3 +87,7 @@ export function getDetectorIdsInState(detectors: Detectors, state: DetectorState
 export function getActiveDetectorIds(detectors: Detectors): DetectorId[] {
   return DETECTOR_IDS.filter(id => detectors[id].state !== 'off');
 }
+
+export function isAnyDetectorOn(detectors: Detectors): boolean {
+  return getActiveDetectorIds(detectors).length > 0;
+}

@@ -76,6 +76,10 @@ export function isTheftDetector(id: DetectorId): boolean {
   return DETECTOR_TRAITS[id].needsPin;
 }
 
+export function usesMicrophone(id: DetectorId): boolean {
+  return DETECTOR_TRAITS[id].requiredPermissions.includes('microphone');
+}
+
 /** True if the detector works only while the app is on screen. */
 export function isForegroundOnly(id: DetectorId, platform: 'android' | 'ios'): boolean {
   return platform === 'ios' && !DETECTOR_TRAITS[id].runsOnLockedIphone;

@@ -6,7 +6,7 @@ import { useServices, useStoreState } from '../../hooks/useServices';
 import { useRelativeTimeFormatter } from '../../hooks/useTime';
 import { useVisibleEffect } from '../../hooks/useVisibleEffect';
 import type { DetectorId, PreconditionFailure } from '../../models/detector';
-import { DETECTOR_TRAITS } from '../../models/detectorTraits';
+import { usesMicrophone } from '../../models/detectorTraits';
 import { isPermissionMissing } from '../../models/permission';
 import { ActionNotice } from './ActionNotice';
 import { TurnedOffNotice } from './TurnedOffNotice';
@@ -17,13 +17,12 @@ export function ProblemNotice({ detectorId }: { detectorId: DetectorId }): React
   const { fault } = useDetectorStatus(detectorId);
   const failure = useStoreState('armingFailures')[detectorId];
   const { microphone } = useStoreState('permissions');
-  const usesMicrophone = DETECTOR_TRAITS[detectorId].requiredPermissions.includes('microphone');
 
   if (fault) {
     return <ActionNotice {...getFaultNotice(detectorId, fault, formatTime)} />;
   }
   // This does not wait for Activate, which a denied microphone disables.
-  if (usesMicrophone && isPermissionMissing(microphone)) {
+  if (usesMicrophone(detectorId) && isPermissionMissing(microphone)) {
     return <ActionNotice {...getRefusalNotice('microphone_missing')} />;
   }
   if (failure && !failure.wasTurnedOff) {

@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { PERMISSION_RATIONALES } from '../../content/detectorText';
 import { useServices, useStoreState } from '../../hooks/useServices';
 import type { DetectorId } from '../../models/detector';
-import { DETECTOR_TRAITS } from '../../models/detectorTraits';
+import { DETECTOR_TRAITS, usesMicrophone } from '../../models/detectorTraits';
 import { Dialog } from '../common/Dialog';
 
 type ExplainedPermissionId = keyof typeof PERMISSION_RATIONALES;
@@ -27,10 +27,10 @@ export function useActivation(detectorId: DetectorId): Activation {
   const [explainedId, setExplainedId] = useState<ExplainedPermissionId | null>(null);
 
   useEffect(() => {
-    if (requiredPermissions.includes('microphone')) {
+    if (usesMicrophone(detectorId)) {
       permissions.requestPermissionOnce('microphone');
     }
-  }, [requiredPermissions, permissions]);
+  }, [detectorId, permissions]);
 
   async function activateDetector(): Promise<void> {
     setExplainedId(null);

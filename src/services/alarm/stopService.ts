@@ -1,4 +1,4 @@
-import { getActiveDetectorIds, type DetectorId } from '../../models/detector';
+import { isAnyDetectorOn, type DetectorId } from '../../models/detector';
 import type { PinResult } from '../../models/pin';
 import { updateStore } from '../../stores/stores';
 import type { PinService } from '../pin/pinService';
@@ -25,9 +25,9 @@ export function createStopService(context: ServiceContext, pinService: PinServic
   }
 
   device.notifier.serviceNotificationPresses.subscribe(() => {
-    const isAnyDetectorOn = getActiveDetectorIds(stores.detectors.getState()).length > 0;
+    const hasDetectorOn = isAnyDetectorOn(stores.detectors.getState());
     const isAlarmOpen = stores.activeAlarm.getState().openEvents.length > 0;
-    updateStore(stores.turnOff, { isRequested: isAnyDetectorOn && !isAlarmOpen });
+    updateStore(stores.turnOff, { isRequested: hasDetectorOn && !isAlarmOpen });
   });
 
   return {

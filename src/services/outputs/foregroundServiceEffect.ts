@@ -2,8 +2,8 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { getServiceText } from '../../content/notificationText';
 import type { ForegroundServiceRequest } from '../../device/notifier';
 import type { Source } from '../../device/source';
-import { getActiveDetectorIds, type Detectors } from '../../models/detector';
-import { hasActiveDetector } from '../../models/detectorTraits';
+import { getActiveDetectorIds, isAnyDetectorOn, type Detectors } from '../../models/detector';
+import { usesMicrophone } from '../../models/detectorTraits';
 import { isPermissionMissing } from '../../models/permission';
 import { areRecordsRead, updateStore } from '../../stores/stores';
 import { createRetryingSetter } from '../../utils/retry';
@@ -49,14 +49,12 @@ export function createForegroundServiceEffect(
   }
 
   function createUpdate(detectors: Detectors): ServiceUpdate {
-    const usesMicrophone = hasActiveDetector(detectors, traits =>
-      traits.requiredPermissions.includes('microphone'),
-    );
+    const isListening = getActiveDetectorIds(detectors).some(usesMicrophone);
     return {
       ...getServiceText(stores.statuses.getState(), formatTime, stores.vehicleMode.getState().isOn),
       needsCamera: isCameraNeeded(stores),
       needsMicrophone:
-        usesMicrophone && !isPermissionMissing(stores.permissions.getState().microphone),
+        isListening && !isPermissionMissing(stores.permissions.getState().microphone),
       checkCount,
     };
   }
@@ -71,7 +69,7 @@ export function createForegroundServiceEffect(
   });
 
   return ({ state: { detectors } }) => {
-    if (getActiveDetectorIds(detectors).length > 0) {
+    if (isAnyDetectorOn(detectors)) {
       setService(createUpdate(detectors));
     } else if (isRequested || areRecordsRead(stores, 'detectors')) {
       // Until the stored state is known, the service that restarted the process keeps running.

@@ -8,7 +8,7 @@ import {
   STATE_UNKNOWN_TEXT,
 } from '../../content/notificationText';
 import type { AppNotification, NotificationText } from '../../device/notifier';
-import { DETECTOR_IDS, getActiveDetectorIds } from '../../models/detector';
+import { DETECTOR_IDS, isAnyDetectorOn } from '../../models/detector';
 import { areRecordsRead } from '../../stores/stores';
 import { createRetryingSetter } from '../../utils/retry';
 import type { Effect } from '../alarm/alarmEngine';
@@ -59,7 +59,7 @@ export function createNotificationEffect(context: ServiceContext): Effect {
     setNotification('state-unknown', 'warning', isStateUnknown ? STATE_UNKNOWN_TEXT : null);
 
     const { isBatteryLow, chargeLimitPercent } = stores.conditions.getState();
-    const isAtRisk = isBatteryLow && getActiveDetectorIds(detectors).length > 0;
+    const isAtRisk = isBatteryLow && isAnyDetectorOn(detectors);
     setNotification('low-battery', 'warning', isAtRisk ? LOW_BATTERY_TEXT : null);
 
     const isAtLimit = detectors.battery_full.state === 'armed' && chargeLimitPercent !== null;

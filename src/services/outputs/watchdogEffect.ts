@@ -1,7 +1,7 @@
 import { APP_STOPPED_TEXT, PAUSED_BY_CALL_TEXT } from '../../content/notificationText';
 import type { NotificationText } from '../../device/notifier';
 import type { RestartPolicy } from '../../device/system';
-import { getActiveDetectorIds } from '../../models/detector';
+import { isAnyDetectorOn } from '../../models/detector';
 import { getFaultKinds } from '../../models/detectorStatus';
 import { areRecordsRead } from '../../stores/stores';
 import { createRetryingSetter } from '../../utils/retry';
@@ -30,10 +30,10 @@ export function createWatchdogEffect(context: ServiceContext): Effect {
       : createNotificationWatchdog(context);
 
   return ({ state }) => {
-    const isAnyDetectorOn = getActiveDetectorIds(state.detectors).length > 0;
+    const isNeeded = isAnyDetectorOn(state.detectors);
     // While the stored state is unknown, the previous process's watchdog stays.
-    if (isAnyDetectorOn || areRecordsRead(context.stores, 'detectors')) {
-      setWatchdog(isAnyDetectorOn);
+    if (isNeeded || areRecordsRead(context.stores, 'detectors')) {
+      setWatchdog(isNeeded);
     }
   };
 }

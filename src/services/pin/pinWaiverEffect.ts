@@ -1,5 +1,5 @@
 import type { CancelTimer } from '../../device/clock';
-import { getActiveDetectorIds } from '../../models/detector';
+import { isAnyDetectorOn } from '../../models/detector';
 import { updateStore } from '../../stores/stores';
 import type { Effect } from '../alarm/alarmEngine';
 import type { ServiceContext } from '../serviceContext';
@@ -31,7 +31,7 @@ export function createPinWaiverEffect(context: ServiceContext, appLock: AppLockS
     if (input.type === 'activate' || input.type === 'trigger') {
       setPinWaived(false);
       appLock.lockApp();
-    } else if (getActiveDetectorIds(state.detectors).length === 0) {
+    } else if (!isAnyDetectorOn(state.detectors)) {
       setPinWaived(false);
     } else if (input.type === 'stopWithPin' && previousState.activeAlarm.openEvents.length > 0) {
       setPinWaived(isVisibleAndUnlocked(context));

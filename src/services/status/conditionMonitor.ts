@@ -1,6 +1,6 @@
 import { readSensor, type SharedSensors } from '../../detectors/sensors/sharedSensors';
 import type { Source, Unsubscribe } from '../../device/source';
-import { getActiveDetectorIds } from '../../models/detector';
+import { isAnyDetectorOn } from '../../models/detector';
 import { isWakeLockNeeded } from '../../models/detectorTraits';
 import { FAULT_PERMISSION_IDS } from '../../models/fault';
 import { PERMISSION_IDS, type PermissionId } from '../../models/permission';
@@ -38,7 +38,7 @@ export function createConditionMonitor(
   let observerCount = 0;
 
   function isMonitoring(): boolean {
-    return observerCount > 0 || getActiveDetectorIds(stores.detectors.getState()).length > 0;
+    return observerCount > 0 || isAnyDetectorOn(stores.detectors.getState());
   }
 
   /** Resets the store while nothing keeps it current, so that no outdated warning is shown later. */

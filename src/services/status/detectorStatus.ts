@@ -2,7 +2,7 @@ import { DETECTOR_DEFINITIONS, isDetectorSupported } from '../../detectors/detec
 import type { System } from '../../device/system';
 import type { Detector, DetectorId } from '../../models/detector';
 import type { DetectorStatus } from '../../models/detectorStatus';
-import { DETECTOR_TRAITS, isForegroundOnly } from '../../models/detectorTraits';
+import { DETECTOR_TRAITS, isForegroundOnly, usesMicrophone } from '../../models/detectorTraits';
 import { PERMISSION_FAULTS, type FaultKind } from '../../models/fault';
 import {
   ESSENTIAL_PERMISSION_IDS,
@@ -118,8 +118,4 @@ function findCheckFault(id: DetectorId, inputs: StatusInputs): FaultKind | null 
   );
   const isVolumeUnknown = platform === 'ios' && failingCalls.audioStatus;
   return isPermissionUnknown || isVolumeUnknown ? 'check_failed' : null;
-}
-
-function usesMicrophone(id: DetectorId): boolean {
-  return DETECTOR_TRAITS[id].requiredPermissions.includes('microphone');
 }

@@ -1,4 +1,4 @@
-import { getActiveDetectorIds } from '../../models/detector';
+import { getActiveDetectorIds, isAnyDetectorOn } from '../../models/detector';
 import { isWakeLockNeeded } from '../../models/detectorTraits';
 import { MIN_GAP_MS } from '../../models/incident';
 import { areRecordsRead, updateStore } from '../../stores/stores';
@@ -61,8 +61,7 @@ export function createHeartbeatEffect(
     }
     backgroundBeatMs = isPeriodic && !system.isForeground.getValue() ? monotonicMs : null;
     if (hasCheckedPreviousProcess) {
-      const isAnyDetectorOn = getActiveDetectorIds(detectors).length > 0;
-      const lastAliveAt = isAnyDetectorOn ? clock.getEpochMs() : null;
+      const lastAliveAt = isAnyDetectorOn(detectors) ? clock.getEpochMs() : null;
       updateStore(stores.heartbeat, { lastAliveAt, isPeriodic });
     }
   }
